@@ -1,0 +1,41 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** A search match that the Viewer scrolls to and highlights. */
+export interface MatchTarget {
+  query: string;
+  isCaseSensitive: boolean;
+  isWholeWord: boolean;
+}
+
+export type RouteParams = {
+  Library: undefined;
+  FolderBrowser: { folderId: string };
+  Viewer: {
+    folderId: string;
+    relPath: string;
+    /** The source line to open at. Overrides the stored reading position. */
+    line?: number;
+    /** The link fragment to open at, without "#". */
+    anchor?: string;
+    match?: MatchTarget;
+    /** The stale note that the next selection becomes the passage of. */
+    reattachNoteId?: string;
+  };
+  Search: { folderId: string };
+  Notes: { folderId: string };
+  Report: { folderId: string };
+  Settings: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  // React Navigation types `useNavigation` through this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,3 @@
+export type { Palette } from './colors';
+export * from './ThemeContext';
+export * from './tokens';
