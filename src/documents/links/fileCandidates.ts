@@ -1,0 +1,48 @@
+import { getDirectoryPath, joinPaths, listAncestorPaths } from './paths';
+import { getPagePath } from './routes';
+
+/** Bundler aliases for a site's root or its `src` directory. */
+export const ROOT_ALIAS_PATTERN = /^(@site|@|~)\//;
+
+/** The directories, relative to a site's root, that hold the files it serves. */
+const STATIC_DIRECTORIES = ['', 'static', 'public', 'src', '.vuepress/public'];
+
+function listDirectCandidates(sourcePath: string, path: string): string[] {
+  const sitePath = path.replace(ROOT_ALIAS_PATTERN, '/');
+  const directoryPaths: string[] = [];
+  if (!sitePath.startsWith('/')) {
+    directoryPaths.push(getDirectoryPath(sourcePath), getPagePath(sourcePath));
+  }
+  if (!sitePath.startsWith('.')) {
+    for (const ancestorPath of listAncestorPaths(sourcePath)) {
+      directoryPaths.push(
+        ...STATIC_DIRECTORIES.map(name => `${ancestorPath}/${name}`),
+      );
+    }
+  }
+  const candidates = directoryPaths.flatMap(
+    directoryPath => joinPaths(directoryPath, sitePath) ?? [],
+  );
+  return [...new Set(candidates)];
+}
+
+/**
+ * Lists, most specific first, the paths inside the folder that `path` can
+ * denote in an image, import or include of the document at `sourcePath`.
+ */
+export function listFileCandidates(sourcePath: string, path: string): string[] {
+  // The first segment can be a base URL, or the name of the picked directory.
+  const sitePath = path.replace(ROOT_ALIAS_PATTERN, '/');
+  const shortPath = /^\/[^/]+(\/.+)$/.exec(sitePath)?.[1];
+  return [path, ...(shortPath === undefined ? [] : [shortPath])].flatMap(
+    candidate => listDirectCandidates(sourcePath, candidate),
+  );
+}
+
+/** Whether `path`, relative to the document at `sourcePath`, is above the root. */
+export function isOutsideFolder(sourcePath: string, path: string): boolean {
+  const directoryPath = path.startsWith('/')
+    ? ''
+    : getDirectoryPath(sourcePath);
+  return joinPaths(directoryPath, path) === null;
+}

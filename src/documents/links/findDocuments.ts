@@ -1,0 +1,163 @@
+import {
+  listRoutes,
+  type LinkableDocument,
+  type LinkLookup,
+} from './linkLookup';
+import {
+  getBaseName,
+  getDirectoryPath,
+  joinPaths,
+  listAncestorPaths,
+} from './paths';
+import {
+  getPagePath,
+  getRoute,
+  INDEX_NAMES,
+  removePageExtension,
+} from './routes';
+
+type Matches = readonly LinkableDocument[];
+
+/** Enough for a base URL, a locale and a version: `/product/en/v2/page`. */
+const MAX_BASE_URL_SEGMENT_COUNT = 3;
+
+/** The directories that frameworks serve as the root of a site. */
+const CONTENT_ROOT_PATTERN = /(^|\/)(docs?|content|pages|app|src)$/;
+
+function findFirstMatches<Input>(
+  inputs: readonly Input[],
+  findMatches: (input: Input) => Matches,
+): Matches {
+  for (const input of inputs) {
+    const matches = findMatches(input);
+    if (matches.length > 0) {
+      return matches;
+    }
+  }
+  return [];
+}
+
+/** Matches the path as written, with another extension, or as a directory. */
+function findByPath(lookup: LinkLookup, path: string): Matches {
+  const fileMatches = lookup.documentsByStem.findValues(
+    removePageExtension(path),
+  );
+  const exactMatch = fileMatches.find(
+    ({ relPath }) => relPath.normalize('NFC') === path,
+  );
+  if (fileMatches.length > 0) {
+    return exactMatch ? [exactMatch] : fileMatches;
+  }
+  return findFirstMatches([...INDEX_NAMES, 'README'], name =>
+    lookup.documentsByStem.findValues(path === '' ? name : `${path}/${name}`),
+  );
+}
+
+function findByRouteName(lookup: LinkLookup, route: string): Matches {
+  return lookup.documentsByRouteName.findValues(getBaseName(route));
+}
+
+/** Ignores route groups, number prefixes and letter case, and reads slugs. */
+function findByRoute(lookup: LinkLookup, path: string): Matches {
+  const route = getRoute(path);
+  return findByRouteName(lookup, route).filter(document =>
+    listRoutes(document).includes(route),
+  );
+}
+
+function findInDirectories(
+  lookup: LinkLookup,
+  directoryPaths: readonly string[],
+  path: string,
+): Matches {
+  const paths = directoryPaths.flatMap(
+    directoryPath => joinPaths(directoryPath, path) ?? [],
+  );
+  return findFirstMatches([findByPath, findByRoute], findMatches =>
+    findFirstMatches(paths, fullPath => findMatches(lookup, fullPath)),
+  );
+}
+
+/**
+ * Matches a slug that is relative to the site's root. Each version or locale
+ * repeats it, so the search starts in the directory of `sourcePath`.
+ */
+function findBySlug(
+  lookup: LinkLookup,
+  sourcePath: string,
+  path: string,
+): Matches {
+  const route = getRoute(path);
+  const matches = findByRouteName(lookup, route).filter(
+    ({ slug }) => slug?.includes('/') && getRoute(slug) === route,
+  );
+  return findFirstMatches(listAncestorPaths(sourcePath).reverse(), ancestor =>
+    matches.filter(
+      ({ relPath }) => ancestor === '' || relPath.startsWith(`${ancestor}/`),
+    ),
+  );
+}
+
+/** Matches a path under any directory, such as a site beside the source. */
+function findByRouteSuffix(lookup: LinkLookup, path: string): Matches {
+  const suffix = `/${getRoute(path)}`;
+  return findByRouteName(lookup, suffix).filter(document =>
+    listRoutes(document).some(route => `/${route}`.endsWith(suffix)),
+  );
+}
+
+/** Lists `path`, then `path` without each possible base URL. */
+function listSitePaths(path: string): string[] {
+  const segments = path.split('/').filter(segment => segment !== '');
+  const sitePaths = segments
+    .slice(0, MAX_BASE_URL_SEGMENT_COUNT + 1)
+    .map((_, index) => segments.slice(index).join('/'));
+  const isHomePage =
+    segments.length === 0 || CONTENT_ROOT_PATTERN.test(segments.join('/'));
+  return isHomePage ? [...sitePaths, ''] : sitePaths;
+}
+
+/** The site's root is the picked directory or another ancestor of the source. */
+function findFromSiteRoot(
+  lookup: LinkLookup,
+  sourcePath: string,
+  path: string,
+): Matches {
+  const ancestorPaths = listAncestorPaths(sourcePath);
+  const homePaths = [
+    ...ancestorPaths.filter(ancestor => CONTENT_ROOT_PATTERN.test(ancestor)),
+    '',
+  ];
+  return findFirstMatches(listSitePaths(path), sitePath => {
+    const rootPaths = sitePath === '' ? homePaths : ancestorPaths;
+    const matches = findInDirectories(lookup, rootPaths, sitePath);
+    return matches.length > 0
+      ? matches
+      : findBySlug(lookup, sourcePath, sitePath);
+  });
+}
+
+/** Applies the rules in order, and returns the matches of the first to match. */
+export function findDocuments(
+  lookup: LinkLookup,
+  sourcePath: string,
+  path: string,
+): Matches {
+  const pagePath = getPagePath(sourcePath);
+  const rules: (() => Matches)[] = [];
+  if (!path.startsWith('/')) {
+    rules.push(
+      () => findInDirectories(lookup, [getDirectoryPath(sourcePath)], path),
+      // A browser resolves against the page's URL, with or without a final "/".
+      () =>
+        findInDirectories(lookup, [pagePath, getDirectoryPath(pagePath)], path),
+    );
+  }
+  if (!/^\.\.?(\/|$)/.test(path)) {
+    rules.push(
+      () => findFromSiteRoot(lookup, sourcePath, path),
+      () => findByRouteSuffix(lookup, path),
+    );
+  }
+  return findFirstMatches(rules, applyRule => applyRule());
+}

@@ -1,0 +1,52 @@
+import type { DocumentFile } from '../../database/entities';
+import { PathIndex } from './PathIndex';
+import { getBaseName, getDirectoryPath, joinPaths } from './paths';
+import { getRoute, removePageExtension } from './routes';
+
+export type LinkableDocument = Pick<DocumentFile, 'relPath' | 'slug'>;
+
+/** The indexes over a folder. Each one is built when a rule first needs it. */
+export interface LinkLookup {
+  documents: readonly LinkableDocument[];
+  /** Keyed by the path in NFC, without its extension. */
+  documentsByStem: PathIndex<LinkableDocument>;
+  /** Keyed by the last segment of each of the document's routes. */
+  documentsByRouteName: PathIndex<LinkableDocument>;
+  /** Keyed by `foldPath`. */
+  assetsByPath: PathIndex<string>;
+}
+
+/** Removes the differences of letter case and Unicode normalisation form. */
+export function foldPath(path: string): string {
+  return path.normalize('NFC').toLowerCase();
+}
+
+/** Lists the routes of a document: by its path, and by its slug. */
+export function listRoutes({ relPath, slug }: LinkableDocument): string[] {
+  const slugPath =
+    slug === null || slug.startsWith('/')
+      ? null
+      : joinPaths(getDirectoryPath(relPath), slug);
+  return (slugPath === null ? [relPath] : [relPath, slugPath]).map(getRoute);
+}
+
+function listRouteNames({ relPath, slug }: LinkableDocument): string[] {
+  return (slug === null ? [relPath] : [relPath, slug]).map(path =>
+    getBaseName(getRoute(path)),
+  );
+}
+
+/** Costs constant time. Create a new lookup when the folder's files change. */
+export function createLinkLookup(
+  documents: readonly LinkableDocument[],
+  assetPaths: readonly string[],
+): LinkLookup {
+  return {
+    documents,
+    documentsByStem: new PathIndex(documents, ({ relPath }) => [
+      removePageExtension(relPath).normalize('NFC'),
+    ]),
+    documentsByRouteName: new PathIndex(documents, listRouteNames),
+    assetsByPath: new PathIndex(assetPaths, path => [foldPath(path)]),
+  };
+}
