@@ -12,6 +12,7 @@ export const lightPalette = {
   onPrimary: '#FFFFFF',
   primaryContainer: '#D9E8F7',
   onPrimaryContainer: '#173C5F',
+  selectedSegment: '#FFFFFF',
   inverseSurface: '#27303D',
   onInverseSurface: '#F1F3F7',
   noteAccent: '#875400',
@@ -29,9 +30,11 @@ export const lightPalette = {
   warningContainer: '#FFF1E5',
   pressedOverlay: '#1F273314',
   scrim: '#0E121880',
+  shadow: '#0E121833',
 };
 
 export type Palette = typeof lightPalette;
+export type ColorRole = keyof Palette;
 
 export const darkPalette: Palette = {
   background: '#0E1218',
@@ -46,6 +49,7 @@ export const darkPalette: Palette = {
   onPrimary: '#0E2A40',
   primaryContainer: '#233C52',
   onPrimaryContainer: '#C6E2F8',
+  selectedSegment: '#2B4A65',
   inverseSurface: '#DDE3EC',
   onInverseSurface: '#1F2733',
   noteAccent: '#EBC46E',
@@ -63,4 +67,5 @@ export const darkPalette: Palette = {
   warningContainer: '#2E2620',
   pressedOverlay: '#E9EDF31A',
   scrim: '#000000A3',
+  shadow: '#00000080',
 };

@@ -1,3 +1,3 @@
-export type { Palette } from './colors';
+export type { ColorRole, Palette } from './colors';
 export * from './ThemeContext';
 export * from './tokens';

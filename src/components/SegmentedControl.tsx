@@ -1,0 +1,89 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { createStyleHook, layout, radius } from '../theme';
+import AppText from './AppText';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Larger labels would push the title out of a header at 320 wide. */
+const MAX_FONT_SCALE = 1.3;
+
+export default function SegmentedControl<Value extends string>({
+  label,
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View style={styles.track} />
+      {segments.map(segment => {
+        const isSelected = segment.value === value;
+        return (
+          <Pressable
+            key={segment.value}
+            role="radio"
+            aria-label={segment.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(segment.value)}
+            style={styles.target}
+          >
+            {({ pressed }) => (
+              <View
+                style={[
+                  styles.segment,
+                  pressed && styles.pressed,
+                  isSelected && styles.selected,
+                ]}
+              >
+                <AppText
+                  variant="label"
+                  color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  numberOfLines={1}
+                >
+                  {segment.label}
+                </AppText>
+              </View>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    group: { flexDirection: 'row', paddingHorizontal: 3 },
+    track: {
+      position: 'absolute',
+      top: 5,
+      bottom: 5,
+      left: 0,
+      right: 0,
+      borderRadius: radius.chip,
+      backgroundColor: colors.surfaceVariant,
+    },
+    target: { flexGrow: 1, height: layout.touchTarget, paddingVertical: 8 },
+    segment: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: 10,
+      borderRadius: radius.chip - 3,
+    },
+    pressed: { backgroundColor: colors.pressedOverlay },
+    selected: { backgroundColor: colors.selectedSegment },
+  }),
+);
