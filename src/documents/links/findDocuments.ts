@@ -24,6 +24,10 @@ const MAX_BASE_URL_SEGMENT_COUNT = 3;
 /** The directories that frameworks serve as the root of a site. */
 const CONTENT_ROOT_PATTERN = /(^|\/)(docs?|content|pages|app|src)$/;
 
+const SOURCE_EXTENSION_PATTERN = /\.(mdx?|markdown)$/i;
+
+const DOT_SEGMENT_PATTERN = /(^|\/)\.\.?(\/|$)/;
+
 function findFirstMatches<Input>(
   inputs: readonly Input[],
   findMatches: (input: Input) => Matches,
@@ -145,15 +149,19 @@ export function findDocuments(
 ): Matches {
   const pagePath = getPagePath(sourcePath);
   const rules: (() => Matches)[] = [];
-  if (!path.startsWith('/')) {
-    rules.push(
-      () => findInDirectories(lookup, [getDirectoryPath(sourcePath)], path),
-      // A browser resolves against the page's URL, with or without a final "/".
-      () =>
-        findInDirectories(lookup, [pagePath, getDirectoryPath(pagePath)], path),
+  const isRelative = !path.startsWith('/');
+  if (isRelative) {
+    rules.push(() =>
+      findInDirectories(lookup, [getDirectoryPath(sourcePath)], path),
     );
   }
-  if (!/^\.\.?(\/|$)/.test(path)) {
+  if (isRelative && !SOURCE_EXTENSION_PATTERN.test(path)) {
+    // A browser resolves against the page's URL, with or without a final "/".
+    rules.push(() =>
+      findInDirectories(lookup, [pagePath, getDirectoryPath(pagePath)], path),
+    );
+  }
+  if (!DOT_SEGMENT_PATTERN.test(path)) {
     rules.push(
       () => findFromSiteRoot(lookup, sourcePath, path),
       () => findByRouteSuffix(lookup, path),
