@@ -1,0 +1,95 @@
+import type { DatabaseProvider, SqlDatabase } from '../services/sql';
+import { SCHEMA_STATEMENTS, SCHEMA_VERSION } from './schema';
+
+/** The phone's SQLite binding reports a message but no result code. */
+const CORRUPTION_MESSAGE =
+  /corrupt|malformed|not a database|no such (table|column)|already exists|vtable constructor|file format/i;
+
+class SchemaVersionError extends Error {}
+
+function requiresRebuild(error: unknown): boolean {
+  return (
+    error instanceof SchemaVersionError ||
+    CORRUPTION_MESSAGE.test(String(error))
+  );
+}
+
+async function initializeSchema(database: SqlDatabase): Promise<void> {
+  const [row] = await database.execute<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  const version = row?.user_version;
+  if (version === 0) {
+    await database.execute('PRAGMA auto_vacuum = FULL');
+    await database.executeBatch(SCHEMA_STATEMENTS.map(sql => ({ sql })));
+  } else if (version !== SCHEMA_VERSION) {
+    throw new SchemaVersionError(
+      `user_version is ${version}, expected ${SCHEMA_VERSION}`,
+    );
+  }
+  await database.execute('PRAGMA journal_mode = WAL');
+  await database.execute('PRAGMA synchronous = NORMAL');
+}
+
+/** Opens the index database on first use, and replaces it when it is corrupt. */
+export class IndexConnection {
+  private database: SqlDatabase | null = null;
+  private opening: Promise<SqlDatabase> | null = null;
+  private resetCount = 0;
+  private readonly resetListeners = new Set<() => void>();
+
+  constructor(private readonly databases: DatabaseProvider) {}
+
+  subscribeToReset(listener: () => void): () => void {
+    this.resetListeners.add(listener);
+    return () => this.resetListeners.delete(listener);
+  }
+
+  /** Runs `operation`, and once more if the database was replaced meanwhile. */
+  async run<Result>(
+    operation: (database: SqlDatabase) => Promise<Result>,
+  ): Promise<Result> {
+    const initialResetCount = this.resetCount;
+    try {
+      return await operation(await this.getDatabase());
+    } catch (error) {
+      // Concurrent operations fail together, and only the first one resets.
+      if (this.resetCount === initialResetCount) {
+        if (!requiresRebuild(error)) {
+          throw error;
+        }
+        this.resetCount += 1;
+        this.opening = this.trackOpening(this.replaceDatabase());
+      }
+      return await operation(await this.getDatabase());
+    }
+  }
+
+  private getDatabase(): Promise<SqlDatabase> {
+    this.opening ??= this.trackOpening(this.openDatabase());
+    return this.opening;
+  }
+
+  /** Forgets a failed attempt, so that the next operation opens again. */
+  private trackOpening(opening: Promise<SqlDatabase>): Promise<SqlDatabase> {
+    return opening.catch((error: unknown) => {
+      this.opening = null;
+      throw error;
+    });
+  }
+
+  private async openDatabase(): Promise<SqlDatabase> {
+    this.database ??= await this.databases.openDatabase('search');
+    await initializeSchema(this.database);
+    return this.database;
+  }
+
+  private async replaceDatabase(): Promise<SqlDatabase> {
+    await this.database?.close();
+    this.database = null;
+    await this.databases.deleteDatabase('search');
+    const database = await this.openDatabase();
+    this.resetListeners.forEach(listener => listener());
+    return database;
+  }
+}

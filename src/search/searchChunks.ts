@@ -1,0 +1,96 @@
+import type { SqlDatabase } from '../services/sql';
+import { createMatcher, type MatchTarget } from './matcher';
+import { selectCandidates, type Candidate } from './selectCandidates';
+import { createSnippet, type SnippetSegment } from './snippet';
+import { createTimeSlicer } from './timeSlicer';
+
+export interface SearchRequest {
+  folderId: string;
+  /** The documents to search, in the order of the results. */
+  relPaths: readonly string[];
+  target: MatchTarget;
+  signal?: AbortSignal;
+}
+
+export interface SearchLine {
+  relPath: string;
+  line: number;
+  snippet: SnippetSegment[];
+}
+
+export interface SearchResults {
+  lines: SearchLine[];
+  /** Whether more than `MAX_RESULT_COUNT` lines match. */
+  isTruncated: boolean;
+}
+
+interface ChunkRow {
+  relPath: string;
+  startLine: number;
+  text: string;
+}
+
+export const MAX_RESULT_COUNT = 500;
+
+/** The number of chunks that one JavaScript task matches. */
+const PAGE_SIZE = 24;
+
+/** Returns the chunk ids in the order of `relPaths`, without other documents. */
+function orderCandidates(
+  candidates: Candidate[],
+  relPaths: readonly string[],
+): number[] {
+  const chunkIdsByPath = new Map<string, number[]>();
+  for (const [chunkId, relPath] of candidates) {
+    const chunkIds = chunkIdsByPath.get(relPath) ?? [];
+    chunkIds.push(chunkId);
+    chunkIdsByPath.set(relPath, chunkIds);
+  }
+  return relPaths
+    .filter(relPath => chunkIdsByPath.has(relPath))
+    .flatMap(relPath => chunkIdsByPath.get(relPath) ?? []);
+}
+
+function readChunks(database: SqlDatabase, chunkIds: number[]) {
+  return database.execute<ChunkRow>(
+    `SELECT rel_path AS relPath, start_line AS startLine, text
+      FROM json_each(?) AS page
+      JOIN chunks ON chunks.id = page.value
+      JOIN chunk_texts ON chunk_texts.id = page.value
+      ORDER BY page.key`,
+    [JSON.stringify(chunkIds)],
+  );
+}
+
+/** Matches the candidate chunks a page at a time, until the result cap. */
+export async function searchChunks(
+  database: SqlDatabase,
+  { folderId, relPaths, target, signal }: SearchRequest,
+): Promise<SearchResults> {
+  const yieldIfDue = createTimeSlicer();
+  const matcher = createMatcher(target);
+  const candidates = await selectCandidates(database, folderId, target);
+  const chunkIds = orderCandidates(candidates, relPaths);
+  const lines: SearchLine[] = [];
+  for (let index = 0; index < chunkIds.length; index += PAGE_SIZE) {
+    await yieldIfDue();
+    if (signal?.aborted) {
+      throw new Error('signal aborted the search');
+    }
+    const page = chunkIds.slice(index, index + PAGE_SIZE);
+    for (const { relPath, startLine, text } of await readChunks(
+      database,
+      page,
+    )) {
+      const maxCount = MAX_RESULT_COUNT + 1 - lines.length;
+      for (const match of matcher.findMatchingLines(text, maxCount)) {
+        if (lines.length === MAX_RESULT_COUNT) {
+          return { lines, isTruncated: true };
+        }
+        const line = startLine + match.line - 1;
+        lines.push({ relPath, line, snippet: createSnippet(match) });
+      }
+    }
+  }
+  return { lines, isTruncated: false };
+}

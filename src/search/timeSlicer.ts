@@ -1,0 +1,12 @@
+const TIME_SLICE_MS = 12;
+
+/** Returns a function that yields to the event loop once a time slice is used. */
+export function createTimeSlicer(): () => Promise<void> {
+  let deadline = Date.now() + TIME_SLICE_MS;
+  return async function yieldIfDue() {
+    if (Date.now() >= deadline) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      deadline = Date.now() + TIME_SLICE_MS;
+    }
+  };
+}

@@ -1,0 +1,46 @@
+const WORD_CHARACTER = /[\p{L}\p{M}\p{N}_]/u;
+
+/** Scripts that write no space between words: each character is a word. */
+const UNSPACED_SCRIPT =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}ー]/u;
+
+/** Marks that select a glyph, such as the one after an emoji. */
+const VARIATION_SELECTOR = /[\uFE00-\uFE0F]/;
+
+const HANGUL = /\p{sc=Hangul}/u;
+
+/** Korean attaches particles to foreign words, so Hangul is its own class. */
+type WordClass = 'hangul' | 'other' | null;
+
+function getWordClass(codePoint: number | undefined): WordClass {
+  if (codePoint === undefined) {
+    return null;
+  }
+  const character = String.fromCodePoint(codePoint);
+  if (codePoint < 0x80) {
+    return /\w/.test(character) ? 'other' : null;
+  }
+  if (
+    !WORD_CHARACTER.test(character) ||
+    UNSPACED_SCRIPT.test(character) ||
+    VARIATION_SELECTOR.test(character)
+  ) {
+    return null;
+  }
+  return HANGUL.test(character) ? 'hangul' : 'other';
+}
+
+/** Whether `offset` is between the two halves of a surrogate pair. */
+export function isInsideSurrogatePair(text: string, offset: number): boolean {
+  return (text.codePointAt(offset - 1) ?? 0) > 0xffff;
+}
+
+/** Whether `offset` is anywhere but between two characters of one word. */
+export function isWordBoundary(text: string, offset: number): boolean {
+  const previousLength = isInsideSurrogatePair(text, offset - 1) ? 2 : 1;
+  const previousClass = getWordClass(text.codePointAt(offset - previousLength));
+  return (
+    previousClass === null ||
+    previousClass !== getWordClass(text.codePointAt(offset))
+  );
+}
