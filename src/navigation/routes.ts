@@ -1,11 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
-/** A search match that the Viewer scrolls to and highlights. */
-export interface MatchTarget {
-  query: string;
-  isCaseSensitive: boolean;
-  isWholeWord: boolean;
-}
+import type { MatchTarget } from '../search/matcher';
 
 export type RouteParams = {
   Library: undefined;
@@ -17,11 +11,12 @@ export type RouteParams = {
     line?: number;
     /** The link fragment to open at, without "#". */
     anchor?: string;
+    /** The search match to highlight. */
     match?: MatchTarget;
     /** The stale note that the next selection becomes the passage of. */
     reattachNoteId?: string;
   };
-  Search: { folderId: string };
+  Search: { folderId: string; query?: string };
   Notes: { folderId: string };
   Report: { folderId: string };
   Settings: undefined;
