@@ -1,0 +1,123 @@
+import type { Anchor, UniqueContext } from '../types';
+import {
+  createSelector,
+  findMatches,
+  groupByContext,
+  MAX_MATCH_COUNT,
+  type Matches,
+  type Selector,
+} from './matches';
+import {
+  getLineRange,
+  toCollapsedSpan,
+  type Span,
+  type TextIndex,
+} from './textIndex';
+
+export const MAX_QUOTE_LENGTH = 500;
+const MAX_CONTEXT_LENGTH = 80;
+
+/** Long enough to identify where a passage ends, short enough for a report. */
+export const MAX_SUFFIX_LENGTH = 120;
+
+/**
+ * Blank lines and indentation at the edges of a selection stay in its range.
+ * The limit leaves most of the quote and of the suffix for text.
+ */
+const MAX_PADDING_LENGTH = 40;
+
+function isLowSurrogate(text: string, offset: number): boolean {
+  const code = text.charCodeAt(offset);
+  return code >= 0xdc00 && code <= 0xdfff;
+}
+
+/** Like `slice`, but drops half of a surrogate pair at either end. */
+function sliceCodePoints(text: string, start: number, end: number): string {
+  return text.slice(
+    isLowSurrogate(text, start) ? start + 1 : Math.max(start, 0),
+    isLowSurrogate(text, end) ? end - 1 : end,
+  );
+}
+
+function trimSpan(source: string, { start, end }: Span): Span {
+  const text = source.slice(start, end);
+  return {
+    start: end - text.trimStart().length,
+    end: start + text.trimEnd().length,
+  };
+}
+
+/** Returns the fields of an anchor that the user sees. */
+export function quoteSpan(
+  index: TextIndex,
+  span: Span,
+): Pick<Anchor, 'startLine' | 'endLine' | 'quote' | 'quoteSuffix'> {
+  const { source } = index;
+  const { start, end } = span;
+  const isTruncated = end - start > MAX_QUOTE_LENGTH;
+  return {
+    ...getLineRange(index, span),
+    quote: sliceCodePoints(
+      source,
+      start,
+      Math.min(end, start + MAX_QUOTE_LENGTH),
+    ),
+    quoteSuffix: isTruncated
+      ? sliceCodePoints(source, end - MAX_SUFFIX_LENGTH, end)
+      : null,
+  };
+}
+
+function getUniqueContext(
+  index: TextIndex,
+  selector: Selector,
+  { starts, matchCount }: Matches,
+  passageLength: number,
+): UniqueContext {
+  const { bothSides, oneSide } = groupByContext(
+    index,
+    selector,
+    starts.map(start => ({ start, end: start + passageLength })),
+  );
+  if (bothSides.length !== 1) {
+    return 'none';
+  }
+  // A match inside the context can take the passage's position after an edit.
+  const hasAdjacentMatch = [selector.before, selector.after].some(context =>
+    context.includes(selector.quote),
+  );
+  const needsBothSides =
+    oneSide.length > 0 || hasAdjacentMatch || matchCount === MAX_MATCH_COUNT;
+  return matchCount > 1 && needsBothSides ? 'bothSides' : 'eitherSide';
+}
+
+/** Describes `sourceSpan`, which must hold more than whitespace. */
+export function createAnchor(index: TextIndex, sourceSpan: Span): Anchor {
+  const { source } = index;
+  const trimmedSpan = trimSpan(source, sourceSpan);
+  if (trimmedSpan.start >= trimmedSpan.end) {
+    throw new RangeError(
+      `sourceSpan ${sourceSpan.start}..${sourceSpan.end} holds only whitespace`,
+    );
+  }
+  const start = Math.max(
+    sourceSpan.start,
+    trimmedSpan.start - MAX_PADDING_LENGTH,
+  );
+  const end = Math.min(sourceSpan.end, trimmedSpan.end + MAX_PADDING_LENGTH);
+  const collapsedSpan = toCollapsedSpan(index, trimmedSpan);
+  const passageLength = collapsedSpan.end - collapsedSpan.start;
+  const description = {
+    ...quoteSpan(index, { start, end }),
+    contextBefore: sliceCodePoints(source, start - MAX_CONTEXT_LENGTH, start),
+    contextAfter: sliceCodePoints(source, end, end + MAX_CONTEXT_LENGTH),
+  };
+  const selector = createSelector(description);
+  const matches = findMatches(index, selector);
+  return {
+    ...description,
+    passageLength,
+    initialMatchCount: matches.matchCount,
+    uniqueContext: getUniqueContext(index, selector, matches, passageLength),
+  };
+}

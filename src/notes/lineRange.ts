@@ -1,0 +1,6 @@
+import type { LineRange } from './types';
+
+/** Returns "L10-L12", or "L12" for one line. */
+export function formatLineRange({ startLine, endLine }: LineRange): string {
+  return startLine === endLine ? `L${startLine}` : `L${startLine}-L${endLine}`;
+}

@@ -1,0 +1,99 @@
+import type { DocumentFile } from '../database/entities';
+import {
+  getDocumentNotes,
+  getFolderNotes,
+  updateNoteLocations,
+} from '../database/notes';
+import type { SqlDatabase } from '../services/sql';
+import { reanchor } from './anchoring/reanchor';
+import { buildTextIndex, type TextIndex } from './anchoring/textIndex';
+import { mapInSlices } from './mapInSlices';
+import type { Note } from './types';
+
+function reanchorNote(
+  note: Note,
+  { id, contentHash }: DocumentFile,
+  index: TextIndex,
+): Note {
+  const checkedFields = { fileId: id, checkedHash: contentHash };
+  if (note.anchoredHash === contentHash) {
+    return { ...note, ...checkedFields, status: 'open' };
+  }
+  const { status, anchor } = reanchor(index, note);
+  const anchoredHash = status === 'open' ? contentHash : note.anchoredHash;
+  return { ...note, ...anchor, ...checkedFields, status, anchoredHash };
+}
+
+/**
+ * Updates the notes of `document` that were last checked against other content.
+ * `text` is the normalised text of `document.contentHash`. Resolves to whether
+ * any note changed.
+ */
+export async function reanchorDocumentNotes(
+  database: SqlDatabase,
+  document: DocumentFile,
+  text: string,
+): Promise<boolean> {
+  const { id, folderId, relPath, contentHash } = document;
+  const notes = (await getDocumentNotes(database, folderId, relPath)).filter(
+    note => note.checkedHash !== contentHash || note.fileId !== id,
+  );
+  if (notes.length === 0) {
+    return false;
+  }
+  const index = await buildTextIndex(text);
+  await updateNoteLocations(
+    database,
+    await mapInSlices(notes, note => reanchorNote(note, document, index)),
+  );
+  return true;
+}
+
+function groupByContentHash(
+  documents: DocumentFile[],
+): Map<string | null, DocumentFile[]> {
+  const groups = new Map<string | null, DocumentFile[]>();
+  for (const document of documents) {
+    if (document.contentHash !== null) {
+      const group = groups.get(document.contentHash) ?? [];
+      group.push(document);
+      groups.set(document.contentHash, group);
+    }
+  }
+  return groups;
+}
+
+/** Returns the updated note, or null when it is already marked as missing. */
+function relocateNote(note: Note, sameContent: DocumentFile[]): Note | null {
+  const [target] = sameContent;
+  if (target && sameContent.length === 1) {
+    const status = note.anchoredHash === target.contentHash ? 'open' : 'stale';
+    return { ...note, fileId: target.id, relPath: target.relPath, status };
+  }
+  return note.fileId === null && note.status === 'stale'
+    ? null
+    : { ...note, fileId: null, status: 'stale' };
+}
+
+/**
+ * Moves the notes of each missing file to its new path if it was renamed, and
+ * otherwise marks them stale. Resolves to whether any note changed.
+ */
+export async function reconcileMissingFiles(
+  database: SqlDatabase,
+  folderId: string,
+  documents: DocumentFile[],
+  isConfirmedMissing: (relPath: string) => boolean,
+): Promise<boolean> {
+  const relPaths = new Set(documents.map(document => document.relPath));
+  const documentsByHash = groupByContentHash(documents);
+  const changedNotes = (await getFolderNotes(database, folderId))
+    .filter(({ relPath }) => !relPaths.has(relPath))
+    .filter(({ relPath }) => isConfirmedMissing(relPath))
+    .flatMap(
+      note =>
+        relocateNote(note, documentsByHash.get(note.checkedHash) ?? []) ?? [],
+    );
+  await updateNoteLocations(database, changedNotes);
+  return changedNotes.length > 0;
+}
