@@ -1,3 +1,4 @@
+import { isInsideSurrogatePair } from '../../search/wordBoundary';
 import type { Anchor, UniqueContext } from '../types';
 import {
   createSelector,
@@ -21,21 +22,16 @@ const MAX_CONTEXT_LENGTH = 80;
 export const MAX_SUFFIX_LENGTH = 120;
 
 /**
- * Blank lines and indentation at the edges of a selection stay in its range.
+ * Blank lines at the edges of a selection stay in its range.
  * The limit leaves most of the quote and of the suffix for text.
  */
 const MAX_PADDING_LENGTH = 40;
 
-function isLowSurrogate(text: string, offset: number): boolean {
-  const code = text.charCodeAt(offset);
-  return code >= 0xdc00 && code <= 0xdfff;
-}
-
 /** Like `slice`, but drops half of a surrogate pair at either end. */
 function sliceCodePoints(text: string, start: number, end: number): string {
   return text.slice(
-    isLowSurrogate(text, start) ? start + 1 : Math.max(start, 0),
-    isLowSurrogate(text, end) ? end - 1 : end,
+    isInsideSurrogatePair(text, start) ? start + 1 : Math.max(start, 0),
+    isInsideSurrogatePair(text, end) ? end - 1 : end,
   );
 }
 
@@ -47,8 +43,14 @@ function trimSpan(source: string, { start, end }: Span): Span {
   };
 }
 
-/** Returns the fields of an anchor that the user sees. */
-export function quoteSpan(
+/** Returns the length to keep of the `whitespace` at an edge of a selection. */
+function getPaddingLength(whitespace: string): number {
+  return whitespace.includes('\n')
+    ? Math.min(whitespace.length, MAX_PADDING_LENGTH)
+    : 0;
+}
+
+function quoteSpan(
   index: TextIndex,
   span: Span,
 ): Pick<Anchor, 'startLine' | 'endLine' | 'quote' | 'quoteSuffix'> {
@@ -100,11 +102,12 @@ export function createAnchor(index: TextIndex, sourceSpan: Span): Anchor {
       `sourceSpan ${sourceSpan.start}..${sourceSpan.end} holds only whitespace`,
     );
   }
-  const start = Math.max(
-    sourceSpan.start,
-    trimmedSpan.start - MAX_PADDING_LENGTH,
-  );
-  const end = Math.min(sourceSpan.end, trimmedSpan.end + MAX_PADDING_LENGTH);
+  const start =
+    trimmedSpan.start -
+    getPaddingLength(source.slice(sourceSpan.start, trimmedSpan.start));
+  const end =
+    trimmedSpan.end +
+    getPaddingLength(source.slice(trimmedSpan.end, sourceSpan.end));
   const collapsedSpan = toCollapsedSpan(index, trimmedSpan);
   const passageLength = collapsedSpan.end - collapsedSpan.start;
   const description = {

@@ -1,11 +1,9 @@
+import { isWordBoundary } from '../../search/wordBoundary';
 import type { Anchor } from '../types';
 import { collapseWhitespace, type Span, type TextIndex } from './textIndex';
 
 /** Bounds the work for a quote such as "}" in a large file. */
 export const MAX_MATCH_COUNT = 1000;
-
-/** Digits and letters of the scripts that separate words with spaces. */
-const WORD_INTERIOR = /^[0-9A-Za-z\u00C0-\u06FF\u1E00-\u1FFF]{2}$/;
 
 /** The strings of an anchor, with whitespace collapsed. */
 export interface Selector {
@@ -43,10 +41,6 @@ export function findOffsets(text: string, pattern: string): number[] {
   return offsets;
 }
 
-function splitsWord(text: string, offset: number): boolean {
-  return offset > 0 && WORD_INTERIOR.test(text.slice(offset - 1, offset + 1));
-}
-
 export interface Matches {
   /** Offsets in the collapsed text at which the quote starts. */
   starts: number[];
@@ -63,8 +57,8 @@ export function findMatches(
   { quote, suffix, before }: Selector,
 ): Matches {
   const isWholeWords = (start: number) =>
-    !splitsWord(collapsed, start) &&
-    (suffix !== null || !splitsWord(collapsed, start + quote.length));
+    isWordBoundary(collapsed, start) &&
+    (suffix !== null || isWordBoundary(collapsed, start + quote.length));
 
   const offsets = findOffsets(collapsed, quote);
   if (offsets.length < MAX_MATCH_COUNT) {
@@ -81,7 +75,7 @@ export function findMatches(
 }
 
 /** An empty context, as at the start of a file, agrees with any text. */
-export function hasContextBefore(
+function hasContextBefore(
   { collapsed }: TextIndex,
   { before }: Selector,
   { start }: Span,
