@@ -1,0 +1,80 @@
+import mermaid, { MermaidError, type InitializeConfig } from 'mermaid';
+import {
+  DIAGRAM_FONT_SIZE,
+  type DiagramTheme,
+  type Graphic,
+} from '../src/services/sandbox';
+import { convertSvg } from './svg/convertSvg';
+
+/** Directives and front matter in a diagram cannot change these keys. */
+const LOCKED_CONFIG_KEYS = [
+  'secure',
+  'securityLevel',
+  'maxTextSize',
+  'maxEdges',
+  'theme',
+  'themeVariables',
+  'darkMode',
+  'fontFamily',
+];
+
+function createThemeVariables(theme: DiagramTheme) {
+  return {
+    fontFamily: 'Arimo',
+    fontSize: `${DIAGRAM_FONT_SIZE}px`,
+    strokeWidth: 1.25,
+    radius: 8,
+    background: theme.background,
+    primaryColor: theme.nodeFill,
+    mainBkg: theme.nodeFill,
+    primaryBorderColor: theme.nodeBorder,
+    nodeBorder: theme.nodeBorder,
+    nodeTextColor: theme.nodeText,
+    primaryTextColor: theme.text,
+    textColor: theme.text,
+    titleColor: theme.text,
+    lineColor: theme.line,
+    edgeLabelBackground: theme.background,
+    clusterBkg: theme.groupFill,
+    clusterBorder: theme.groupBorder,
+    noteBkgColor: theme.noteFill,
+    noteBorderColor: theme.noteBorder,
+    noteTextColor: theme.text,
+  };
+}
+
+function createConfig(theme: DiagramTheme): InitializeConfig {
+  return {
+    securityLevel: 'stricter',
+    secure: LOCKED_CONFIG_KEYS,
+    suppressErrorRendering: true,
+    output: { cssVariables: false },
+    theme: theme.isDark ? 'redux-dark-color' : 'redux-color',
+    themeVariables: createThemeVariables(theme),
+    fontFamily: 'Arimo',
+    // The defaults suit a desktop column, and would shrink the labels here.
+    flowchart: { minNodeWidth: 0, nodeSpacing: 28, rankSpacing: 36 },
+    sequence: { width: 96, height: 44, actorMargin: 24, diagramMarginX: 8 },
+  };
+}
+
+export async function renderDiagram(
+  source: string,
+  theme: DiagramTheme,
+): Promise<Graphic> {
+  mermaid.initialize(createConfig(theme));
+  try {
+    const { svg } = await mermaid.render('diagram', source);
+    return convertSvg(svg);
+  } catch (error) {
+    throw error instanceof MermaidError
+      ? new Error(describeError(error), { cause: error })
+      : error;
+  }
+}
+
+function describeError(error: MermaidError): string {
+  return error.code === 'UNKNOWN_DIAGRAM'
+    ? 'The first line does not name a diagram type that Mermaid knows.'
+    : `Line ${error.line}: ${error.shortMessage}`;
+}

@@ -1,0 +1,31 @@
+/**
+ * Stands for the app's text colour in computed styles. Graphics hold
+ * `currentColor` in its place, so that one result serves both themes.
+ */
+export const INHERITED_COLOR = 'rgb(1, 2, 3)';
+
+/** Calls `measure` with an element that is laid out until the call returns. */
+export function withStage<Result>(
+  measure: (stage: HTMLElement) => Result,
+): Result {
+  const stage = document.createElement('div');
+  stage.className = 'stage';
+  stage.style.color = INHERITED_COLOR;
+  document.body.append(stage);
+  try {
+    return measure(stage);
+  } finally {
+    stage.remove();
+  }
+}
+
+export function getTextNodes(root: Node): Text[] {
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  const textNodes: Text[] = [];
+  while (walker.nextNode()) {
+    if (walker.currentNode instanceof Text) {
+      textNodes.push(walker.currentNode);
+    }
+  }
+  return textNodes;
+}
