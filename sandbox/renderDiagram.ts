@@ -74,7 +74,7 @@ export async function renderDiagram(
 }
 
 function describeError(error: MermaidError): string {
-  return error.code === 'UNKNOWN_DIAGRAM'
+  return error.code === 'UNSUPPORTED_DIAGRAM'
     ? 'The first line does not name a diagram type that Mermaid knows.'
     : `Line ${error.line}: ${error.shortMessage}`;
 }

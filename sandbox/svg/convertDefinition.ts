@@ -42,7 +42,10 @@ function convertStop(stop: SVGStopElement): SvgNode {
 }
 
 function getPaintTransformProps(definition: Element) {
-  const name = definition instanceof SVGGradientElement ? 'gradientTransform' : 'patternTransform';
+  const name =
+    definition instanceof SVGGradientElement
+      ? 'gradientTransform'
+      : 'patternTransform';
   const list: unknown = Reflect.get(definition, name);
   const { transform } = getTransformProps(
     list instanceof SVGAnimatedTransformList
@@ -65,7 +68,8 @@ export function convertDefinition(
   }
   const [tag, attributeNames] = entry;
   const chain = getTemplateChain(definition);
-  const content = chain.find(element => element.firstElementChild) ?? definition;
+  const content =
+    chain.find(element => element.firstElementChild) ?? definition;
   const props = {
     ...chain.reduceRight(
       (inherited, element) => ({

@@ -27,8 +27,14 @@ function getOutlineProps(shape: SVGGeometryElement): SvgProps | null {
     const pathData = (shape.getAttribute('d') ?? '').replace(/[\s"]+/g, ' ');
     return isValidPathData(pathData) ? { d: pathData.trim() } : null;
   }
-  if (shape instanceof SVGPolygonElement || shape instanceof SVGPolylineElement) {
-    const points = Array.from(shape.points, ({ x, y }) => `${roundLength(x)},${roundLength(y)}`);
+  if (
+    shape instanceof SVGPolygonElement ||
+    shape instanceof SVGPolylineElement
+  ) {
+    const points = Array.from(
+      shape.points,
+      ({ x, y }) => `${roundLength(x)},${roundLength(y)}`,
+    );
     return points.length > 0 ? { points: points.join(' ') } : null;
   }
   return getLengthProps(shape, LENGTH_NAMES);

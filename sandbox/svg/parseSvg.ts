@@ -1,7 +1,4 @@
-import {
-  EMBEDDED_BITMAP_PATTERN,
-  SVG_TAGS,
-} from '../../src/services/sandbox';
+import { EMBEDDED_BITMAP_PATTERN, SVG_TAGS } from '../../src/services/sandbox';
 
 export const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Header from '../components/Header';
+import IconButton from '../components/IconButton';
+import { createStyleHook } from '../theme';
+import type { ZoomContent } from './GraphicsContext';
+import type { Size } from './limitScale';
+import ZoomCanvas from './ZoomCanvas';
+
+interface ZoomViewProps {
+  content: ZoomContent;
+  onClose: () => void;
+}
+
+/** A diagram or an image on the full screen. Android's Back button closes it. */
+export default function ZoomView({ content, onClose }: ZoomViewProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [size, setSize] = useState<Size | null>(null);
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
+        style={[styles.screen, safeAreaPadding]}
+      >
+        <Header
+          title={content.label}
+          leading={<IconButton icon="close" label="Close" onPress={onClose} />}
+        />
+        <View
+          testID="zoom-area"
+          style={styles.area}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setSize({ width: layout.width, height: layout.height })
+          }
+        >
+          {size && (
+            // The key fits the content again when the device rotates.
+            <ZoomCanvas key={size.width} content={content} size={size} />
+          )}
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.codeBackground },
+    area: { flex: 1, overflow: 'hidden' },
+  }),
+);
