@@ -13,6 +13,8 @@ const LOCATION_COLUMNS = [
   'contextAfter',
   'initialMatchCount',
   'uniqueContext',
+  'positionFromStart',
+  'positionFromEnd',
   'status',
   'anchoredHash',
   'checkedHash',

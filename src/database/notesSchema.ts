@@ -14,6 +14,8 @@ export const NOTES_SCHEMA: string[] = [
     contextAfter TEXT NOT NULL,
     initialMatchCount INTEGER NOT NULL,
     uniqueContext TEXT NOT NULL,
+    positionFromStart TEXT,
+    positionFromEnd TEXT,
     status TEXT NOT NULL CHECK (status IN ('open', 'stale')),
     anchoredHash TEXT,
     checkedHash TEXT,

@@ -29,6 +29,9 @@ export interface Anchor extends LineRange {
   /** The number of times that `quote` occurred in the document. */
   initialMatchCount: number;
   uniqueContext: UniqueContext;
+  /** Used when `uniqueContext` is `none`. See `getPositionKeys`. */
+  positionFromStart: string | null;
+  positionFromEnd: string | null;
 }
 
 export type NoteStatus = 'open' | 'stale';

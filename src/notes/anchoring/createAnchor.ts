@@ -3,9 +3,9 @@ import type { Anchor, UniqueContext } from '../types';
 import {
   createSelector,
   findMatches,
+  getPositionKeys,
   groupByContext,
   MAX_MATCH_COUNT,
-  type Matches,
   type Selector,
 } from './matches';
 import {
@@ -70,27 +70,38 @@ function quoteSpan(
   };
 }
 
-function getUniqueContext(
+/** Records what distinguishes the passage at `collapsedSpan` from other matches. */
+function describeMatches(
   index: TextIndex,
   selector: Selector,
-  { starts, matchCount }: Matches,
-  passageLength: number,
-): UniqueContext {
+  collapsedSpan: Span,
+) {
+  const passageLength = collapsedSpan.end - collapsedSpan.start;
+  const { starts, matchCount } = findMatches(index, selector);
   const { bothSides, oneSide } = groupByContext(
     index,
     selector,
     starts.map(start => ({ start, end: start + passageLength })),
   );
-  if (bothSides.length !== 1) {
-    return 'none';
-  }
   // A match inside the context can take the passage's position after an edit.
   const hasAdjacentMatch = [selector.before, selector.after].some(context =>
     context.includes(selector.quote),
   );
   const needsBothSides =
-    oneSide.length > 0 || hasAdjacentMatch || matchCount === MAX_MATCH_COUNT;
-  return matchCount > 1 && needsBothSides ? 'bothSides' : 'eitherSide';
+    matchCount > 1 &&
+    (oneSide.length > 0 || hasAdjacentMatch || matchCount === MAX_MATCH_COUNT);
+  const requiredSides = needsBothSides ? 'bothSides' : 'eitherSide';
+  const uniqueContext: UniqueContext =
+    bothSides.length === 1 ? requiredSides : 'none';
+  const spanIndex = bothSides.findIndex(
+    span => span.start === collapsedSpan.start,
+  );
+  return {
+    passageLength,
+    initialMatchCount: matchCount,
+    uniqueContext,
+    ...getPositionKeys(index, bothSides, spanIndex),
+  };
 }
 
 /** Describes `sourceSpan`, which must hold more than whitespace. */
@@ -108,19 +119,14 @@ export function createAnchor(index: TextIndex, sourceSpan: Span): Anchor {
   const end =
     trimmedSpan.end +
     getPaddingLength(source.slice(trimmedSpan.end, sourceSpan.end));
-  const collapsedSpan = toCollapsedSpan(index, trimmedSpan);
-  const passageLength = collapsedSpan.end - collapsedSpan.start;
   const description = {
     ...quoteSpan(index, { start, end }),
     contextBefore: sliceCodePoints(source, start - MAX_CONTEXT_LENGTH, start),
     contextAfter: sliceCodePoints(source, end, end + MAX_CONTEXT_LENGTH),
   };
-  const selector = createSelector(description);
-  const matches = findMatches(index, selector);
+  const collapsedSpan = toCollapsedSpan(index, trimmedSpan);
   return {
     ...description,
-    passageLength,
-    initialMatchCount: matches.matchCount,
-    uniqueContext: getUniqueContext(index, selector, matches, passageLength),
+    ...describeMatches(index, createSelector(description), collapsedSpan),
   };
 }

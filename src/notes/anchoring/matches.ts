@@ -41,7 +41,7 @@ export function findOffsets(text: string, pattern: string): number[] {
   return offsets;
 }
 
-export interface Matches {
+interface Matches {
   /** Offsets in the collapsed text at which the quote starts. */
   starts: number[];
   /** The number of matches in the document, at most `MAX_MATCH_COUNT`. */
@@ -113,4 +113,22 @@ export function groupByContext(
     }
   }
   return { bothSides, oneSide };
+}
+
+/**
+ * Identifies `spans[spanIndex]` among matches whose context is identical: by its
+ * rank, their number, and its distance from each end of the document. An edit on
+ * one side of the passage keeps the key of the other side.
+ */
+export function getPositionKeys(
+  { collapsed }: TextIndex,
+  spans: Span[],
+  spanIndex: number,
+): Pick<Anchor, 'positionFromStart' | 'positionFromEnd'> {
+  const span = spans[spanIndex];
+  const rank = `${spanIndex}/${spans.length}`;
+  return {
+    positionFromStart: span ? `${rank}@${span.start}` : null,
+    positionFromEnd: span ? `${rank}@${collapsed.length - span.end}` : null,
+  };
 }

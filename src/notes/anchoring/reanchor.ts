@@ -4,6 +4,7 @@ import {
   createSelector,
   findMatches,
   findOffsets,
+  getPositionKeys,
   groupByContext,
   hasContextAfter,
   type Selector,
@@ -83,9 +84,36 @@ function completeMatch(
     return quoteMatch;
   }
   const end = start + anchor.passageLength;
-  return end > start && index.collapsed.endsWith(selector.suffix, end)
+  const suffixStart = end - selector.suffix.length;
+  return end > start && index.collapsed.startsWith(selector.suffix, suffixStart)
     ? { start, end }
     : findSuffix(index, anchor, selector, quoteMatch);
+}
+
+function countParagraphs(text: string): number {
+  return text.trim().split(/\n\s*\n/).length;
+}
+
+/**
+ * A deletion can join two pieces of text into a new match of a unique quote. So a
+ * match with no agreeing context must hold a word, and have the same paragraphs.
+ */
+function isPlausibleMatch(
+  index: TextIndex,
+  anchor: Anchor,
+  selector: Selector,
+  span: Span,
+): boolean {
+  const { bothSides, oneSide } = groupByContext(index, selector, [span]);
+  if (bothSides.length + oneSide.length > 0 || selector.suffix !== null) {
+    return true;
+  }
+  const { start, end } = toSourceSpan(index, span);
+  return (
+    /[\p{L}\p{N}]/u.test(anchor.quote) &&
+    countParagraphs(index.source.slice(start, end)) ===
+      countParagraphs(anchor.quote)
+  );
 }
 
 /** Chooses among several matches, or a single match of a repeated quote. */
@@ -96,9 +124,6 @@ function disambiguate(
   spans: Span[],
   matchCount: number,
 ): Span | undefined {
-  if (anchor.uniqueContext === 'none') {
-    return undefined;
-  }
   if (anchor.uniqueContext === 'unknown') {
     const spansOnSameLines = spans.filter(span => {
       const range = getLineRange(index, toPaddedSpan(index, anchor, span));
@@ -111,6 +136,15 @@ function disambiguate(
       : undefined;
   }
   const { bothSides, oneSide } = groupByContext(index, selector, spans);
+  if (anchor.uniqueContext === 'none') {
+    return bothSides.find((_, spanIndex) => {
+      const keys = getPositionKeys(index, bothSides, spanIndex);
+      return (
+        keys.positionFromStart === anchor.positionFromStart ||
+        keys.positionFromEnd === anchor.positionFromEnd
+      );
+    });
+  }
   if (bothSides.length > 0) {
     return getOnlySpan(bothSides);
   }
@@ -138,7 +172,7 @@ export function reanchor(index: TextIndex, anchor: Anchor): ReanchorResult {
   );
   const match =
     matchCount === 1 && anchor.initialMatchCount === 1
-      ? spans[0]
+      ? spans.find(span => isPlausibleMatch(index, anchor, selector, span))
       : disambiguate(index, anchor, selector, spans, matchCount);
   if (match) {
     const span = toPaddedSpan(index, anchor, match);

@@ -30,6 +30,8 @@ function createImportedNote(folderId: string, entry: ReportEntry): NewNote {
     initialMatchCount: entry.isQuoteRepeated ? 2 : 1,
     // The lines of a stale entry are outdated, so they identify no match.
     uniqueContext: entry.isStale ? 'none' : 'unknown',
+    positionFromStart: null,
+    positionFromEnd: null,
     status: 'stale',
     anchoredHash: null,
     checkedHash: null,
