@@ -53,8 +53,7 @@ export function escapeLines(text: string): string[] {
   const lines = text.split('\n');
   return lines.map((line, index) => {
     const startsParagraph = (lines[index - 1] ?? '').trim() === '';
-    const isCode =
-      startsParagraph && CODE_INDENT.test(line) && line.trim() !== '';
+    const isCode = startsParagraph && CODE_INDENT.test(line);
     const escapedLine = escapeLine(line);
     return isCode ? escapedLine.replace(/^\s/, encodeCharacter) : escapedLine;
   });
