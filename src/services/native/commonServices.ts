@@ -1,0 +1,34 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking } from 'react-native';
+import { createHash } from 'react-native-quick-crypto';
+import type { Services } from '..';
+import { connectivity } from './connectivity';
+import { shareReport } from './shareReport';
+import WebViewSandboxHost from './WebViewSandboxHost';
+
+const storage = createAsyncStorage('pilcrow');
+const settingsKey = 'settings';
+
+/**
+ * The services that are equal on iOS and Android. Each library is referenced
+ * only inside a function, so that Metro's inline requires load it on first use.
+ */
+export const commonServices = {
+  settingsCache: {
+    read: () => storage.getItem(settingsKey),
+    write: serializedSettings =>
+      storage.setItem(settingsKey, serializedSettings),
+  },
+  connectivity,
+  hashText: text =>
+    Promise.resolve().then(() =>
+      createHash('sha256').update(text).digest('hex'),
+    ),
+  shareReport,
+  openUrl: async url => {
+    await Linking.openURL(url);
+  },
+  copyText: text => Promise.resolve().then(() => Clipboard.setString(text)),
+  SandboxHost: WebViewSandboxHost,
+} satisfies Partial<Services>;

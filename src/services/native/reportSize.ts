@@ -1,0 +1,14 @@
+import { FolderAccessError } from '../folderAccess';
+
+/** The picker offers every file, and a video read as text would exhaust memory. */
+const maxReportSizeBytes = 20 * 1024 * 1024;
+
+export function assertReportSize(name: string, sizeBytes: number): void {
+  if (sizeBytes > maxReportSizeBytes) {
+    throw new FolderAccessError('READ_FAILED', name, {
+      cause: new RangeError(
+        `sizeBytes ${sizeBytes} exceeds ${maxReportSizeBytes}`,
+      ),
+    });
+  }
+}

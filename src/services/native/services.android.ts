@@ -1,0 +1,15 @@
+import type { Services } from '..';
+import { AndroidFolderAccess } from './AndroidFolderAccess';
+import { commonServices } from './commonServices';
+import { fetchIsConnected } from './connectivity';
+import { NitroDatabases } from './NitroDatabases';
+
+const folderAccess = new AndroidFolderAccess(fetchIsConnected);
+
+export const services: Services = {
+  ...commonServices,
+  folderAccess,
+  pickReport: () => folderAccess.pickReport(),
+  // AndroidManifest.xml excludes all of the app's files from backup.
+  databases: new NitroDatabases(),
+};
