@@ -1,0 +1,61 @@
+/** Writes the release bundle of each platform to dist/PLATFORM, as Hermes bytecode. */
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, rmSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const projectRoot = path.join(__dirname, '..');
+
+const hermescPathByHost: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+function getHermescPath(): string {
+  const relativePath = hermescPathByHost[process.platform];
+  if (!relativePath) {
+    throw new Error(`No hermesc for platform "${process.platform}"`);
+  }
+  const packageDirectory = path.dirname(require.resolve('hermes-compiler'));
+  return path.join(packageDirectory, 'hermesc', relativePath);
+}
+
+function runCommand(executablePath: string, args: string[]): void {
+  execFileSync(executablePath, args, { cwd: projectRoot, stdio: 'inherit' });
+}
+
+function buildBundle(platform: 'android' | 'ios'): void {
+  const outputDirectory = path.join(projectRoot, 'dist', platform);
+  const sourcePath = path.join(outputDirectory, 'index.bundle.js');
+  const bytecodePath = path.join(outputDirectory, 'index.bundle.hbc');
+  rmSync(outputDirectory, { recursive: true, force: true });
+  mkdirSync(outputDirectory, { recursive: true });
+
+  // The native builds also leave minification to hermesc.
+  runCommand(process.execPath, [
+    path.join(projectRoot, 'node_modules/react-native/cli.js'),
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${sourcePath}`,
+    `--sourcemap-output=${sourcePath}.map`,
+    `--assets-dest=${outputDirectory}`,
+  ]);
+  runCommand(getHermescPath(), [
+    '-emit-binary',
+    '-O',
+    '-w',
+    `-out=${bytecodePath}`,
+    sourcePath,
+  ]);
+
+  const sizeMegabytes = (statSync(bytecodePath).size / 2 ** 20).toFixed(1);
+  console.log(
+    `${path.relative(projectRoot, bytecodePath)}: ${sizeMegabytes} MB`,
+  );
+}
+
+buildBundle('android');
+buildBundle('ios');
