@@ -10,6 +10,9 @@ interface Notice {
   text: string;
 }
 
+const noticeFilePattern =
+  /^(licen[cs]e|copying|notice|third.party)(?!.*\.js$)/i;
+
 /** Code that the native builds download or that a library vendors, so no package.json describes it. */
 const licenseByNativeLibrary = {
   AndroidX: 'Apache-2.0',
@@ -42,14 +45,11 @@ function createReferenceText(license: string): string {
 
 function readPackageNotice(packageDirectory: string): Notice {
   const { name, license = 'See text' } = readManifest(packageDirectory);
-  const texts = readdirSync(packageDirectory)
-    .filter(fileName =>
-      /^(licen[cs]e|copying|notice|third.party)(?!.*\.js$)/i.test(fileName),
-    )
+  const texts = readdirSync(packageDirectory, { withFileTypes: true })
+    .filter(entry => entry.isFile() && noticeFilePattern.test(entry.name))
+    .map(entry => path.join(packageDirectory, entry.name))
     .sort()
-    .map(fileName =>
-      readFileSync(path.join(packageDirectory, fileName), 'utf8'),
-    );
+    .map(filePath => readFileSync(filePath, 'utf8'));
   return {
     name,
     license,
