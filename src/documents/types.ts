@@ -141,6 +141,8 @@ export interface HtmlNode extends BlockBase<'html'> {
 export interface ComponentNode extends BlockBase<'component'> {
   name: string;
   props: readonly Prop[];
+  /** False when a dialect rule made the element. */
+  isJsx: boolean;
 }
 
 export type BlockNode =
@@ -212,11 +214,13 @@ export interface LinkNode extends InlineBase<'link'> {
   title: string | null;
 }
 
-/** `url` has passed `isAllowedImageUrl`, and may be percent-encoded. */
+/** `url` is an allowed URL or an embedded image, and may be percent-encoded. */
 export interface ImageNode extends InlineBase<'image'> {
   url: string;
   /** From a `<picture>` source for `prefers-color-scheme: dark`. */
   darkUrl: string | null;
+  /** The only theme in which the image is shown, if it has one. */
+  colorScheme: 'light' | 'dark' | null;
   alt: string;
   title: string | null;
   width: number | null;
@@ -256,6 +260,8 @@ export interface DocumentTree {
   origin: Origin;
   /** Empty when the front matter is absent or invalid. */
   frontMatter: Readonly<Record<string, unknown>>;
+  /** With both delimiter lines; 0 when there is no front matter. */
+  frontMatterLineCount: number;
   children: BlockNode[];
   /** Every heading, nested ones too, in document order. */
   headings: HeadingNode[];

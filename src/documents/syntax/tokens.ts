@@ -8,7 +8,7 @@ export interface Tag {
   kind: 'open' | 'close' | 'selfClosing';
   name: string;
   props: readonly Prop[];
-  /** The text to show if the tag has no counterpart. */
+  /** The tag as written. Absent when a dialect rule made the tag. */
   source?: string;
 }
 
@@ -70,8 +70,11 @@ export function closeGroup(state: StateBlock, openToken: Token): void {
 }
 
 function closeContainer(state: StateBlock, openToken: Token, type: string) {
-  if (openToken.map) {
-    openToken.map[1] = state.line;
+  const startLine = openToken.map?.[0] ?? 0;
+  let endLine = state.line;
+  while (endLine > startLine + 1 && state.isEmpty(endLine - 1)) {
+    endLine--;
   }
-  state.push(type, '', -1);
+  openToken.map = [startLine, endLine];
+  state.push(type, '', -1).map = [endLine - 1, endLine];
 }

@@ -1,0 +1,76 @@
+import { readFrontMatter } from './frontMatter';
+import { Slicer } from './slices/Slicer';
+import { getMarkdown } from './syntax/getMarkdown';
+import { TreeBuilder } from './tree/TreeBuilder';
+import type { DocumentTree, Origin, ParseOptions } from './types';
+
+/** About two phone screens of prose. */
+const FIRST_SLICE_LENGTH = 2_000;
+
+/** Keeps a slice of the densest input, a table of short cells, a short task. */
+const SLICE_LENGTH = 8_000;
+
+/** Parses normalised text into `document`, one slice at a time. */
+export class DocumentParser {
+  /** Grows in place with each slice. */
+  readonly document: DocumentTree;
+  private readonly slicer: Slicer;
+  private readonly builder: TreeBuilder;
+
+  constructor(
+    text: string,
+    { relPath, kind, hasDialects = true, keyPrefix = '' }: ParseOptions,
+  ) {
+    const frontMatter = readFrontMatter(text);
+    const origin: Origin = {
+      relPath,
+      kind,
+      hasDialects,
+      definitions: {
+        revision: 0,
+        links: {},
+        footnoteLines: new Map(),
+        footnoteReferenceLines: new Map(),
+      },
+    };
+    this.document = {
+      origin,
+      frontMatter: frontMatter.data,
+      frontMatterLineCount: frontMatter.lineCount,
+      children: [],
+      headings: [],
+      anchorLines: new Map(),
+      moduleStatements: [],
+      parsedLineCount: frontMatter.lineCount,
+      isComplete: false,
+    };
+    this.slicer = new Slicer(
+      getMarkdown(hasDialects),
+      origin,
+      text,
+      frontMatter.length,
+      frontMatter.lineCount,
+    );
+    this.builder = new TreeBuilder(this.document, keyPrefix);
+  }
+
+  /**
+   * Adds about `length` characters to `document`. Returns the first line that
+   * changed: every node that ends before it is as it was.
+   */
+  parseNextSlice(length = this.getDefaultLength()): number {
+    const { document, slicer } = this;
+    const firstLine = document.parsedLineCount + 1;
+    const slice = slicer.readSlice(length);
+    const replacedLine = this.builder.addSlice(slice, slicer.isFinished);
+    document.parsedLineCount = slice.lineCount;
+    document.isComplete = slicer.isFinished;
+    return Math.min(firstLine, replacedLine);
+  }
+
+  private getDefaultLength(): number {
+    return this.document.children.length === 0
+      ? FIRST_SLICE_LENGTH
+      : SLICE_LENGTH;
+  }
+}

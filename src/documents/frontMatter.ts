@@ -1,0 +1,71 @@
+import { parse } from 'yaml';
+
+/** A longer block is hidden but not parsed, since YAML parsing is slow. */
+const MAX_YAML_LENGTH = 20_000;
+
+export interface FrontMatterBlock {
+  yaml: string;
+  /** The number of characters, with both delimiter lines. */
+  length: number;
+}
+
+export interface FrontMatter {
+  data: Record<string, unknown>;
+  lineCount: number;
+  length: number;
+}
+
+/** Locates the front matter of `text` without parsing it. */
+export function findFrontMatter(text: string): FrontMatterBlock | null {
+  const opening = /^---[ \t]*\n/.exec(text)?.[0];
+  if (!opening) {
+    return null;
+  }
+  const closingPattern = /\n(?:---|\.\.\.)[ \t]*(?:\n|$)/y;
+  let index = opening.length - 1;
+  while (index >= 0) {
+    closingPattern.lastIndex = index;
+    if (closingPattern.test(text)) {
+      const yaml = text.slice(opening.length, index + 1);
+      return isMapping(yaml)
+        ? { yaml, length: closingPattern.lastIndex }
+        : null;
+    }
+    index = text.indexOf('\n', index + 1);
+  }
+  return null;
+}
+
+/** Tells front matter from prose between two thematic breaks. */
+function isMapping(yaml: string): boolean {
+  const firstEntry = /^[ \t]*[^\s#].*/m.exec(yaml)?.[0];
+  return firstEntry === undefined || /[:{]/.test(firstEntry);
+}
+
+/** Returns the entries of `yaml`, or none if it is invalid or too large. */
+export function parseYamlMapping(yaml: string): Record<string, unknown> {
+  if (yaml.length > MAX_YAML_LENGTH) {
+    return {};
+  }
+  try {
+    // The default `maxAliasCount` rejects documents that expand exponentially.
+    const data: unknown = parse(yaml, { logLevel: 'error', uniqueKeys: false });
+    return typeof data === 'object' && data !== null && !Array.isArray(data)
+      ? (data as Record<string, unknown>)
+      : {};
+  } catch {
+    return {};
+  }
+}
+
+export function readFrontMatter(text: string): FrontMatter {
+  const block = findFrontMatter(text);
+  if (!block) {
+    return { data: {}, lineCount: 0, length: 0 };
+  }
+  return {
+    data: parseYamlMapping(block.yaml),
+    lineCount: block.yaml.split('\n').length + 1,
+    length: block.length,
+  };
+}

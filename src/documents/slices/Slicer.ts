@@ -1,0 +1,184 @@
+import type { MarkdownIt, Token } from 'markdown-it';
+import { trackTag } from '../syntax/environment';
+import { getTag } from '../syntax/tokens';
+import type { Definitions, Origin } from '../types';
+import {
+  createPrefixLines,
+  findResumeCut,
+  hasSameContainers,
+  isCodeType,
+  listCuts,
+  type Cut,
+} from './cuts';
+import { tokenizeWindow, type Window } from './tokenizeWindow';
+
+/** No rule looks further ahead than this to decide whether it matches. */
+const LOOKAHEAD_LINE_COUNT = 4;
+
+/** The number of nested cuts to try in a window before it is widened. */
+const MAX_CUT_ATTEMPT_COUNT = 4;
+
+/** The block tokens of some lines. Containers may stay open between slices. */
+export interface Slice {
+  tokens: Token[];
+  /** Added to a line of a token, this gives the 0-based line of the file. */
+  lineOffset: number;
+  /** The number of lines of the file up to the end of this slice. */
+  lineCount: number;
+  links: Definitions['links'];
+}
+
+/** Returns the number of content lines that code has before `cut`. */
+function countCodeLinesBefore({ line, container }: Cut): number {
+  return line - (container?.line ?? 0) - (container?.type === 'fence' ? 1 : 0);
+}
+
+/** Returns the index after `lineCount` more line breaks, or the end of `text`. */
+function skipLines(text: string, start: number, lineCount: number): number {
+  let index = start;
+  for (let count = 0; count < lineCount && index < text.length; count++) {
+    index = text.indexOf('\n', index) + 1 || text.length;
+  }
+  return Math.min(index, text.length);
+}
+
+/**
+ * Runs markdown-it's block pass on one window of lines at a time. It keeps the
+ * tokens before a cut near the end of the window, and starts the next window
+ * there. If the cut is inside containers, their first lines are parsed again
+ * in front of that window, so a huge list, quote, table or fence is sliced too.
+ */
+export class Slicer {
+  private prefixLines: string[] = [];
+  private readonly openTagNames: string[] = [];
+
+  constructor(
+    private readonly markdown: MarkdownIt,
+    private readonly origin: Origin,
+    private readonly text: string,
+    private index: number,
+    private line: number,
+  ) {}
+
+  get isFinished(): boolean {
+    return this.index >= this.text.length;
+  }
+
+  /** Returns the next slice, of about `length` characters where a cut exists. */
+  readSlice(length: number): Slice {
+    let end = this.index;
+    for (let increment = length; ; increment *= 2) {
+      end = skipLines(this.text, end + increment, 2 * LOOKAHEAD_LINE_COUNT);
+      const window = this.tokenize(
+        this.prefixLines,
+        this.text.slice(this.index, end),
+      );
+      const cut = end < this.text.length ? this.chooseCut(window) : null;
+      if (cut !== undefined) {
+        return this.advance(window, cut);
+      }
+    }
+  }
+
+  private tokenize(
+    prefixLines: readonly string[],
+    text: string,
+    openTagNames = this.openTagNames,
+  ): Window {
+    return tokenizeWindow(this.markdown, this.origin, {
+      prefixLines,
+      text,
+      openTagNames,
+    });
+  }
+
+  private chooseCut(window: Window): Cut | undefined {
+    const { resumeLine, undecidedLine } = window.environment;
+    const maxLine = Math.min(
+      window.lines.length - LOOKAHEAD_LINE_COUNT,
+      undecidedLine,
+    );
+    const cuts = listCuts(window.tokens, maxLine).filter(
+      ({ line }) => line > resumeLine,
+    );
+    const topLevelCut = cuts.filter(({ container }) => !container).pop();
+    if (topLevelCut && topLevelCut.line > (resumeLine + maxLine) / 2) {
+      return topLevelCut;
+    }
+    const lastCuts = cuts.slice(-MAX_CUT_ATTEMPT_COUNT).reverse();
+    return lastCuts.find(cut => this.canResume(window, cut)) ?? topLevelCut;
+  }
+
+  /** Parses a few lines after `cut` to confirm that its prefix reopens its containers. */
+  private canResume(window: Window, cut: Cut): boolean {
+    const lines = window.lines.slice(cut.line, cut.line + LOOKAHEAD_LINE_COUNT);
+    const openTagNames = [...this.openTagNames];
+    trackTags(
+      openTagNames,
+      window.tokens.slice(findResumeCut(window)?.tokenIndex, cut.tokenIndex),
+    );
+    const probe = this.tokenize(
+      createPrefixLines(window, cut),
+      `${lines.join('\n')}\n`,
+      openTagNames,
+    );
+    const probeCut = findResumeCut(probe);
+    return (
+      probeCut !== undefined && hasSameContainers(window, cut, probe, probeCut)
+    );
+  }
+
+  /** Moves past the part of `window` before `cut`, or past all of it. */
+  private advance(window: Window, cut: Cut | null): Slice {
+    const { resumeLine, references = {} } = window.environment;
+    const tokens = takeTokens(window, findResumeCut(window), cut);
+    const lineOffset = this.line - resumeLine;
+    const lineCount = (cut?.line ?? window.lines.length) - resumeLine;
+    trackTags(this.openTagNames, tokens);
+    this.index = skipLines(this.text, this.index, lineCount);
+    this.line += lineCount;
+    this.prefixLines = cut ? createPrefixLines(window, cut) : [];
+    return { tokens, lineOffset, lineCount: this.line, links: references };
+  }
+}
+
+function trackTags(openTagNames: string[], tokens: readonly Token[]) {
+  for (const token of tokens) {
+    // Only tags of the source count, as in the rules.
+    if (token.type === 'tag' && getTag(token).source !== undefined) {
+      trackTag(openTagNames, getTag(token));
+    }
+  }
+}
+
+/** Returns the tokens between two cuts. Code that a cut divides is trimmed. */
+function takeTokens(
+  { tokens }: Window,
+  startCut: Cut | undefined,
+  endCut: Cut | null,
+): Token[] {
+  const endsInsideCode = isCodeType(endCut?.container?.type);
+  const result = tokens.slice(
+    startCut?.tokenIndex,
+    endCut ? endCut.tokenIndex + (endsInsideCode ? 1 : 0) : undefined,
+  );
+  const lastToken = result[result.length - 1];
+  if (endCut && endsInsideCode && lastToken?.map) {
+    const { content } = lastToken;
+    lastToken.content = content.slice(
+      0,
+      skipLines(content, 0, countCodeLinesBefore(endCut)),
+    );
+    lastToken.map = [lastToken.map[0], endCut.line];
+  }
+  const [firstToken] = result;
+  if (startCut && isCodeType(startCut.container?.type) && firstToken?.map) {
+    const { content } = firstToken;
+    firstToken.type = 'code_continuation';
+    firstToken.content = content.slice(
+      skipLines(content, 0, countCodeLinesBefore(startCut)),
+    );
+    firstToken.map = [startCut.line, firstToken.map[1]];
+  }
+  return result;
+}

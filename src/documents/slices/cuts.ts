@@ -1,0 +1,131 @@
+import type { Token } from 'markdown-it';
+import type { Window } from './tokenizeWindow';
+
+/** A container token that is open at a cut, with the line on which it starts. */
+export interface OpenContainer {
+  type: string;
+  line: number;
+  parent: OpenContainer | null;
+}
+
+/** A line of a window at which parsing can stop and later resume. */
+export interface Cut {
+  line: number;
+  /** The first token that belongs after the cut. */
+  tokenIndex: number;
+  /** The innermost container. For a cut inside code, that is the code itself. */
+  container: OpenContainer | null;
+}
+
+export function isCodeType(type: string | undefined): boolean {
+  return type === 'fence' || type === 'code_block';
+}
+
+/** Returns the containers from the outermost to `container`. */
+export function listContainers(
+  container: OpenContainer | null,
+): OpenContainer[] {
+  return container ? [...listContainers(container.parent), container] : [];
+}
+
+/**
+ * Lists each line up to `maxLine` on which a block starts, and `maxLine` itself
+ * if it is inside code.
+ */
+export function listCuts(tokens: readonly Token[], maxLine: number): Cut[] {
+  const cuts: Cut[] = [];
+  let container: OpenContainer | null = null;
+  let line = -1;
+  let firstFreeLine = 0;
+  for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex++) {
+    const token = tokens[tokenIndex];
+    if (!token || token.nesting < 0) {
+      container = container && container.parent;
+      continue;
+    }
+    const { map, type } = token;
+    line = map?.[0] ?? line;
+    if (line > maxLine) {
+      break;
+    }
+    if (map && token.block && line >= firstFreeLine) {
+      cuts.push({ line, tokenIndex, container });
+    }
+    if (token.nesting > 0) {
+      container = { type, line, parent: container };
+      firstFreeLine = Math.max(firstFreeLine, line + 1);
+    } else if (map) {
+      firstFreeLine = Math.max(firstFreeLine, map[1]);
+      if (isCodeType(type) && line < maxLine && maxLine < map[1]) {
+        cuts.push({
+          line: maxLine,
+          tokenIndex,
+          container: { type, line, parent: container },
+        });
+      }
+    }
+  }
+  return cuts;
+}
+
+/** Returns an empty line inside the block quotes among `containers`. */
+function createBlankLine(
+  followingLine: string,
+  containers: readonly OpenContainer[],
+): string {
+  const quoteCount = containers.filter(
+    ({ type }) => type === 'blockquote_open',
+  ).length;
+  return `${followingLine.split('>', quoteCount).join('>')}${quoteCount > 0 ? '>' : ''}`;
+}
+
+/**
+ * Returns the lines that reopen the containers of `cut`: the first line of
+ * each, followed by an empty line that ends the paragraph on it.
+ */
+export function createPrefixLines({ lines }: Window, cut: Cut): string[] {
+  const containers = listContainers(cut.container);
+  return containers.flatMap(({ type, line }, index) => {
+    const nextLine = containers[index + 1]?.line ?? cut.line;
+    if (nextLine === line) {
+      return [];
+    }
+    if (type === 'table_open') {
+      return lines.slice(line, line + 2);
+    }
+    if (type === 'tbody_open' || isCodeType(type)) {
+      return lines.slice(line, line + 1);
+    }
+    const blankLine = createBlankLine(
+      lines[nextLine] ?? '',
+      containers.slice(0, index + 1),
+    );
+    return [...lines.slice(line, line + 1), blankLine];
+  });
+}
+
+/** Returns the cut of `window` at the first line after its prefix. */
+export function findResumeCut({
+  tokens,
+  environment,
+}: Window): Cut | undefined {
+  const cut = listCuts(tokens, environment.resumeLine).pop();
+  return cut?.line === environment.resumeLine ? cut : undefined;
+}
+
+/** Whether two cuts are inside containers of the same types and first lines. */
+export function hasSameContainers(
+  window: Window,
+  cut: Cut,
+  otherWindow: Window,
+  otherCut: Cut,
+): boolean {
+  const describeContainers = ({ lines }: Window, { container }: Cut) =>
+    listContainers(container)
+      .map(({ type, line }) => `${type} ${lines[line]}`)
+      .join('\n');
+  return (
+    describeContainers(window, cut) ===
+    describeContainers(otherWindow, otherCut)
+  );
+}

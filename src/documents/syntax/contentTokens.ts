@@ -1,0 +1,55 @@
+import type { MarkdownIt, Token } from 'markdown-it';
+import type { DocumentKind } from '../../database/entities';
+import { splitContent } from './splitContent';
+import { setTag } from './tokens';
+
+interface ContentContext {
+  kind: DocumentKind;
+  markdown: MarkdownIt;
+  openTagNames: readonly string[];
+  createToken: (type: string) => Token;
+}
+
+function countLineBreaks(text: string): number {
+  let count = 0;
+  for (
+    let index = text.indexOf('\n');
+    index >= 0;
+    index = text.indexOf('\n', index + 1)
+  ) {
+    count++;
+  }
+  return count;
+}
+
+/**
+ * Converts the source of a paragraph to `inline`, `tag`, `preformatted` and
+ * `hidden` tokens, each with its own lines.
+ */
+export function createContentTokens(
+  content: string,
+  startLine: number,
+  { kind, markdown, openTagNames, createToken }: ContentContext,
+): Token[] {
+  let line = startLine;
+  return splitContent(content, kind, markdown, openTagNames).map(
+    (segment, index) => {
+      const source = content.slice(segment.start, segment.end);
+      const token = createToken(segment.type);
+      if (segment.type === 'tag') {
+        setTag(token, segment.tag);
+      }
+      token.content = markdown.utils.asciiTrim(source);
+      const firstLine =
+        line +
+        countLineBreaks(
+          source.slice(0, source.indexOf(token.content.charAt(0))),
+        );
+      token.map = [firstLine, firstLine + countLineBreaks(token.content) + 1];
+      // Only the first token starts a Markdown block, so no slice starts later.
+      token.block = index === 0;
+      line += countLineBreaks(source);
+      return token;
+    },
+  );
+}

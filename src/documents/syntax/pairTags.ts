@@ -1,0 +1,35 @@
+import { isVoidTag } from '../html/tagNames';
+import type { Tag } from './tokens';
+
+/** Maps the index of each opening tag to that of its closing tag, and the reverse. */
+export function pairTags(tags: readonly (Tag | null)[]): Map<number, number> {
+  const counterparts = new Map<number, number>();
+  const openIndexesByName = new Map<string, number[]>();
+  tags.forEach((tag, index) => {
+    if (!tag || tag.kind === 'selfClosing') {
+      return;
+    }
+    const openIndexes = openIndexesByName.get(tag.name) ?? [];
+    openIndexesByName.set(tag.name, openIndexes);
+    if (tag.kind === 'open') {
+      openIndexes.push(index);
+      return;
+    }
+    const openIndex = openIndexes.pop();
+    if (openIndex !== undefined) {
+      counterparts.set(openIndex, index).set(index, openIndex);
+    }
+  });
+  return counterparts;
+}
+
+/** Whether an HTML tag with no counterpart is prose, as in "clone <source>". */
+export function isProseTag({ kind, name, props, source }: Tag): boolean {
+  if (kind === 'close' || props.length > 0 || source === undefined) {
+    return false;
+  }
+  return (
+    kind === 'open' ||
+    (isVoidTag(name) && !/^(?:w?br|hr)$/.test(name) && !source.includes('/'))
+  );
+}

@@ -1,0 +1,124 @@
+import type { StateBlock, StateInline } from 'markdown-it';
+import {
+  getLineEnd,
+  getLineStart,
+  getLineText,
+  getMarkupLimit,
+  getRelativeIndent,
+  reportUnclosedMarkup,
+} from '../environment';
+import { findBefore } from '../scanJavaScript';
+
+/** Returns the line that ends the display maths of `startLine`, or -1. */
+function findClosingLine(
+  state: StateBlock,
+  startLine: number,
+  endLine: number,
+): number {
+  const limit = getMarkupLimit(state, startLine, endLine);
+  const openingText = getLineText(state, startLine).slice(2).trimEnd();
+  for (
+    let line = startLine;
+    line < endLine && getLineEnd(state, line) <= limit;
+    line++
+  ) {
+    const text =
+      line === startLine ? openingText : getLineText(state, line).trimEnd();
+    // Only a formula that starts on a line of its own may hold blank lines.
+    const isOutside =
+      text === '' ? openingText !== '' : getRelativeIndent(state, line) < 0;
+    if (line > startLine && isOutside) {
+      return -1;
+    }
+    const delimiterIndex = text.indexOf('$$');
+    if (delimiterIndex >= 0) {
+      return delimiterIndex === text.length - 2 ? line : -1;
+    }
+  }
+  reportUnclosedMarkup(state, startLine, limit);
+  return -1;
+}
+
+/** `$$...$$` from the start of a line to the end of the same or a later line. */
+export function parseMathBlock(
+  state: StateBlock,
+  startLine: number,
+  endLine: number,
+  silent: boolean,
+): boolean {
+  if (
+    !state.src.startsWith('$$', getLineStart(state, startLine)) ||
+    getRelativeIndent(state, startLine) >= 4
+  ) {
+    return false;
+  }
+  const closingLine = findClosingLine(state, startLine, endLine);
+  if (closingLine < 0) {
+    return false;
+  }
+  const source = state.getLines(
+    startLine,
+    closingLine + 1,
+    state.blkIndent,
+    false,
+  );
+  const content = source.trim().slice(2, -2).trim();
+  if (content !== '' && !silent) {
+    state.line = closingLine + 1;
+    const token = state.push('math_block', '', 0);
+    token.content = content;
+    token.map = [startLine, state.line];
+  }
+  return content !== '';
+}
+
+/** Returns the index of the next `delimiter` that has no backslash before it. */
+function findDelimiter(
+  state: StateInline,
+  delimiter: string,
+  start: number,
+): number {
+  let index = findBefore(state.src, delimiter, start, state.posMax);
+  while (index >= 0 && state.src[index - 1] === '\\') {
+    index = findBefore(state.src, delimiter, index + 1, state.posMax);
+  }
+  return index;
+}
+
+/**
+ * `$...$` by Pandoc's rule, so that prices stay text: no space inside either
+ * dollar sign, and no digit after the closing one. Also `$$...$$`, and GitHub's
+ * form with backticks inside the dollar signs.
+ */
+export function parseInlineMath(state: StateInline, silent: boolean): boolean {
+  const { src, pos } = state;
+  if (src[pos] !== '$' || src[pos - 1] === '$') {
+    return false;
+  }
+  const delimiter = src[pos + 1] === '$' ? '$$' : '$';
+  const closingIndex = findDelimiter(state, delimiter, pos + delimiter.length);
+  if (closingIndex < 0) {
+    return false;
+  }
+  const content = src
+    .slice(pos + delimiter.length, closingIndex)
+    .replace(/^`([^`]+)`$/, '$1');
+  const end = closingIndex + delimiter.length;
+  const followsPandocRule =
+    content === content.trim() && !/\d/.test(src.charAt(end));
+  // A backtick means that one of the dollar signs is inside a code span.
+  if (
+    content.trim() === '' ||
+    content.includes('`') ||
+    (delimiter === '$' && !followsPandocRule)
+  ) {
+    return false;
+  }
+  if (!silent) {
+    const token = state.push('math_inline', '', 0);
+    token.content = content.trim();
+    token.markup = delimiter;
+  }
+  state.pos = end;
+  return true;
+}

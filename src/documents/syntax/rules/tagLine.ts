@@ -1,0 +1,53 @@
+import type { StateBlock } from 'markdown-it';
+import { getTagCategory } from '../../html/tagNames';
+import {
+  getBlockEnvironment,
+  getRelativeIndent,
+  hasIndentedCode,
+} from '../environment';
+import type { Markup } from '../MarkupScanner';
+import { isBlockHtml, scanLeadingMarkup } from './leadingMarkup';
+import { pushContent } from './paragraph';
+
+function isInline(markup: Markup, openTagNames: readonly string[]): boolean {
+  if (markup.type !== 'tag') {
+    return markup.type === 'expression';
+  }
+  const { kind, name } = markup.tag;
+  const category = getTagCategory(name);
+  return (
+    category === 'removed' ||
+    (category === 'phrasing' &&
+      !(kind === 'close' && openTagNames.includes(name)))
+  );
+}
+
+/**
+ * A line of tags and comments is a block of its own. Such a line, and one that
+ * starts with block-level HTML, ends a paragraph, list item or quote.
+ */
+export function parseTagLine(
+  state: StateBlock,
+  startLine: number,
+  endLine: number,
+  silent: boolean,
+): boolean {
+  if (getRelativeIndent(state, startLine) >= 4 && hasIndentedCode(state)) {
+    return false;
+  }
+  const leading = scanLeadingMarkup(state, startLine, endLine);
+  if (!leading) {
+    return false;
+  }
+  const { markups, lastLine, isWholeLine } = leading;
+  const { openTagNames } = getBlockEnvironment(state);
+  const isBlock =
+    isWholeLine && !markups.some(markup => isInline(markup, openTagNames));
+  if (silent) {
+    return isBlock || isBlockHtml(markups[0]);
+  }
+  if (isBlock) {
+    pushContent(state, startLine, lastLine + 1);
+  }
+  return isBlock;
+}
