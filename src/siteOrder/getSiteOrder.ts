@@ -1,11 +1,8 @@
 import type { DocumentFile } from '../database/entities';
 import { foldPath } from '../documents/links/linkLookup';
 import { PathIndex } from '../documents/links/PathIndex';
-import {
-  getBaseName,
-  getDirectoryPath,
-  listAncestorPaths,
-} from '../documents/links/paths';
+import { getBaseName, getDirectoryPath } from '../utils/paths';
+import { listAncestorPaths } from '../documents/links/paths';
 import { getPagePath, removePageExtension } from '../documents/links/routes';
 import { normalizeText } from '../documents/normalizeText';
 import {

@@ -1,8 +1,5 @@
-import {
-  getBaseName,
-  getDirectoryPath,
-  joinPaths,
-} from '../documents/links/paths';
+import { getBaseName, getDirectoryPath } from '../utils/paths';
+import { joinPaths } from '../documents/links/paths';
 import { decodeUrlComponent } from '../documents/links/urls';
 import {
   getProperty,

@@ -1,16 +1,40 @@
 import type { MarkdownIt } from 'markdown-it';
-import type { BlockNode } from '../types';
+import addDefinitionLists from 'markdown-it-deflist';
+import { parseAdmonition } from './block/admonition';
+import { parseApiReference } from './block/apiReference';
+import { parseContainer } from './block/container';
+import { parseContentTab } from './block/contentTab';
+import { parseLineElement } from './block/lineElements';
+import { parseMdxCodeBlock } from './block/mdxCodeBlock';
+import { parseSlashBlock } from './block/slashBlock';
+import { parseInlineAttributes } from './inline/attributeList';
+import { removeCodeLanguages } from './inline/codeLanguage';
+import { parseKeys } from './inline/keys';
+import { parseMark } from './inline/mark';
+import { parseShortcode } from './inline/shortcode';
 
-export const applyDialects: (markdown: MarkdownIt) => void = () => {};
+export { getGroupName } from './getGroupName';
+export { splitHeadingId } from './splitHeadingId';
 
-export function splitHeadingId(content: string): {
-  content: string;
-  id: string | null;
-} {
-  return { content, id: null };
+/** A rule with these options needs no blank line before its marker. */
+const INTERRUPTING = { alt: ['paragraph', 'reference', 'blockquote', 'list'] };
+
+/** Adds the syntax of documentation frameworks that is not JSX. */
+export function applyDialects(markdown: MarkdownIt): void {
+  const blockRules = markdown.block.ruler;
+  blockRules.before('fence', 'api_reference', parseApiReference, INTERRUPTING);
+  blockRules.before('fence', 'container', parseContainer, INTERRUPTING);
+  blockRules.before('fence', 'slash_block', parseSlashBlock, INTERRUPTING);
+  blockRules.before('fence', 'admonition', parseAdmonition, INTERRUPTING);
+  blockRules.before('fence', 'content_tab', parseContentTab, INTERRUPTING);
+  blockRules.before('fence', 'line_element', parseLineElement, INTERRUPTING);
+  blockRules.before('fence', 'mdx_code_block', parseMdxCodeBlock);
+  markdown.use(addDefinitionLists);
+
+  const inlineRules = markdown.inline.ruler;
+  inlineRules.before('expression', 'attribute_list', parseInlineAttributes);
+  inlineRules.push('shortcode', parseShortcode);
+  inlineRules.push('keys', parseKeys);
+  inlineRules.push('mark', parseMark);
+  markdown.core.ruler.after('inline', 'code_language', removeCodeLanguages);
 }
-
-export const getGroupName: (
-  node: BlockNode,
-  parent: BlockNode | null,
-) => string | null = () => null;

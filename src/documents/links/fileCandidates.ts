@@ -1,13 +1,15 @@
-import { getDirectoryPath, joinPaths, listAncestorPaths } from './paths';
+import { getDirectoryPath } from '../../utils/paths';
+import { joinPaths, listAncestorPaths } from './paths';
 import { getPagePath } from './routes';
 
 /** Bundler aliases for a site's root or its `src` directory. */
 export const ROOT_ALIAS_PATTERN = /^(@site|@|~)\//;
 
-/** The directories, relative to a site's root, that hold the files it serves. */
-const STATIC_DIRECTORIES = ['', 'static', 'public', 'src', '.vuepress/public'];
-
-function listDirectCandidates(sourcePath: string, path: string): string[] {
+function listDirectCandidates(
+  sourcePath: string,
+  path: string,
+  rootDirectories: readonly string[],
+): string[] {
   const sitePath = path.replace(ROOT_ALIAS_PATTERN, '/');
   const directoryPaths: string[] = [];
   if (!sitePath.startsWith('/')) {
@@ -16,7 +18,7 @@ function listDirectCandidates(sourcePath: string, path: string): string[] {
   if (!sitePath.startsWith('.')) {
     for (const ancestorPath of listAncestorPaths(sourcePath)) {
       directoryPaths.push(
-        ...STATIC_DIRECTORIES.map(name => `${ancestorPath}/${name}`),
+        ...rootDirectories.map(name => `${ancestorPath}/${name}`),
       );
     }
   }
@@ -29,13 +31,18 @@ function listDirectCandidates(sourcePath: string, path: string): string[] {
 /**
  * Lists, most specific first, the paths inside the folder that `path` can
  * denote in an image, import or include of the document at `sourcePath`.
+ * A site-absolute path starts in one of `rootDirectories` of any ancestor.
  */
-export function listFileCandidates(sourcePath: string, path: string): string[] {
+export function listFileCandidates(
+  sourcePath: string,
+  path: string,
+  rootDirectories: readonly string[],
+): string[] {
   // The first segment can be a base URL, or the name of the picked directory.
   const sitePath = path.replace(ROOT_ALIAS_PATTERN, '/');
   const shortPath = /^\/[^/]+(\/.+)$/.exec(sitePath)?.[1];
   return [path, ...(shortPath === undefined ? [] : [shortPath])].flatMap(
-    candidate => listDirectCandidates(sourcePath, candidate),
+    candidate => listDirectCandidates(sourcePath, candidate, rootDirectories),
   );
 }
 

@@ -3,12 +3,8 @@ import {
   type LinkableDocument,
   type LinkLookup,
 } from './linkLookup';
-import {
-  getBaseName,
-  getDirectoryPath,
-  joinPaths,
-  listAncestorPaths,
-} from './paths';
+import { getBaseName, getDirectoryPath } from '../../utils/paths';
+import { joinPaths, listAncestorPaths } from './paths';
 import {
   getPagePath,
   getRoute,

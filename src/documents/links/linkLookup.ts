@@ -1,6 +1,7 @@
 import type { DocumentFile } from '../../database/entities';
 import { PathIndex } from './PathIndex';
-import { getBaseName, getDirectoryPath, joinPaths } from './paths';
+import { getBaseName, getDirectoryPath } from '../../utils/paths';
+import { joinPaths } from './paths';
 import { getRoute, removePageExtension } from './routes';
 
 export type LinkableDocument = Pick<DocumentFile, 'relPath' | 'slug'>;

@@ -1,12 +1,3 @@
-/** Returns the parent directory of `path`, or "" at the top level. */
-export function getDirectoryPath(path: string): string {
-  return path.slice(0, Math.max(path.lastIndexOf('/'), 0));
-}
-
-export function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
-
 /** Returns the lower-case extension of `path` without its dot, or "". */
 export function getExtension(path: string): string {
   return /\.([a-z][a-z0-9]*)$/i.exec(path)?.[1]?.toLowerCase() ?? '';

@@ -3,6 +3,9 @@ import { foldPath, type LinkLookup } from './linkLookup';
 import type { ImageTarget } from './targets';
 import { isEmbeddedImageUrl, parseUrl } from './urls';
 
+/** The directories, relative to a site's root, that hold the files it serves. */
+const STATIC_DIRECTORIES = ['', 'static', 'public', 'src', '.vuepress/public'];
+
 function resolveRemoteImage(url: string): ImageTarget {
   const host = /^https?:\/*(?:[^/\\?#]*@)?([^/\\?#]+)/.exec(url)?.[1];
   return host === undefined
@@ -15,7 +18,11 @@ function resolveAsset(
   sourcePath: string,
   path: string,
 ): ImageTarget {
-  for (const candidate of listFileCandidates(sourcePath, path)) {
+  for (const candidate of listFileCandidates(
+    sourcePath,
+    path,
+    STATIC_DIRECTORIES,
+  )) {
     const matches = lookup.assetsByPath.findValues(foldPath(candidate));
     const relPath =
       matches.length === 1

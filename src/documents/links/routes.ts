@@ -1,4 +1,4 @@
-import { getBaseName, getDirectoryPath } from './paths';
+import { getBaseName, getDirectoryPath } from '../../utils/paths';
 
 const PAGE_EXTENSION_PATTERN = /\.(mdx?|markdown|html?)$/i;
 

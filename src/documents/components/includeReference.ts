@@ -1,0 +1,79 @@
+import { getDocumentKind } from '../../directories/fileTypes';
+import type { LineRange } from '../dialects/code/lineRanges';
+import { getBaseName } from '../../utils/paths';
+import { getExtension } from '../links/paths';
+import { getStringProp } from '../props';
+import type { ComponentNode } from '../types';
+import { formatScalar, getRenderer, readValue } from './readProps';
+
+/** What an include asks for. */
+export interface IncludeReference {
+  path: string;
+  /** The region or heading after `#`. */
+  sectionName: string | null;
+  lineRange: LineRange | null;
+  /** The info string to show the file with as code, or null to render it. */
+  codeInfo: string | null;
+}
+
+/** `path#section{3,10}` (VitePress), or `path:section` and `path:3:10` (MkDocs). */
+const TARGET_PATTERN =
+  /^(.+?)(?:#([^{]+)|:([a-z][\w-]*))?(?:\{(\d*),(\d*)\}|:(\d*)(?::(\d*))?)?$/i;
+
+/** Longer than any path; bounds the backtracking of `TARGET_PATTERN`. */
+const MAX_TARGET_LENGTH = 500;
+
+function readTarget(node: ComponentNode): string {
+  const [child] = node.children;
+  // The source is read, because Markdown would take `__init__.py` as emphasis.
+  const target =
+    formatScalar(readValue(node, 'href')) ??
+    (child?.type === 'paragraph' ? child.content : '');
+  const directory = node.name === 'Snippet' && target ? '/snippets/' : '';
+  return directory + target.trim().slice(0, MAX_TARGET_LENGTH);
+}
+
+function createCodeInfo(node: ComponentNode, path: string): string | null {
+  const extension = getExtension(path);
+  const language = getStringProp(node, 'lang');
+  const isCode =
+    language !== undefined ||
+    getStringProp(node, 'codeFile') !== undefined ||
+    getDocumentKind(path) === null;
+  if (!isCode) {
+    return null;
+  }
+  // VitePress writes a language inside the braces: `{1,3 ts}`.
+  const meta = (getStringProp(node, 'meta') ?? '').replace(
+    /^\{([\d,-]*)[^}]*\}/,
+    '{$1}',
+  );
+  const defaultTitle = `title="${getBaseName(path)}"`;
+  return `${language ?? (extension || 'text')} ${defaultTitle} ${meta}`;
+}
+
+/** Returns null when `node` is not an include, or names no file. */
+export function readIncludeReference(
+  node: ComponentNode,
+): IncludeReference | null {
+  const match =
+    getRenderer(node) === 'include' && TARGET_PATTERN.exec(readTarget(node));
+  if (!match) {
+    return null;
+  }
+  const [, path = '', anchor, section] = match;
+  const first = match[4] ?? match[6];
+  const last = match[5] ?? match[7];
+  return {
+    path,
+    sectionName: anchor ?? section ?? null,
+    lineRange:
+      first === undefined
+        ? null
+        : {
+            first: Math.max(Number(first), 1),
+            last: last ? Number(last) : Infinity,
+          },
+    codeInfo: createCodeInfo(node, path),
+  };
+}

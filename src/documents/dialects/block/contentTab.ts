@@ -1,0 +1,24 @@
+import type { StateBlock } from 'markdown-it';
+import { createProps } from '../../props';
+import { DIALECT_ELEMENTS } from '../elementNames';
+import { pushIndentedElement } from './indentedBody';
+import { matchLine } from './lines';
+
+const MARKER_PATTERN = /^===([!+]{0,2}) +(["'])(.*)\2$/;
+
+/** MkDocs' `=== "Label"`. `===+` selects the tab. */
+export function parseContentTab(
+  state: StateBlock,
+  startLine: number,
+  endLine: number,
+  isSilent: boolean,
+): boolean {
+  const match = matchLine(state, startLine, '=', MARKER_PATTERN);
+  if (!match || isSilent) {
+    return match !== null;
+  }
+  const [, flags = '', , label = ''] = match;
+  const props = createProps({ label, default: flags.includes('+') });
+  pushIndentedElement(state, DIALECT_ELEMENTS.tab, props, startLine, endLine);
+  return true;
+}

@@ -1,0 +1,30 @@
+import { getStringProp } from '../props';
+import type { BlockNode } from '../types';
+import { DIALECT_ELEMENTS } from './elementNames';
+
+const { codeGroup, slashBlock, tab, tabs } = DIALECT_ELEMENTS;
+
+/** Fumadocs' fence option. */
+const TAB_OPTION_PATTERN = /\btab=["']/;
+
+/** Returns the name of the element that wraps `node` and its like neighbours. */
+export function getGroupName(node: BlockNode): string | null {
+  if (node.type === 'code') {
+    return TAB_OPTION_PATTERN.test(node.info) ? codeGroup : null;
+  }
+  if (node.type !== 'component') {
+    return null;
+  }
+  switch (node.name) {
+    case tab:
+      return tabs;
+    case slashBlock:
+      return getStringProp(node, 'type') === 'tab' ? tabs : null;
+    case 'include':
+      return TAB_OPTION_PATTERN.test(getStringProp(node, 'meta') ?? '')
+        ? codeGroup
+        : null;
+    default:
+      return null;
+  }
+}
