@@ -108,9 +108,7 @@ export class BlockStack {
 
   private getGroupName(node: BlockNode): string | null {
     const canBeGrouped = node.type === 'code' || node.type === 'component';
-    return canBeGrouped && node.origin.hasDialects
-      ? getGroupName(node, this.parent)
-      : null;
+    return canBeGrouped && node.origin.hasDialects ? getGroupName(node) : null;
   }
 
   /** Opens the row, cell, item or dialect group that `node` needs around it. */
