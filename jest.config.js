@@ -13,7 +13,7 @@ const transformedPackages = [
   'is-(alphabetical|alphanumerical|decimal|hexadecimal|plain-obj)',
   'bail|ccount|devlop|fault|github-slugger|longest-streak|lowlight|trough',
   'decode-named-character-reference|escape-string-regexp|markdown-table',
-  'unified|yaml|zwitch',
+  'markdown-it-emoji|unified|yaml|zwitch',
 ];
 
 const sharedConfig = {
