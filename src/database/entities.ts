@@ -42,6 +42,8 @@ export interface DocumentFile extends DocumentMetadata {
   lineCount: number | null;
   /** The time of the last read, or null when the file changed after it. */
   indexedAt: number | null;
+  /** The time of the scan that first listed the file. */
+  createdAt: number;
 }
 
 export interface ReadingPosition {
@@ -49,4 +51,10 @@ export interface ReadingPosition {
   relPath: string;
   line: number;
   updatedAt: number;
+}
+
+/** An image or a navigation file. The tree hides it. */
+export interface AssetFile {
+  relPath: string;
+  modifiedAt: number | null;
 }

@@ -1,0 +1,85 @@
+import type { SqlDatabase } from '../services/sql';
+import { NOTES_SCHEMA } from './notesSchema';
+
+/**
+ * `MIGRATIONS[n]` upgrades schema version n to n + 1. A released migration never
+ * changes: append one, and add a fixture of its version to test/fixtures.
+ */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    `CREATE TABLE folders (
+      id TEXT PRIMARY KEY DEFAULT (lower(hex(randomblob(16)))),
+      name TEXT NOT NULL,
+      bookmark TEXT NOT NULL,
+      rootPath TEXT NOT NULL UNIQUE,
+      fileCount INTEGER NOT NULL DEFAULT 0,
+      lastOpenedAt INTEGER NOT NULL,
+      scanState TEXT NOT NULL DEFAULT 'idle',
+      scanError TEXT,
+      sortOrder TEXT NOT NULL DEFAULT 'name'
+    )`,
+    `CREATE TABLE documents (
+      id TEXT PRIMARY KEY DEFAULT (lower(hex(randomblob(16)))),
+      folderId TEXT NOT NULL REFERENCES folders (id) ON DELETE CASCADE,
+      relPath TEXT NOT NULL,
+      kind TEXT NOT NULL,
+      sizeBytes INTEGER NOT NULL,
+      modifiedAt INTEGER,
+      isLocal INTEGER NOT NULL,
+      contentHash TEXT,
+      lineCount INTEGER,
+      indexedAt INTEGER,
+      createdAt INTEGER NOT NULL,
+      title TEXT,
+      slug TEXT,
+      sidebarPosition REAL,
+      UNIQUE (folderId, relPath)
+    )`,
+    `CREATE TABLE assets (
+      folderId TEXT NOT NULL REFERENCES folders (id) ON DELETE CASCADE,
+      relPath TEXT NOT NULL,
+      modifiedAt INTEGER,
+      PRIMARY KEY (folderId, relPath)
+    ) WITHOUT ROWID`,
+    `CREATE TABLE readingPositions (
+      folderId TEXT NOT NULL REFERENCES folders (id) ON DELETE CASCADE,
+      relPath TEXT NOT NULL,
+      line INTEGER NOT NULL,
+      updatedAt INTEGER NOT NULL,
+      PRIMARY KEY (folderId, relPath)
+    ) WITHOUT ROWID`,
+    `CREATE TABLE settings (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      json TEXT NOT NULL
+    )`,
+    ...NOTES_SCHEMA,
+  ],
+];
+
+/** The database was written by a later release, and must not be changed. */
+export class SchemaVersionError extends Error {}
+
+/** Applies each pending migration and its version number in one transaction. */
+export async function migrateDatabase(
+  database: SqlDatabase,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  const [row] = await database.execute<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > migrations.length) {
+    throw new SchemaVersionError(
+      `user_version ${storedVersion} exceeds the supported version ${migrations.length}`,
+    );
+  }
+  for (const [version, statements] of migrations.entries()) {
+    if (version >= storedVersion) {
+      await database.executeBatch(
+        [...statements, `PRAGMA user_version = ${version + 1}`].map(sql => ({
+          sql,
+        })),
+      );
+    }
+  }
+}
