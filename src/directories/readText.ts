@@ -1,0 +1,34 @@
+import { normalizeText } from '../documents/normalizeText';
+import { FolderAccessError, type FolderAccess } from '../services/folderAccess';
+
+export const MEGABYTE = 1024 * 1024;
+/** A larger document opens in Source mode only. */
+export const MAX_RENDERED_BYTES = 2 * MEGABYTE;
+/** A larger file is not read. */
+export const MAX_FILE_BYTES = 20 * MEGABYTE;
+
+export class FileTooLargeError extends Error {
+  readonly sizeBytes: number;
+
+  constructor(relPath: string, sizeBytes: number) {
+    super(`sizeBytes ${sizeBytes} of "${relPath}" exceeds ${MAX_FILE_BYTES}`);
+    this.sizeBytes = sizeBytes;
+  }
+}
+
+/** Reads and normalises a text file. Rejects with `FolderAccessError` or `FileTooLargeError`. */
+export async function readText(
+  folderAccess: Pick<FolderAccess, 'read'>,
+  bookmark: string,
+  { relPath, sizeBytes }: { relPath: string; sizeBytes: number },
+): Promise<string> {
+  if (sizeBytes > MAX_FILE_BYTES) {
+    throw new FileTooLargeError(relPath, sizeBytes);
+  }
+  const text = await folderAccess.read(bookmark, relPath);
+  // NUL is valid UTF-8, but only binary files and UTF-16 contain it.
+  if (text.includes('\0')) {
+    throw new FolderAccessError('INVALID_ENCODING', relPath);
+  }
+  return normalizeText(text);
+}
