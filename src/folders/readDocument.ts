@@ -1,0 +1,68 @@
+import { queryKeys } from '../context/queryClient';
+import { findDocument, updateDocumentContents } from '../database/documents';
+import type { DocumentFile } from '../database/entities';
+import { getFolder } from '../database/folders';
+import { readText } from '../directories/readText';
+import { FolderAccessError } from '../services/folderAccess';
+import { markFolderFailed } from './markFolderFailed';
+import type { Library } from './openLibrary';
+import { describeContent, reanchorNotes } from './recordContent';
+
+export interface FileText {
+  /** Normalised: no byte order mark, and LF line endings. */
+  text: string;
+  sizeBytes: number;
+}
+
+/** Reads a text file as it is now. Rejects like `readText`. */
+export async function readFolderFile(
+  library: Library,
+  folderId: string,
+  relPath: string,
+): Promise<FileText> {
+  const { folderAccess } = library.services;
+  const { bookmark } = await getFolder(library.database, folderId);
+  try {
+    const { sizeBytes } = await folderAccess.stat(bookmark, relPath);
+    const text = await readText(folderAccess, bookmark, { relPath, sizeBytes });
+    // A provider reports no size, or a placeholder's, before the download.
+    return { text, sizeBytes: Math.max(sizeBytes, text.length) };
+  } catch (error) {
+    if (error instanceof FolderAccessError && error.code === 'ACCESS_LOST') {
+      await markFolderFailed(library, folderId, error);
+    }
+    throw error;
+  }
+}
+
+/**
+ * Brings a document's notes, row and search entry in step with `text`, which
+ * was just read. Resolves to undefined for a path that the scan did not list.
+ */
+export async function recordDocumentText(
+  library: Library,
+  folderId: string,
+  relPath: string,
+  text: string,
+): Promise<DocumentFile | undefined> {
+  const { database, searchIndex, queryClient, folderSync } = library;
+  const stored = await findDocument(database, folderId, relPath);
+  if (!stored) {
+    return undefined;
+  }
+  const document = await describeContent(library, stored, text);
+  await reanchorNotes(library, document, text);
+  const { contentHash } = document;
+  if (contentHash !== stored.contentHash || !stored.isLocal) {
+    await updateDocumentContents(database, [document]);
+    void queryClient.invalidateQueries({
+      queryKey: queryKeys.folderFiles(folderId),
+    });
+    searchIndex.writeDocuments(folderId, [{ relPath, contentHash, text }]).then(
+      () => folderSync.notifyIndexChange(folderId),
+      // The next rescan sees that the indexed hash differs, and writes it again.
+      () => undefined,
+    );
+  }
+  return document;
+}
