@@ -1,0 +1,110 @@
+import { useMemo } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton';
+import { useCopyText } from '../../context/useCopyText';
+import { getCodeModel } from '../../documents/dialects/code/getCodeModel';
+import { createStyleHook, space } from '../../theme';
+import DocumentText from '../inline/DocumentText';
+import { useTextStyle } from '../inline/useTextStyle';
+import { getInnerPassage } from '../rows/findRow';
+import type { RowOfType } from '../rows/types';
+import { layOutCodeChunk } from './codeLayout';
+import CodeLineView from './CodeLineView';
+import { BOX_PADDING } from './frameLayout';
+import SyncedScrollView from './SyncedScrollView';
+import TabBar from './TabBar';
+import { useBoxEdges } from './useBoxEdges';
+
+interface CodeBlockProps {
+  row: RowOfType<'code'>;
+}
+
+// The advance of every JetBrains Mono glyph, in font sizes.
+const CHARACTER_WIDTH_RATIO = 0.6;
+
+export default function CodeBlock({ row }: CodeBlockProps) {
+  const styles = useStyles();
+  const copyText = useCopyText();
+  const textStyle = useTextStyle('code');
+  const { node, chunk, tabs } = row;
+  const edges = useBoxEdges(chunk.isFirst, chunk.isLast);
+  const model = getCodeModel(node);
+  const { lines, columnCount } = useMemo(
+    () => layOutCodeChunk(model, chunk),
+    [model, chunk],
+  );
+  // Equal widths let the chunks of a fence scroll by the same distance.
+  const characterWidth =
+    textStyle.fontSize * PixelRatio.getFontScale() * CHARACTER_WIDTH_RATIO;
+  const gutterLength = lines[0]?.gutterText.length ?? 0;
+  const minWidth =
+    (gutterLength + columnCount) * characterWidth + 2 * BOX_PADDING;
+
+  return (
+    <View style={[edges, styles.block]}>
+      {chunk.isFirst && (
+        <View style={[styles.header, tabs && styles.tabHeader]}>
+          {tabs ? (
+            <TabBar tabs={tabs} />
+          ) : (
+            <DocumentText
+              variant={model.title ? 'label' : 'caption'}
+              style={styles.title}
+            >
+              {model.title ?? model.language}
+            </DocumentText>
+          )}
+          <View style={!tabs && styles.compactButton}>
+            <IconButton
+              icon="copy"
+              label="Copy code"
+              color="onSurfaceVariant"
+              size={17}
+              onPress={() =>
+                copyText(model.lines.map(line => line.text).join('\n'))
+              }
+            />
+          </View>
+        </View>
+      )}
+      <SyncedScrollView chunk={chunk}>
+        <View
+          style={[
+            { minWidth },
+            chunk.isFirst && styles.firstChunk,
+            chunk.isLast && styles.lastChunk,
+          ]}
+        >
+          {lines.map(({ sourceLine, tokens, mark, gutterText }, index) => (
+            <CodeLineView
+              key={index}
+              passage={getInnerPassage(row, sourceLine)}
+              {...{ tokens, mark, gutterText, textStyle }}
+            />
+          ))}
+        </View>
+      </SyncedScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    block: {
+      overflow: 'hidden',
+      backgroundColor: colors.codeBackground,
+    },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: BOX_PADDING,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.outlineVariant,
+    },
+    tabHeader: { paddingLeft: space.xs },
+    title: { flex: 1, paddingVertical: space.xs },
+    compactButton: { marginVertical: -space.xs },
+    firstChunk: { paddingTop: 10 },
+    lastChunk: { paddingBottom: space.md },
+  }),
+);

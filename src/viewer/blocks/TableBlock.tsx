@@ -1,0 +1,94 @@
+import { useContext, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { BlockNode } from '../../documents/types';
+import { createStyleHook, space } from '../../theme';
+import { ColumnWidthContext } from '../inline/ColumnWidthContext';
+import { useLayoutScale } from '../inline/useTextStyle';
+import { getInnerPassage } from '../rows/findRow';
+import type { RowOfType } from '../rows/types';
+import CellContent from './CellContent';
+import { CELL_PADDING, getCellWidths, getColumnWidths } from './columnWidths';
+import PassageView from './PassageView';
+import SyncedScrollView from './SyncedScrollView';
+import { useBoxEdges } from './useBoxEdges';
+
+interface TableBlockProps {
+  row: RowOfType<'table'>;
+}
+
+const BORDER_WIDTH = 1;
+
+function isHeaderCell(cell: BlockNode): boolean {
+  return cell.type === 'tableCell' && cell.isHeader;
+}
+
+export default function TableBlock({ row }: TableBlockProps) {
+  const styles = useStyles();
+  const layoutScale = useLayoutScale();
+  const availableWidth = useContext(ColumnWidthContext) - 2 * BORDER_WIDTH;
+  const { node, chunk } = row;
+  const edges = useBoxEdges(chunk.isFirst, chunk.isLast);
+  const columnWidths = useMemo(
+    () => getColumnWidths(row.node, availableWidth, layoutScale),
+    [row, availableWidth, layoutScale],
+  );
+
+  function renderCells(tableRow: BlockNode) {
+    const cellWidths = getCellWidths(tableRow, columnWidths);
+    return tableRow.children.map((cell, index) => {
+      const width = cellWidths[index] ?? 0;
+      return (
+        <View key={index} role="cell" style={[styles.cell, { width }]}>
+          <ColumnWidthContext value={width - 2 * CELL_PADDING}>
+            <CellContent
+              blocks={cell.children}
+              variant={isHeaderCell(cell) ? 'headerCell' : 'cell'}
+              alignment={cell.type === 'tableCell' ? cell.alignment : null}
+            />
+          </ColumnWidthContext>
+        </View>
+      );
+    });
+  }
+
+  return (
+    <View role="table" style={[edges, styles.table]}>
+      <SyncedScrollView chunk={chunk}>
+        {node.children
+          .slice(chunk.startIndex, chunk.endIndex)
+          .map((tableRow, index) => (
+            <PassageView
+              key={index}
+              passage={getInnerPassage(
+                row,
+                tableRow.startLine,
+                tableRow.endLine,
+              )}
+              isFlush
+              style={[
+                styles.row,
+                chunk.startIndex + index > 0 && styles.dividedRow,
+                tableRow.children.every(isHeaderCell) && styles.headerRow,
+              ]}
+            >
+              {renderCells(tableRow)}
+            </PassageView>
+          ))}
+      </SyncedScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    table: { overflow: 'hidden' },
+    row: { flexDirection: 'row' },
+    dividedRow: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
+    headerRow: { backgroundColor: colors.surfaceVariant },
+    cell: {
+      gap: space.xs,
+      paddingHorizontal: CELL_PADDING,
+      paddingVertical: 9,
+    },
+  }),
+);

@@ -1,0 +1,28 @@
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import type { Tone } from '../../documents/components/models';
+import { useTheme } from '../../theme';
+import { toneAppearances } from '../inline/toneAppearances';
+import { useLayoutScale, useTextStyle } from '../inline/useTextStyle';
+import { getMarkerScale } from './frameLayout';
+
+interface ToneIconProps {
+  tone: Tone;
+}
+
+const ICON_SIZE = 18;
+
+/** A callout's icon, centred on the first line of its title. */
+export default function ToneIcon({ tone }: ToneIconProps) {
+  const { colors } = useTheme();
+  const { Glyph, color } = toneAppearances[tone];
+  const size = ICON_SIZE * getMarkerScale(useLayoutScale());
+  const height =
+    useTextStyle('compactTitle').lineHeight * PixelRatio.getFontScale();
+  return (
+    <View aria-hidden style={[styles.line, { height }]}>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { justifyContent: 'center' } });

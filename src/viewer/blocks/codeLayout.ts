@@ -1,0 +1,64 @@
+import type {
+  CodeLine,
+  CodeModel,
+} from '../../documents/dialects/code/getCodeModel';
+import { highlightLines, type CodeToken } from '../highlight/highlightLines';
+import type { Chunk } from '../rows/types';
+import { CODE_CHUNK_SIZE } from '../rows/writeLeaves';
+
+// A native text view cannot be arbitrarily wide. Copy and Source have the rest.
+const MAX_VISIBLE_LENGTH = 1000;
+// A comment or string keeps its colour across the chunks of one window.
+const WINDOW_LINE_COUNT = 4 * CODE_CHUNK_SIZE;
+const TAB_REPLACEMENT = '    ';
+
+const diffSigns = { added: '+', removed: '-', highlighted: ' ' };
+
+export interface CodeChunkLayout {
+  lines: (CodeLine & { tokens: CodeToken[]; gutterText: string })[];
+  /** The length of the longest line in or near the chunk. */
+  columnCount: number;
+}
+
+function getVisibleText({ text }: CodeLine): string {
+  const visibleText = text
+    .slice(0, MAX_VISIBLE_LENGTH)
+    .replace(/\t/g, TAB_REPLACEMENT);
+  return text.length > MAX_VISIBLE_LENGTH
+    ? `${visibleText} … (continues in Source)`
+    : visibleText;
+}
+
+export function layOutCodeChunk(
+  { lines, language, firstLineNumber }: CodeModel,
+  { startIndex, endIndex }: Chunk,
+): CodeChunkLayout {
+  const windowStart = startIndex - (startIndex % WINDOW_LINE_COUNT);
+  const windowLines = lines.slice(windowStart, windowStart + WINDOW_LINE_COUNT);
+  const texts = windowLines.map(getVisibleText);
+  const tokenLines = highlightLines(
+    texts.slice(0, endIndex - windowStart),
+    language ?? '',
+  );
+  const hasDiff = windowLines.some(
+    ({ mark }) => mark === 'added' || mark === 'removed',
+  );
+  const digitCount = String((firstLineNumber ?? 0) + lines.length - 1).length;
+
+  function getGutterText({ mark }: CodeLine, index: number): string {
+    const lineNumber =
+      firstLineNumber === null
+        ? ''
+        : `${String(firstLineNumber + index).padStart(digitCount)}  `;
+    return lineNumber + (hasDiff ? `${mark ? diffSigns[mark] : ' '} ` : '');
+  }
+
+  return {
+    columnCount: Math.max(0, ...texts.map(text => text.length)),
+    lines: lines.slice(startIndex, endIndex).map((line, offset) => ({
+      ...line,
+      tokens: tokenLines[startIndex - windowStart + offset] ?? [],
+      gutterText: getGutterText(line, startIndex + offset),
+    })),
+  };
+}

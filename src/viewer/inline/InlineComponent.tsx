@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { getComponentModel } from '../../documents/components/getComponentModel';
+import type { InlineComponentNode } from '../../documents/types';
+import { createStyleHook, fonts, monoFont, useTheme } from '../../theme';
+import { createImageNode } from '../rows/inlineSources';
+import InlineIcon from './InlineIcon';
+import InlineImage from './InlineImage';
+import InlineLink from './InlineLink';
+import { SMALL_SIZE_RATIO } from './inlineStyles';
+import PropText from './PropText';
+import { getBadgeColors } from './toneAppearances';
+import type { ScaledTextStyle } from './useTextStyle';
+
+interface InlineComponentProps {
+  node: InlineComponentNode;
+  base: ScaledTextStyle;
+  children: ReactNode[];
+}
+
+// Nested text ignores padding.
+const PADDING = '\u00a0';
+
+export default function InlineComponent({
+  node,
+  base,
+  children,
+}: InlineComponentProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const showMessage = useSnackbar();
+  const model = getComponentModel(node);
+  const smallSize = { fontSize: base.fontSize * SMALL_SIZE_RATIO };
+
+  switch (model.kind) {
+    case 'icon':
+      return <InlineIcon name={model.name} base={base} />;
+    case 'image':
+      return (
+        <InlineImage node={createImageNode(model)} href={null} base={base} />
+      );
+    case 'link':
+      return (
+        <InlineLink href={model.href}>
+          {children.length > 0 ? children : model.label}
+        </InlineLink>
+      );
+    case 'badge': {
+      const { color, fill } = getBadgeColors(model.tone);
+      const tint = { color: colors[color], backgroundColor: colors[fill] };
+      return (
+        <Text style={[styles.badge, smallSize, tint]}>
+          {PADDING + model.label + PADDING}
+        </Text>
+      );
+    }
+    case 'tooltip':
+      return (
+        <Text
+          role="button"
+          accessibilityHint={model.tip}
+          onPress={() => showMessage(model.tip)}
+          style={styles.tooltip}
+        >
+          {children}
+        </Text>
+      );
+    case 'placeholder':
+      return (
+        <>
+          <Text style={[styles.placeholder, smallSize]}>
+            {PADDING}
+            <Text>
+              Component: <Text style={styles.tag}>{`<${model.tag}>`}</Text>
+            </Text>
+            {model.props.map((prop, index) => (
+              <Text key={index} style={monoFont}>
+                {' '}
+                <PropText {...prop} />
+              </Text>
+            ))}
+            {PADDING}
+          </Text>
+          {children.length > 0 && ' '}
+          {children}
+        </>
+      );
+    default:
+      return children;
+  }
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    badge: { fontFamily: fonts.semibold, fontStyle: 'normal' },
+    tooltip: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+    placeholder: {
+      fontFamily: fonts.medium,
+      fontStyle: 'normal',
+      color: colors.onSurfaceVariant,
+      backgroundColor: colors.surfaceVariant,
+    },
+    tag: { ...monoFont, color: colors.onSurface },
+  }),
+);

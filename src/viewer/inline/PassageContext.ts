@@ -1,0 +1,39 @@
+import { createContext } from 'react';
+import type { AccessibilityActionEvent } from 'react-native';
+import { useRequiredContext } from '../../context/useRequiredContext';
+import type { Passage } from '../rows/marks';
+import { useRenderEnvironment } from '../rows/RenderContext';
+
+export const PassageContext = createContext<Passage | null>(null);
+
+/** The smallest passage around the component. */
+export function usePassage(): Passage {
+  return useRequiredContext(PassageContext, 'PassageContext');
+}
+
+const selectActions = [{ name: 'select', label: 'Select passage' }];
+
+/** The gestures of a passage, for it and for the controls inside it. */
+export function usePassageActions(passage: Passage) {
+  const { marks, onLinkPress, onPassageLongPress, onPassagePress } =
+    useRenderEnvironment();
+  const selectPassage = () => onPassageLongPress(passage);
+  const accessibilityProps = {
+    accessibilityActions: selectActions,
+    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) => {
+      if (nativeEvent.actionName === 'select') {
+        selectPassage();
+      }
+    },
+  };
+  return {
+    selectPassage,
+    accessibilityProps,
+    extendSelection: () => onPassagePress(passage),
+    /** During a selection, a tap on a link extends the selection instead. */
+    followLink: (href: string) =>
+      marks.getState().selection
+        ? onPassagePress(passage)
+        : onLinkPress(href, passage),
+  };
+}

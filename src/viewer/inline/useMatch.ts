@@ -1,0 +1,13 @@
+import { useShallow } from 'zustand/react/shallow';
+import { getCurrentMatchIndex, type FileRange } from '../rows/marks';
+import { useMarks } from '../rows/RenderContext';
+
+/** Moving the current match re-renders only the passages that it leaves and enters. */
+export function useMatch(range: FileRange) {
+  return useMarks(
+    useShallow(marks => ({
+      matcher: marks.match?.matcher ?? null,
+      currentIndex: getCurrentMatchIndex(marks, range),
+    })),
+  );
+}

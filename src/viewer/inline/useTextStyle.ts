@@ -1,0 +1,40 @@
+import { PixelRatio, type TextStyle } from 'react-native';
+import { fonts, monoFont, useTheme, type ColorRole } from '../../theme';
+import { useRenderEnvironment } from '../rows/RenderContext';
+import { textVariants, type TextVariant } from './textVariants';
+
+export interface ScaledTextStyle extends TextStyle {
+  fontSize: number;
+  lineHeight: number;
+  fontFamily: string;
+  color: string;
+}
+
+// Large text grows less, as in the platforms' own font scaling, so that a word
+// of a title still fits a narrow column.
+const MAX_LINEARLY_SCALED_SIZE = 18;
+
+export function useTextStyle(
+  variant: TextVariant,
+  colorRole?: ColorRole,
+): ScaledTextStyle {
+  const { colors } = useTheme();
+  const { textScale } = useRenderEnvironment();
+  const { fontSize, lineHeight, fontFamily, color } = textVariants[variant];
+  const scaledSize =
+    fontSize + (textScale - 1) * Math.min(fontSize, MAX_LINEARLY_SCALED_SIZE);
+  const isMono = fontFamily === fonts.mono || fontFamily === fonts.monoSemibold;
+  return {
+    fontSize: scaledSize,
+    // A whole number leaves no seam between the rows of one frame.
+    lineHeight: Math.round((lineHeight * scaledSize) / fontSize),
+    fontFamily,
+    fontVariant: isMono ? monoFont.fontVariant : undefined,
+    color: colors[colorRole ?? color],
+  };
+}
+
+/** The factor for a size that follows the text, but is not itself a text size. */
+export function useLayoutScale(): number {
+  return useRenderEnvironment().textScale * PixelRatio.getFontScale();
+}

@@ -1,0 +1,107 @@
+import type { PartialMap } from '../../documents/partials/types';
+import type { Alignment, BlockNode } from '../../documents/types';
+import type { TextVariant } from '../inline/textVariants';
+import type { Choices } from './choices';
+import { getRowGap } from './getRowGap';
+import type { Frame, FrameContent, Row, RowContent } from './types';
+
+/** What a block inherits from its ancestors. */
+export interface Scope {
+  blockIndex: number;
+  relPath: string;
+  /** The line of the outermost including tag, or null outside a partial. */
+  includeLine: number | null;
+  frames: readonly Frame[];
+  variant: TextVariant;
+  alignment: Alignment | null;
+}
+
+/** The identity and the source lines of a row. */
+export type RowSpan = Pick<BlockNode, 'key' | 'startLine' | 'endLine'>;
+
+export function addFrame(
+  scope: Scope,
+  key: string,
+  frame: FrameContent,
+  variant = scope.variant,
+): Scope {
+  return { ...scope, variant, frames: [...scope.frames, { ...frame, key }] };
+}
+
+function countSharedFrames(first: readonly Frame[], second: readonly Frame[]) {
+  let count = 0;
+  while (count < first.length && first[count]?.key === second[count]?.key) {
+    count++;
+  }
+  return count;
+}
+
+/** Appends rows to `rows`, and relates each to the row before it. */
+export class RowWriter {
+  constructor(
+    readonly rows: Row[],
+    readonly choices: Choices,
+    readonly partials: PartialMap,
+    /** `rows` already holds the rows before this line of the open file. */
+    readonly resumeLine: number,
+  ) {}
+
+  isWritten(line: number, scope: Scope): boolean {
+    return (scope.includeLine ?? line) < this.resumeLine;
+  }
+
+  writeRow(content: RowContent, span: RowSpan, scope: Scope): void {
+    const { key, startLine, endLine } = span;
+    if (this.isWritten(startLine, scope)) {
+      return;
+    }
+    const { blockIndex, relPath, includeLine, frames } = scope;
+    const previousRow = this.rows[this.rows.length - 1];
+    const sharedCount = countSharedFrames(frames, previousRow?.frames ?? []);
+    if (previousRow) {
+      this.updateLastRow('nextSharedCount', sharedCount);
+    }
+    const hostLine = includeLine ?? startLine;
+    const isSameFile = previousRow?.passage.relPath === relPath;
+    this.rows.push({
+      ...content,
+      key,
+      passage: { relPath, startLine, endLine, hostLine },
+      isInPartial: includeLine !== null,
+      blockIndex,
+      frames,
+      previousSharedCount: sharedCount,
+      nextSharedCount: 0,
+      gap: getRowGap(previousRow, content, frames, sharedCount),
+      markerStartLine: isSameFile
+        ? previousRow.coveredEndLine + 1
+        : previousRow
+          ? startLine
+          : 1,
+      coveredEndLine: endLine,
+    });
+  }
+
+  /** Records that the lines up to `endLine` are in a closed tab or disclosure. */
+  skipClosedLines(endLine: number, scope: Scope): void {
+    const lastRow = this.rows[this.rows.length - 1];
+    if (
+      lastRow?.passage.relPath === scope.relPath &&
+      lastRow.coveredEndLine < endLine
+    ) {
+      this.updateLastRow('coveredEndLine', endLine);
+    }
+  }
+
+  /** Replaces the row, because a mounted row re-renders only for a new object. */
+  private updateLastRow(
+    field: 'nextSharedCount' | 'coveredEndLine',
+    value: number,
+  ): void {
+    const lastIndex = this.rows.length - 1;
+    const lastRow = this.rows[lastIndex];
+    if (lastRow && lastRow[field] !== value) {
+      this.rows[lastIndex] = { ...lastRow, [field]: value };
+    }
+  }
+}

@@ -1,0 +1,121 @@
+import type { PartialMap } from '../../documents/partials/types';
+import type { DocumentTree } from '../../documents/types';
+import { findFirstIndex } from '../findFirstIndex';
+import type { Choices } from './choices';
+import { createMarkdownSource, createPlainSource } from './inlineSources';
+import { RowWriter, type Scope } from './RowWriter';
+import type { Row } from './types';
+import { writeBlock } from './writeBlocks';
+import { createParagraph } from './writeLeaves';
+
+export interface RowInput {
+  document: DocumentTree;
+  partials: PartialMap;
+  choices: Choices;
+  /** The rows that are already built. They are not modified. */
+  rows: readonly Row[];
+}
+
+// A growing block is rebuilt from its start up to this length, because later
+// lines can change its first rows (column widths, the number of digits).
+const MAX_REBUILT_LINE_COUNT = 500;
+
+function createRootScope(document: DocumentTree, blockIndex: number): Scope {
+  return {
+    blockIndex,
+    relPath: document.origin.relPath,
+    includeLine: null,
+    frames: [],
+    variant: 'body',
+    alignment: null,
+  };
+}
+
+/** Writes the title and description, unless the page starts with its own title. */
+function writeFrontMatter(writer: RowWriter, document: DocumentTree) {
+  const { title, description } = document.frontMatter;
+  const [firstBlock] = document.children;
+  if (
+    (typeof title !== 'string' && typeof title !== 'number') ||
+    (firstBlock?.type === 'heading' && firstBlock.level === 1)
+  ) {
+    return;
+  }
+  const scope = createRootScope(document, -1);
+  const lines = { startLine: 1, endLine: document.frontMatterLineCount };
+  const source = createPlainSource(String(title));
+  writer.writeRow(
+    { type: 'heading', source, variant: 'heading1', alignment: null },
+    { key: 'title', ...lines },
+    scope,
+  );
+  if (typeof description === 'string' && description.trim() !== '') {
+    const lead = createMarkdownSource(description.trim(), document.origin);
+    writer.writeRow(
+      createParagraph(lead, { ...scope, variant: 'lead' }),
+      { key: 'description', ...lines },
+      scope,
+    );
+  }
+}
+
+function findFirstRowIndex(rows: readonly Row[], line: number): number {
+  return findFirstIndex(rows, row => row.passage.hostLine >= line);
+}
+
+/** Returns the first line whose row can differ after a change at `changedLine`. */
+function findResumeLine({ document, rows }: RowInput, changedLine: number) {
+  const blocks = document.children;
+  const blockIndex = findFirstIndex(
+    blocks,
+    block => block.endLine >= changedLine,
+  );
+  const blockLine = blocks[blockIndex]?.startLine ?? changedLine;
+  if (changedLine - blockLine <= MAX_REBUILT_LINE_COUNT) {
+    return blockIndex === 0 ? 1 : Math.min(blockLine, changedLine);
+  }
+  const lastRow = rows[findFirstRowIndex(rows, changedLine) - 1];
+  // The tab bar lists every tab, so a tab group is always rebuilt whole.
+  const tabsFrame = lastRow?.frames.find(frame => frame.type === 'tabs');
+  return tabsFrame?.hostLine ?? lastRow?.passage.hostLine ?? 1;
+}
+
+/** Returns the rows after the tree changed from `changedLine` on. */
+export function buildRows(input: RowInput, changedLine: number): Row[] {
+  const { document, partials, choices, rows } = input;
+  const resumeLine = findResumeLine(input, changedLine);
+  const keptRows = rows.slice(0, findFirstRowIndex(rows, resumeLine));
+  const writer = new RowWriter(keptRows, choices, partials, resumeLine);
+  writeFrontMatter(writer, document);
+  const firstIndex = findFirstIndex(
+    document.children,
+    block => block.endLine >= resumeLine,
+  );
+  document.children.slice(firstIndex).forEach((block, offset) => {
+    writeBlock(writer, block, createRootScope(document, firstIndex + offset));
+  });
+  return writer.rows;
+}
+
+/** Rebuilds each top-level block that has a row for which `isOutdated` is true. */
+export function rebuildBlocks(
+  { document, partials, choices, rows }: RowInput,
+  isOutdated: (row: Row) => boolean,
+): Row[] {
+  const blockIndexes = new Set(
+    rows.filter(isOutdated).map(row => row.blockIndex),
+  );
+  const writer = new RowWriter([], choices, partials, 1);
+  let previousIndex = -1;
+  for (const row of rows) {
+    const { blockIndex } = row;
+    const block = blockIndexes.has(blockIndex) && document.children[blockIndex];
+    if (!block) {
+      writer.rows.push(row);
+    } else if (blockIndex !== previousIndex) {
+      writeBlock(writer, block, createRootScope(document, blockIndex));
+    }
+    previousIndex = blockIndex;
+  }
+  return writer.rows;
+}

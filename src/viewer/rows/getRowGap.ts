@@ -1,0 +1,69 @@
+import { space } from '../../theme';
+import type { Frame, Row, RowContent } from './types';
+
+const LIST_ITEM_GAP = 6;
+const MAJOR_HEADING_GAP = 28;
+
+const titleRowTypes = new Set<Row['type']>([
+  'calloutTitle',
+  'disclosure',
+  'entry',
+  'label',
+]);
+
+function getSiblingFrameGap({ type }: Frame): number | undefined {
+  switch (type) {
+    case 'listItem':
+      return LIST_ITEM_GAP;
+    case 'step':
+    case 'footnote':
+      return 0;
+    case 'disclosure':
+      return space.sm;
+    default:
+      return undefined;
+  }
+}
+
+function getGapBelowTitle(previousRow: Row, content: RowContent) {
+  const isStepTitle =
+    previousRow.type === 'heading' && previousRow.variant === 'title';
+  if (isStepTitle || titleRowTypes.has(previousRow.type)) {
+    return content.type === 'paragraph' ? space.xs : space.sm;
+  }
+  return previousRow.type === 'heading' ? space.md : undefined;
+}
+
+/** Returns the space between `previousRow` and a row with `content` in `frames`. */
+export function getRowGap(
+  previousRow: Row | undefined,
+  content: RowContent,
+  frames: readonly Frame[],
+  sharedCount: number,
+): number {
+  if (!previousRow) {
+    return space.lg;
+  }
+  if ('chunk' in content && !content.chunk.isFirst) {
+    return 0;
+  }
+  const openedFrame = frames[sharedCount];
+  const closedFrame = previousRow.frames[sharedCount];
+  const defaultGap = sharedCount > 0 ? space.md : space.lg;
+  if (openedFrame && openedFrame.type === closedFrame?.type) {
+    return getSiblingFrameGap(openedFrame) ?? defaultGap;
+  }
+  if (
+    openedFrame?.type === 'listItem' &&
+    frames[sharedCount - 1]?.type === 'listItem'
+  ) {
+    return LIST_ITEM_GAP;
+  }
+  const titleGap = closedFrame
+    ? undefined
+    : getGapBelowTitle(previousRow, content);
+  if (titleGap === undefined && content.type === 'heading' && !openedFrame) {
+    return sharedCount > 0 ? space.lg : MAJOR_HEADING_GAP;
+  }
+  return titleGap ?? defaultGap;
+}

@@ -1,0 +1,163 @@
+import type { Tone } from '../../documents/components/models';
+import type {
+  AlertKind,
+  AlertNode,
+  Alignment,
+  BlockNode,
+  HtmlNode,
+  ListNode,
+} from '../../documents/types';
+import { findFirstIndex } from '../findFirstIndex';
+import { getHeadingVariant } from '../inline/textVariants';
+import { createMarkdownSource, createPlainSource } from './inlineSources';
+import { addFrame, type RowWriter, type Scope } from './RowWriter';
+import { writeComponent } from './writeComponent';
+import { writeCallout, writeDisclosure } from './writeContainers';
+import { createParagraph, writeCode, writeTable } from './writeLeaves';
+
+const alerts: Record<AlertKind, { tone: Tone; title: string }> = {
+  note: { tone: 'note', title: 'Note' },
+  tip: { tone: 'tip', title: 'Tip' },
+  important: { tone: 'important', title: 'Important' },
+  warning: { tone: 'warning', title: 'Warning' },
+  caution: { tone: 'danger', title: 'Caution' },
+};
+
+const alignments: readonly Alignment[] = ['left', 'center', 'right'];
+
+function listUnwrittenBlocks(
+  writer: RowWriter,
+  blocks: readonly BlockNode[],
+  scope: Scope,
+): BlockNode[] {
+  return blocks.slice(
+    findFirstIndex(blocks, block => !writer.isWritten(block.endLine, scope)),
+  );
+}
+
+/** Writes an empty row for a container without content, to show its marker. */
+function writeMarkedBody(writer: RowWriter, node: BlockNode, scope: Scope) {
+  const rowCount = writer.rows.length;
+  writeBlocks(writer, node.children, scope);
+  if (writer.rows.length === rowCount) {
+    writer.writeRow(createParagraph([], scope), node, scope);
+  }
+}
+
+function writeList(writer: RowWriter, list: ListNode, scope: Scope) {
+  const depth = scope.frames.filter(({ type }) => type === 'listItem').length;
+  const digitCount = String(
+    (list.start ?? 0) + list.children.length - 1,
+  ).length;
+  for (const node of listUnwrittenBlocks(writer, list.children, scope)) {
+    if (node.type === 'listItem') {
+      const frame = { type: 'listItem', node, depth, digitCount } as const;
+      writeMarkedBody(writer, node, addFrame(scope, node.key, frame));
+    } else {
+      writeBlock(writer, node, scope);
+    }
+  }
+}
+
+function writeAlert(writer: RowWriter, node: AlertNode, scope: Scope) {
+  const { tone, title } = alerts[node.alertKind];
+  const source = createMarkdownSource(node.title ?? title, node.origin);
+  writeCallout(writer, node, { tone, title: source }, scope);
+}
+
+function writeDetails(writer: RowWriter, node: HtmlNode, scope: Scope) {
+  const [firstChild, ...otherChildren] = node.children;
+  const isSummary =
+    firstChild?.type === 'html' && firstChild.name === 'summary';
+  const [titleBlock, ...summaryBlocks] = isSummary ? firstChild.children : [];
+  const hasTitle =
+    titleBlock?.type === 'paragraph' || titleBlock?.type === 'heading';
+  const disclosure = {
+    title: hasTitle ? titleBlock : createPlainSource('Details'),
+    blocks: hasTitle ? [...summaryBlocks, ...otherChildren] : node.children,
+  };
+  writeDisclosure(writer, node, disclosure, scope);
+}
+
+function getHtmlScope(
+  { key, name, attributes }: HtmlNode,
+  scope: Scope,
+): Scope {
+  switch (name) {
+    case 'dt':
+      return { ...scope, variant: 'title' };
+    case 'dd':
+      return addFrame(scope, key, { type: 'indent' });
+    case 'figcaption':
+    case 'caption':
+      return { ...scope, variant: 'caption', alignment: 'center' };
+    case 'figure':
+    case 'center':
+      return { ...scope, alignment: 'center' };
+    default: {
+      const alignment = alignments.find(value => value === attributes.align);
+      return alignment ? { ...scope, alignment } : scope;
+    }
+  }
+}
+
+export function writeBlock(
+  writer: RowWriter,
+  node: BlockNode,
+  scope: Scope,
+): void {
+  switch (node.type) {
+    case 'paragraph':
+      return writer.writeRow(createParagraph(node, scope), node, scope);
+    case 'heading': {
+      const { alignment } = scope;
+      const variant =
+        scope.variant === 'title' ? 'title' : getHeadingVariant(node.level);
+      const content = { source: node, variant, alignment };
+      return writer.writeRow({ type: 'heading', ...content }, node, scope);
+    }
+    case 'code':
+      return writeCode(writer, node, scope);
+    case 'table':
+      return writeTable(writer, node, scope);
+    case 'math':
+      return writer.writeRow({ type: 'math', node }, node, scope);
+    case 'diagram':
+      return writer.writeRow({ type: 'diagram', node }, node, scope);
+    case 'thematicBreak':
+      return writer.writeRow({ type: 'divider' }, node, scope);
+    case 'list':
+      return writeList(writer, node, scope);
+    case 'alert':
+      return writeAlert(writer, node, scope);
+    case 'component':
+      return writeComponent(writer, node, scope);
+    case 'blockquote': {
+      const quoteScope = addFrame(scope, node.key, { type: 'quote' }, 'quote');
+      return writeBlocks(writer, node.children, quoteScope);
+    }
+    case 'footnote': {
+      const frame = { type: 'footnote', node } as const;
+      const footnoteScope = addFrame(scope, node.key, frame, 'secondary');
+      return writeMarkedBody(writer, node, footnoteScope);
+    }
+    case 'html':
+      return node.name === 'details'
+        ? writeDetails(writer, node, scope)
+        : writeBlocks(writer, node.children, getHtmlScope(node, scope));
+    case 'listItem':
+    case 'tableRow':
+    case 'tableCell':
+      return writeBlocks(writer, node.children, scope);
+  }
+}
+
+export function writeBlocks(
+  writer: RowWriter,
+  blocks: readonly BlockNode[],
+  scope: Scope,
+): void {
+  for (const block of listUnwrittenBlocks(writer, blocks, scope)) {
+    writeBlock(writer, block, scope);
+  }
+}

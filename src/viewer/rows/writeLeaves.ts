@@ -1,0 +1,113 @@
+import type { FileTreeEntry } from '../../documents/components/models';
+import { getCodeModel } from '../../documents/dialects/code/getCodeModel';
+import type { BlockNode, CodeNode, TableNode } from '../../documents/types';
+import type { TextVariant } from '../inline/textVariants';
+import type { RowSpan, RowWriter, Scope } from './RowWriter';
+import type { Chunk, InlineSource, RowContent, TabGroup } from './types';
+
+// A block of up to twice its chunk size stays in one row.
+export const CODE_CHUNK_SIZE = 30;
+const TABLE_CHUNK_SIZE = 12;
+const FILE_TREE_CHUNK_SIZE = 20;
+
+interface ChunkedBlock {
+  span: RowSpan;
+  itemCount: number;
+  chunkSize: number;
+  getItemLine: (index: number) => number | undefined;
+  createContent: (chunk: Chunk) => RowContent;
+}
+
+function writeChunks(writer: RowWriter, block: ChunkedBlock, scope: Scope) {
+  const { span, itemCount, chunkSize, getItemLine, createContent } = block;
+  const step = itemCount > 2 * chunkSize ? chunkSize : 2 * chunkSize;
+  let startLine = span.startLine;
+  for (let index = 0; index === 0 || index < itemCount; index += step) {
+    const endIndex = Math.min(itemCount, index + step);
+    const nextLine = getItemLine(endIndex) ?? span.endLine + 1;
+    const chunk = {
+      blockKey: span.key,
+      startIndex: index,
+      endIndex,
+      isFirst: index === 0,
+      isLast: endIndex === itemCount,
+    };
+    const endLine = Math.max(startLine, nextLine - 1);
+    const key = `${span.key}:${index}`;
+    writer.writeRow(createContent(chunk), { key, startLine, endLine }, scope);
+    startLine = nextLine;
+  }
+}
+
+export function writeCode(
+  writer: RowWriter,
+  node: CodeNode,
+  scope: Scope,
+  tabs: TabGroup | null = null,
+): void {
+  const { lines } = getCodeModel(node);
+  const block: ChunkedBlock = {
+    // The tabs share a key, so that choosing one keeps the tab bar mounted.
+    span: { ...node, key: tabs?.key ?? node.key },
+    itemCount: lines.length,
+    chunkSize: CODE_CHUNK_SIZE,
+    getItemLine: index => lines[index]?.sourceLine,
+    createContent: chunk => ({ type: 'code', node, chunk, tabs }),
+  };
+  writeChunks(writer, block, scope);
+}
+
+export function writeTable(writer: RowWriter, node: TableNode, scope: Scope) {
+  const block: ChunkedBlock = {
+    span: node,
+    itemCount: node.children.length,
+    chunkSize: TABLE_CHUNK_SIZE,
+    getItemLine: index => node.children[index]?.startLine,
+    createContent: chunk => ({ type: 'table', node, chunk }),
+  };
+  writeChunks(writer, block, scope);
+}
+
+export function writeFileTree(
+  writer: RowWriter,
+  span: RowSpan,
+  entries: FileTreeEntry[],
+  scope: Scope,
+): void {
+  const block: ChunkedBlock = {
+    span,
+    itemCount: entries.length,
+    chunkSize: FILE_TREE_CHUNK_SIZE,
+    getItemLine: index => entries[index]?.line,
+    createContent: chunk => ({ type: 'fileTree', entries, chunk }),
+  };
+  writeChunks(writer, block, scope);
+}
+
+export function createParagraph(
+  source: InlineSource,
+  { variant, alignment }: Scope,
+): RowContent {
+  return { type: 'paragraph', source, variant, alignment };
+}
+
+/** A title that introduces the next row, and is not a heading of the document. */
+export function createLabel(
+  source: InlineSource,
+  variant: TextVariant,
+): RowContent {
+  return { type: 'label', source, variant, alignment: null };
+}
+
+/** Returns the lines of a container before its first nested block. */
+export function getHeaderSpan(
+  { key, startLine, endLine }: RowSpan,
+  blocks: readonly BlockNode[],
+): RowSpan {
+  const bodyLine = blocks[0]?.startLine ?? endLine + 1;
+  return {
+    key: `${key}:header`,
+    startLine,
+    endLine: Math.max(startLine, bodyLine - 1),
+  };
+}
