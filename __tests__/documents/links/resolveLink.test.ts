@@ -26,6 +26,7 @@ describe('resolveLink', () => {
     ['a site beside the source', 'README.md', '/a/y', 'web/docs/a/y.md'],
     ['a bundler alias', 'web/docs/x.md', '@site/docs/y.md', 'web/docs/y.md'],
     ['a route group', 'x.md', '/a/y', '(main)/a/[lang]/y.md'],
+    ['a dated post', 'x.md', '/blog/2026/01/31/y', 'blog/2026-01-31-y.md'],
     ['number prefixes', 'x.md', '/a/y', '01-a/2. y.md'],
     ['a path relative to the page URL', 'a/x.md', '../y/', 'a/y.md'],
     ['a sibling of an index page', 'a/x/page.mdx', './y', 'a/y/page.mdx'],
@@ -66,6 +67,18 @@ describe('resolveLink', () => {
     expect(
       resolveAmong(['README.md', 'docs/index.md'], 'docs/x.md', '/'),
     ).toMatchObject({ relPath: 'docs/index.md' });
+  });
+
+  it('prefers the current documents to an archived version', () => {
+    expect(
+      resolveAmong(['versions/v1/y.md', 'docs/y.md'], 'blog/x.md', '/y'),
+    ).toMatchObject({ relPath: 'docs/y.md' });
+  });
+
+  it("does not take a section's name for a base URL", () => {
+    expect(resolveAmong(['y.md', 'cli/z.md'], 'x.md', '/cli/y').type).toBe(
+      'unresolved',
+    );
   });
 
   it('prefers the extension as written', () => {

@@ -1,3 +1,4 @@
+import { getInlineNodes } from '../../../src/documents/inline/getInlineNodes';
 import { createLinkLookup } from '../../../src/documents/links';
 import { parseDocument } from '../../../src/documents/parseDocument';
 import { loadPartials } from '../../../src/documents/partials/loadPartials';
@@ -77,6 +78,26 @@ describe('loadPartials', () => {
     expect(contents[0].blocks).toMatchObject([
       { type: 'code', lines: ['y'], startLine: 3, origin: { relPath } },
     ]);
+  });
+
+  it.each([
+    "import text from './a.py?raw';\n\n<Code code={text} />",
+    "import text from '!!raw-loader!./a.py';\n\n<CodeBlock>{text}</CodeBlock>",
+  ])('shows the file that %j imports as text', async text => {
+    const { contents } = await loadAmong(text, { 'docs/a.py': 'x' });
+
+    expect(contents[0].blocks).toMatchObject([{ type: 'code', lines: ['x'] }]);
+  });
+
+  it('shows an imported image without reading it', async () => {
+    const { contents, readPaths } = await loadAmong(
+      'import pump from "./a b.png";\n\n<Image src={pump} alt="A [pump]" />',
+    );
+
+    expect(getInlineNodes(contents[0].blocks[0])).toMatchObject([
+      { type: 'image', url: './a%20b.png', alt: 'A [pump]' },
+    ]);
+    expect(readPaths).toEqual([]);
   });
 
   it("keeps the children of an imported partial's tag", async () => {

@@ -4,7 +4,7 @@ import { getBaseName } from '../../utils/paths';
 import { getExtension } from '../links/paths';
 import { getStringProp } from '../props';
 import type { ComponentNode } from '../types';
-import { formatScalar, getRenderer, readValue } from './readProps';
+import { formatScalar, getRenderer, readText, readValue } from './readProps';
 
 /** What an include asks for. */
 export interface IncludeReference {
@@ -33,23 +33,23 @@ function readTarget(node: ComponentNode): string {
   return directory + target.trim().slice(0, MAX_TARGET_LENGTH);
 }
 
-function createCodeInfo(node: ComponentNode, path: string): string | null {
-  const extension = getExtension(path);
-  const language = getStringProp(node, 'lang');
-  const isCode =
-    language !== undefined ||
-    getStringProp(node, 'codeFile') !== undefined ||
-    getDocumentKind(path) === null;
-  if (!isCode) {
-    return null;
-  }
-  // VitePress writes a language inside the braces: `{1,3 ts}`.
+function isCodeInclude(node: ComponentNode, path: string): boolean {
+  return (
+    getDocumentKind(path) === null ||
+    node.props.some(({ name }) => name === 'lang' || name === 'codeFile')
+  );
+}
+
+/** Returns the info string of the fence that shows the file at `path`. */
+export function createCodeInfo(node: ComponentNode, path: string): string {
+  const language = readText(node, 'language') ?? (getExtension(path) || 'text');
+  const title = readText(node, 'title') ?? getBaseName(path);
+  // VitePress can follow the ranges with a language: `{1,3 ts}`.
   const meta = (getStringProp(node, 'meta') ?? '').replace(
     /^\{([\d,-]*)[^}]*\}/,
     '{$1}',
   );
-  const defaultTitle = `title="${getBaseName(path)}"`;
-  return `${language ?? (extension || 'text')} ${defaultTitle} ${meta}`;
+  return `${language} title="${title}" ${meta}`;
 }
 
 /** Returns null when `node` is not an include, or names no file. */
@@ -74,6 +74,6 @@ export function readIncludeReference(
             first: Math.max(Number(first), 1),
             last: last ? Number(last) : Infinity,
           },
-    codeInfo: createCodeInfo(node, path),
+    codeInfo: isCodeInclude(node, path) ? createCodeInfo(node, path) : null,
   };
 }

@@ -3,6 +3,7 @@ import { parseLiteral } from '../literals';
 import { getStringProp } from '../props';
 import type { ComponentNode } from '../types';
 import type { PropRole } from './componentRules';
+import { createGeneratedFields } from './generatedFields';
 import type {
   AnyComponentNode,
   ComponentModel,
@@ -97,10 +98,6 @@ function readCode(node: ComponentNode): string | null {
   return typeof code === 'string' ? code.replace(/^\n+/, '').trimEnd() : null;
 }
 
-function createBlockFields({ key, startLine, endLine, origin }: ComponentNode) {
-  return { key: `${key}.generated`, startLine, endLine, origin, children: [] };
-}
-
 export function createCodeModel(node: ComponentNode): ComponentModel | null {
   const code = readCode(node);
   if (code === null) {
@@ -112,7 +109,7 @@ export function createCodeModel(node: ComponentNode): ComponentModel | null {
   return {
     kind: 'generatedBlock',
     node: {
-      ...createBlockFields(node),
+      ...createGeneratedFields(node),
       type: 'code',
       info: title === null ? language : `${language} [${title}]`,
       lines,
@@ -128,7 +125,7 @@ export function createDiagramModel(node: ComponentNode): ComponentModel | null {
     : {
         kind: 'generatedBlock',
         node: {
-          ...createBlockFields(node),
+          ...createGeneratedFields(node),
           type: 'diagram',
           info: 'mermaid',
           content,

@@ -98,23 +98,49 @@ function findBySlug(
   );
 }
 
-/** Matches a path under any directory, such as a site beside the source. */
+/**
+ * Matches a path under any directory, such as a site beside the source. A
+ * content root takes precedence over its copies for other versions and locales.
+ */
 function findByRouteSuffix(lookup: LinkLookup, path: string): Matches {
   const suffix = `/${getRoute(path)}`;
-  return findByRouteName(lookup, suffix).filter(document =>
-    listRoutes(document).some(route => `/${route}`.endsWith(suffix)),
+  const listRoots = (document: LinkableDocument) =>
+    listRoutes(document)
+      .filter(route => `/${route}`.endsWith(suffix))
+      .map(route => route.slice(0, -suffix.length));
+  const matches = findByRouteName(lookup, suffix).filter(
+    document => listRoots(document).length > 0,
+  );
+  const contentMatches = matches.filter(document =>
+    listRoots(document).some(root => CONTENT_ROOT_PATTERN.test(root)),
+  );
+  return contentMatches.length > 0 ? contentMatches : matches;
+}
+
+/** A segment that names one of the folder's sections is not a base URL. */
+function isBaseUrlSegment(lookup: LinkLookup, segment: string): boolean {
+  return (
+    CONTENT_ROOT_PATTERN.test(segment) ||
+    lookup.documentsByDirectoryName.findValues(segment).length === 0
   );
 }
 
 /** Lists `path`, then `path` without each possible base URL. */
-function listSitePaths(path: string): string[] {
+function listSitePaths(lookup: LinkLookup, path: string): string[] {
   const segments = path.split('/').filter(segment => segment !== '');
-  const sitePaths = segments
-    .slice(0, MAX_BASE_URL_SEGMENT_COUNT + 1)
-    .map((_, index) => segments.slice(index).join('/'));
-  const isHomePage =
-    segments.length === 0 || CONTENT_ROOT_PATTERN.test(segments.join('/'));
-  return isHomePage ? [...sitePaths, ''] : sitePaths;
+  const sitePaths = [segments.join('/')];
+  const baseSegments = segments.slice(0, MAX_BASE_URL_SEGMENT_COUNT);
+  for (const [index, segment] of baseSegments.entries()) {
+    const sitePath = segments.slice(index + 1).join('/');
+    if (!isBaseUrlSegment(lookup, segment)) {
+      break;
+    }
+    // `/docs` is the home page, but `/blog` is another part of the site.
+    if (sitePath !== '' || CONTENT_ROOT_PATTERN.test(segment)) {
+      sitePaths.push(sitePath);
+    }
+  }
+  return sitePaths;
 }
 
 /** The site's root is the picked directory or another ancestor of the source. */
@@ -128,7 +154,7 @@ function findFromSiteRoot(
     ...ancestorPaths.filter(ancestor => CONTENT_ROOT_PATTERN.test(ancestor)),
     '',
   ];
-  return findFirstMatches(listSitePaths(path), sitePath => {
+  return findFirstMatches(listSitePaths(lookup, path), sitePath => {
     const rootPaths = sitePath === '' ? homePaths : ancestorPaths;
     const matches = findInDirectories(lookup, rootPaths, sitePath);
     return matches.length > 0

@@ -8,11 +8,12 @@ export type LinkableDocument = Pick<DocumentFile, 'relPath' | 'slug'>;
 
 /** The indexes over a folder. Each one is built when a rule first needs it. */
 export interface LinkLookup {
-  documents: readonly LinkableDocument[];
   /** Keyed by the path in NFC, without its extension. */
   documentsByStem: PathIndex<LinkableDocument>;
   /** Keyed by the last segment of each of the document's routes. */
   documentsByRouteName: PathIndex<LinkableDocument>;
+  /** Keyed by the name of each directory above the document. */
+  documentsByDirectoryName: PathIndex<LinkableDocument>;
   /** Keyed by `foldPath`. */
   assetsByPath: PathIndex<string>;
 }
@@ -43,11 +44,13 @@ export function createLinkLookup(
   assetPaths: readonly string[],
 ): LinkLookup {
   return {
-    documents,
     documentsByStem: new PathIndex(documents, ({ relPath }) => [
       removePageExtension(relPath).normalize('NFC'),
     ]),
     documentsByRouteName: new PathIndex(documents, listRouteNames),
+    documentsByDirectoryName: new PathIndex(documents, ({ relPath }) =>
+      relPath.split('/').slice(0, -1),
+    ),
     assetsByPath: new PathIndex(assetPaths, path => [foldPath(path)]),
   };
 }

@@ -11,6 +11,9 @@ const HIDDEN_SEGMENT_PATTERN = /^(\(.*\)|\[.*\])$/;
 /** Matches "01-" and "2. ", but not the start of a date or a version. */
 const NUMBER_PREFIX_PATTERN = /^\d+\s*[-_.]+\s*(?=[^\d\s._-])/;
 
+/** A blog post named `2026-01-31-title` has the URL `2026/01/31/title`. */
+const DATE_PREFIX_PATTERN = /^(\d{4})-(\d\d)-(\d\d)-/;
+
 export function removePageExtension(path: string): string {
   return path.replace(PAGE_EXTENSION_PATTERN, '');
 }
@@ -31,7 +34,10 @@ export function getRoute(path: string): string {
     .split('/')
     .filter(segment => segment !== '' && !HIDDEN_SEGMENT_PATTERN.test(segment))
     .map(segment =>
-      segment.replace(NUMBER_PREFIX_PATTERN, '').replace(/ /g, '-'),
+      segment
+        .replace(NUMBER_PREFIX_PATTERN, '')
+        .replace(DATE_PREFIX_PATTERN, '$1/$2/$3/')
+        .replace(/ /g, '-'),
     )
     .join('/');
 }

@@ -1,47 +1,100 @@
-import { getDocumentKind } from '../../directories/fileTypes';
+import { getDocumentKind, isImageFile } from '../../directories/fileTypes';
 import {
+  createCodeInfo,
   readIncludeReference,
   type IncludeReference,
 } from '../components/includeReference';
+import { findProp, getRenderer } from '../components/readProps';
 import { getImports } from '../imports';
+import { getStringProp } from '../props';
 import type { BlockNode, ComponentNode, DocumentTree } from '../types';
 import { walkBlocks } from '../walkBlocks';
 
 export interface Include extends IncludeReference {
   node: ComponentNode;
-  /** The tag names an imported document, so its children are content too. */
-  isImport: boolean;
+  /** The tag is an imported document, so its children are content too. */
+  isPartialTag: boolean;
+  /** Set when the file is an image, which is shown and not read. */
+  imageAlt?: string;
 }
 
-const MARKDOWN_SPECIFIER_PATTERN = /\.(mdx?|markdown)["']/i;
+/** An import of a file, as opposed to a module, names an extension. */
+const FILE_SPECIFIER_PATTERN = /\.(?![jt]sx?["'])\w+(\?raw)?["']/;
 
-/** Parses imports only when one names a document, because that loads remark. */
-function getPartialImports(document: DocumentTree): Map<string, string> {
-  const hasPartial = document.moduleStatements.some(({ source }) =>
-    MARKDOWN_SPECIFIER_PATTERN.test(source),
+/** Vite's and webpack's ways to import a file as text. */
+const RAW_IMPORT_PATTERN = /^!*raw-loader!|\?raw$/;
+
+/** Parses imports only when one names a file, because that loads remark. */
+function getFileImports(document: DocumentTree): Map<string, string> {
+  const hasFileImport = document.moduleStatements.some(
+    ({ source }) =>
+      FILE_SPECIFIER_PATTERN.test(source) || source.includes('raw-loader!'),
   );
-  const imports = hasPartial ? [...getImports(document)] : [];
-  return new Map(imports.filter(([, path]) => getDocumentKind(path) !== null));
+  return hasFileImport ? getImports(document) : new Map<string, string>();
 }
 
-/** Lists the includes and imported partials in `blocks` of `document`. */
+/** Returns the expression that supplies the code or image of `node`. */
+function getContentExpression(node: ComponentNode): string | undefined {
+  const renderer = getRenderer(node);
+  if (renderer !== 'code' && renderer !== 'image') {
+    return undefined;
+  }
+  const prop = findProp(node, renderer);
+  const [child] = node.children;
+  if (prop?.kind === 'expression') {
+    return prop.source.trim();
+  }
+  return child?.type === 'paragraph'
+    ? /^\{\s*(\w+)\s*\}$/.exec(child.content)?.[1]
+    : undefined;
+}
+
+function readImport(
+  node: ComponentNode,
+  specifiers: Map<string, string>,
+): Include | null {
+  const include = {
+    node,
+    sectionName: null,
+    lineRange: null,
+    codeInfo: null,
+    isPartialTag: false,
+  };
+  const tagPath = specifiers.get(node.name);
+  if (tagPath !== undefined && getDocumentKind(tagPath) !== null) {
+    return { ...include, path: tagPath, isPartialTag: true };
+  }
+  const specifier = specifiers.get(getContentExpression(node) ?? '') ?? '';
+  if (RAW_IMPORT_PATTERN.test(specifier)) {
+    const path = specifier.replace(RAW_IMPORT_PATTERN, '');
+    return { ...include, path, codeInfo: createCodeInfo(node, path) };
+  }
+  return isImageFile(specifier)
+    ? {
+        ...include,
+        path: specifier,
+        imageAlt: getStringProp(node, 'alt') ?? '',
+      }
+    : null;
+}
+
+/** Lists the nodes in `blocks` of `document` whose content is another file. */
 export function listIncludes(
   document: DocumentTree,
   blocks: BlockNode[],
 ): Include[] {
-  const pathsByTag = getPartialImports(document);
+  const specifiers = getFileImports(document);
   const includes: Include[] = [];
   walkBlocks(blocks, node => {
     if (node.type !== 'component') {
       return;
     }
-    const path = pathsByTag.get(node.name);
-    const reference =
-      path === undefined
-        ? readIncludeReference(node)
-        : { path, sectionName: null, lineRange: null, codeInfo: null };
-    if (reference) {
-      includes.push({ ...reference, node, isImport: path !== undefined });
+    const reference = readIncludeReference(node);
+    const include = reference
+      ? { ...reference, node, isPartialTag: false }
+      : readImport(node, specifiers);
+    if (include) {
+      includes.push(include);
     }
   });
   return includes;

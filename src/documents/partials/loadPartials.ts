@@ -1,8 +1,9 @@
 import { getDocumentKind } from '../../directories/fileTypes';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+import { createGeneratedFields } from '../components/generatedFields';
 import type { LineRange } from '../dialects/code/lineRanges';
 import { DocumentParser } from '../DocumentParser';
-import type { BlockNode, CodeNode, DocumentTree } from '../types';
+import type { BlockNode, DocumentTree } from '../types';
 import { listIncludes, type Include } from './listIncludes';
 import { PartialFileReader, type PartialSource } from './PartialFileReader';
 import { findRegion, selectAnchoredBlocks } from './selectSection';
@@ -27,19 +28,30 @@ interface LoadContext {
 }
 
 /** The code keeps the lines of its tag, because its file is not a document. */
-function createCodeNode({ node }: Include, info: string, lines: string[]) {
-  const { startLine, endLine, origin } = node;
+function createCodeNode(
+  { node }: Include,
+  info: string,
+  lines: string[],
+): BlockNode {
   return {
+    ...createGeneratedFields(node),
     type: 'code',
-    key: `${node.key}.code`,
-    startLine,
-    endLine,
-    contentStartLine: startLine,
-    origin,
-    children: [],
+    contentStartLine: node.startLine,
     info,
     lines,
-  } satisfies CodeNode;
+  };
+}
+
+function createImageContent(
+  { node, path }: Include,
+  alt: string,
+): PartialContent {
+  const content = `![${alt.replace(/[[\]\\]/g, '\\$&')}](<${path}>)`;
+  return {
+    status: 'loaded',
+    relPath: node.origin.relPath,
+    blocks: [{ ...createGeneratedFields(node), type: 'paragraph', content }],
+  };
 }
 
 async function parsePartial(
@@ -91,7 +103,7 @@ async function loadInclude(
   include: Include,
   ancestorIds: string[],
 ): Promise<PartialContent | PartialFailureReason | null> {
-  const { node, path, sectionName, codeInfo, isImport } = include;
+  const { node, path, sectionName, codeInfo, isPartialTag } = include;
   context.includeCount += 1;
   if (
     context.includeCount > MAX_INCLUDE_COUNT ||
@@ -116,7 +128,7 @@ async function loadInclude(
     return 'missing';
   }
   const { blocks, document } = content;
-  if (isImport && blocks.length === 0) {
+  if (isPartialTag && blocks.length === 0) {
     // The file only exports code, so the tag stays a placeholder.
     return null;
   }
@@ -129,7 +141,7 @@ async function loadInclude(
   return {
     status: 'loaded',
     relPath: document ? file.relPath : node.origin.relPath,
-    blocks: isImport ? [...blocks, ...node.children] : blocks,
+    blocks: isPartialTag ? [...blocks, ...node.children] : blocks,
   };
 }
 
@@ -139,7 +151,10 @@ async function loadIncludes(
   ancestorIds: string[],
 ): Promise<void> {
   for (const include of includes) {
-    const result = await loadInclude(context, include, ancestorIds);
+    const result =
+      include.imageAlt === undefined
+        ? await loadInclude(context, include, ancestorIds)
+        : createImageContent(include, include.imageAlt);
     if (result !== null) {
       context.partials.set(
         include.node.key,

@@ -5,7 +5,7 @@ import { findBlockPath } from '../walkBlocks';
 
 /** `#region name` (VitePress, Fumadocs) and `--8<-- [start:name]` (MkDocs). */
 const REGION_MARKER_PATTERN =
-  /#(region|endregion)\b *([\w-]*)|8<-+ \[(start|end):([\w-]+)\]/;
+  /#(region|endregion)\b(?: +(\w[\w-]*))?|8<-+ \[(start|end):([\w-]+)\]/;
 
 /** Returns the lines between the markers of the region `name`. */
 export function findRegion(lines: string[], name: string): LineRange | null {
@@ -16,7 +16,7 @@ export function findRegion(lines: string[], name: string): LineRange | null {
     const markerName = match[2] ?? match[4];
     if (first === null && !isEnd && markerName === name) {
       first = index + 2;
-    } else if (first !== null && isEnd && (markerName || name) === name) {
+    } else if (first !== null && isEnd && (markerName ?? name) === name) {
       return { first, last: index };
     }
   }
