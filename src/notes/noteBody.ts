@@ -1,10 +1,8 @@
-import { replaceNul } from './anchoring/textIndex';
-
 export const MAX_BODY_LENGTH = 2000;
 
-/** Returns typed or imported text as it is stored. */
+/** Returns typed or imported text as it is stored. SQLite cannot store NUL. */
 export function normalizeBody(text: string): string {
-  return replaceNul(text).trim();
+  return text.replaceAll('\0', '\uFFFD').trim();
 }
 
 /** Counts code points, so that an emoji is not two characters. */

@@ -65,8 +65,12 @@ function groupByContentHash(
 
 /** Returns the updated note, or null when it is already marked as missing. */
 function relocateNote(note: Note, sameContent: DocumentFile[]): Note | null {
-  const [target] = sameContent;
-  if (target && sameContent.length === 1) {
+  // A file that is older than the note is a copy that was always there.
+  const candidates = sameContent.filter(
+    document => document.createdAt >= note.createdAt,
+  );
+  const [target] = candidates;
+  if (target && candidates.length === 1) {
     const status = note.anchoredHash === target.contentHash ? 'open' : 'stale';
     return { ...note, fileId: target.id, relPath: target.relPath, status };
   }

@@ -28,11 +28,6 @@ export function collapseWhitespace(text: string): string {
   return text.replace(COLLAPSIBLE_WHITESPACE, ' ').trim();
 }
 
-/** SQLite truncates text at NUL. The replacement keeps every offset. */
-export function replaceNul(text: string): string {
-  return text.includes('\0') ? text.replaceAll('\0', '\uFFFD') : text;
-}
-
 /** Splits `source` so that no run of whitespace crosses two chunks. */
 function splitIntoChunks(source: string): Span[] {
   const chunks: Span[] = [];
@@ -46,8 +41,7 @@ function splitIntoChunks(source: string): Span[] {
   return chunks;
 }
 
-export async function buildTextIndex(text: string): Promise<TextIndex> {
-  const source = replaceNul(text);
+export async function buildTextIndex(source: string): Promise<TextIndex> {
   const lineOffsets = [0];
   const sourceOffsets = [0];
   const collapsedOffsets = [0];

@@ -1,0 +1,77 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import { createStyleHook, fonts, radius, space, useTheme } from '../../theme';
+import { formatCount, formatNumber } from '../../utils/formatCount';
+import { getBodyLength, MAX_BODY_LENGTH } from '../noteBody';
+
+interface BodyFieldProps {
+  value: string;
+  onChangeText: (value: string) => void;
+  autoFocus: boolean;
+}
+
+/** Has no `maxLength`, which would silently cut pasted text. */
+export default function BodyField(inputProps: BodyFieldProps) {
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const bodyLength = getBodyLength(inputProps.value);
+  const excessLength = bodyLength - MAX_BODY_LENGTH;
+  const isTooLong = excessLength > 0;
+  return (
+    <View style={styles.field}>
+      <BottomSheetTextInput
+        {...inputProps}
+        multiline
+        disableFullscreenUI
+        aria-label="Note"
+        placeholder="Write a note"
+        placeholderTextColor={colors.onSurfaceVariant}
+        cursorColor={colors.primary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        style={styles.input}
+      />
+      <View style={styles.footer}>
+        <AppText
+          variant="caption"
+          color="error"
+          aria-live="polite"
+          style={styles.error}
+        >
+          {isTooLong && `Too long by ${formatCount(excessLength, 'character')}`}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={isTooLong ? 'error' : 'onSurfaceVariant'}
+        >
+          {`${formatNumber(bodyLength)} / ${formatNumber(MAX_BODY_LENGTH)}`}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    field: { gap: 6 },
+    input: {
+      minHeight: 112,
+      maxHeight: 180,
+      padding: 14,
+      // iOS ignores `padding` at the top of a multiline input.
+      paddingTop: 14,
+      borderRadius: radius.block,
+      backgroundColor: colors.surfaceVariant,
+      color: colors.onSurface,
+      fontFamily: fonts.regular,
+      fontSize: 16,
+      textAlignVertical: 'top',
+    },
+    footer: {
+      flexDirection: 'row',
+      gap: space.sm,
+      paddingHorizontal: space.xs,
+    },
+    error: { flex: 1 },
+  }),
+);

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useFolderNotes } from '../useNotes';
+import type { Note, NoteEditorRequest, Passage } from '../types';
+import NoteChooser from './NoteChooser';
+import NoteForm, { type NoteFormProps } from './NoteForm';
+
+type SharedProps = Omit<NoteFormProps, 'note' | 'passage'>;
+
+interface NoteEditorProps extends SharedProps {
+  request: NoteEditorRequest | null;
+}
+
+/** The Note Editor sheet. Render it as the last child of the screen that it covers. */
+export default function NoteEditor({ request, ...props }: NoteEditorProps) {
+  switch (request?.type) {
+    case undefined:
+      return null;
+    case 'create':
+      return <NoteForm {...props} passage={request.passage} />;
+    case 'edit':
+      return <ChosenNoteForm {...props} notes={request.notes} />;
+    case 'reattach':
+      return (
+        <ReattachForm
+          {...props}
+          noteId={request.noteId}
+          passage={request.passage}
+        />
+      );
+  }
+}
+
+function ChosenNoteForm({ notes, ...props }: SharedProps & { notes: Note[] }) {
+  const [note, setNote] = useState(notes.length === 1 ? notes[0] : undefined);
+  return note ? (
+    <NoteForm {...props} note={note} />
+  ) : (
+    <NoteChooser notes={notes} onChoose={setNote} onClose={props.onClose} />
+  );
+}
+
+function ReattachForm({
+  noteId,
+  ...props
+}: SharedProps & { noteId: string; passage: Passage }) {
+  const { data, isPending } = useFolderNotes(props.folderId);
+  // If the note was deleted meanwhile, the passage gets a new one.
+  const note = data?.find(({ id }) => id === noteId);
+  return isPending ? null : <NoteForm {...props} note={note} />;
+}

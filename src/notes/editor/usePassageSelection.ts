@@ -1,0 +1,38 @@
+import { useMemo, useState } from 'react';
+import type { Passage } from '../types';
+import {
+  getPassageRange,
+  getSelectedRange,
+  splitIntoWords,
+  type WordSelection,
+} from './passageWords';
+
+/** The part of `passage` that the note will quote: all of it, until narrowed. */
+export function usePassageSelection(passage: Passage | undefined) {
+  const [wordSelection, setWordSelection] = useState<WordSelection | null>(
+    null,
+  );
+  const whole = useMemo(() => {
+    if (!passage) {
+      return undefined;
+    }
+    const range = getPassageRange(passage);
+    const words = splitIntoWords(passage.text, range);
+    const isBlank = passage.text.slice(range.start, range.end).trim() === '';
+    return { passage, range, words, isBlank };
+  }, [passage]);
+  return (
+    whole && {
+      passage: whole.passage,
+      words: whole.words,
+      isBlank: whole.isBlank,
+      span: getSelectedRange(whole.words, wordSelection) ?? whole.range,
+      wordSelection,
+      setWordSelection,
+    }
+  );
+}
+
+export type PassageSelection = NonNullable<
+  ReturnType<typeof usePassageSelection>
+>;

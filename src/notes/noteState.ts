@@ -1,0 +1,24 @@
+import type { Note, NoteStatus } from './types';
+
+/** What the user sees as a note's status. Resolving leaves `status` as it is. */
+export type NoteState = NoteStatus | 'resolved';
+
+export function getNoteState(note: Note): NoteState {
+  return note.resolvedAt === null ? note.status : 'resolved';
+}
+
+/** Returns the `resolvedAt` that resolves `note`, or reopens it if resolved. */
+export function toggleResolvedAt(note: Note): number | null {
+  return note.resolvedAt === null ? Date.now() : null;
+}
+
+/** Keeps the order of `notes`, for the files and within each file. */
+export function groupNotesByPath(notes: Note[]): Map<string, Note[]> {
+  const notesByPath = new Map<string, Note[]>();
+  for (const note of notes) {
+    const fileNotes = notesByPath.get(note.relPath) ?? [];
+    fileNotes.push(note);
+    notesByPath.set(note.relPath, fileNotes);
+  }
+  return notesByPath;
+}

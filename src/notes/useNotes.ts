@@ -1,0 +1,52 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useLibrary } from '../context/LibraryContext';
+import { queryKeys } from '../context/queryClient';
+import { getDocumentNotes, getFolderNotes } from '../database/notes';
+import type { Library } from '../folders/openLibrary';
+import type { Note } from './types';
+
+export const SAVE_FAILURE_MESSAGE =
+  'The change could not be saved. Check that the device has free storage.';
+
+export const NO_NOTES: Note[] = [];
+
+/** The notes of a folder, ordered by path and line. */
+export function useFolderNotes(folderId: string) {
+  const { database } = useLibrary();
+  return useQuery({
+    queryKey: [...queryKeys.notes, 'folder', folderId],
+    queryFn: () => getFolderNotes(database, folderId),
+    staleTime: Infinity,
+  });
+}
+
+/** The notes that have a marker in the files at `relPaths`. */
+export function useUnresolvedNotes(
+  folderId: string,
+  relPaths: string[],
+): Note[] {
+  const { database } = useLibrary();
+  const { data } = useQuery({
+    queryKey: [...queryKeys.notes, 'unresolved', folderId, relPaths],
+    queryFn: async () => {
+      const notesByFile = await Promise.all(
+        relPaths.map(relPath => getDocumentNotes(database, folderId, relPath)),
+      );
+      return notesByFile.flat().filter(note => note.resolvedAt === null);
+    },
+    staleTime: Infinity,
+  });
+  return data ?? NO_NOTES;
+}
+
+/** Runs a change to notes, and settles once every query of notes shows it. */
+export function useNotesMutation<Result, Argument = void>(
+  action: (library: Library, argument: Argument) => Promise<Result>,
+) {
+  const library = useLibrary();
+  return useMutation({
+    mutationFn: (argument: Argument) => action(library, argument),
+    onSuccess: () =>
+      library.queryClient.invalidateQueries({ queryKey: queryKeys.notes }),
+  });
+}
