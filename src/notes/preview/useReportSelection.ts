@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { getNoteState, groupNotesByPath } from '../noteState';
+import { groupNotesByPath } from '../noteState';
 import type { Note } from '../types';
 
 export interface ReportFileChoice {
@@ -16,12 +16,9 @@ export function useReportSelection(notes: Note[]) {
   const [excludedPaths, setExcludedPaths] = useState(new Set<string>());
 
   const { files, includedNotes } = useMemo(() => {
-    const includedStates = {
-      open: true,
-      stale: includesStale,
-      resolved: includesResolved,
-    };
-    const isEligible = (note: Note) => includedStates[getNoteState(note)];
+    const isEligible = (note: Note) =>
+      (includesStale || note.status === 'open') &&
+      (includesResolved || note.resolvedAt === null);
     return {
       files: [...groupNotesByPath(notes)].map(
         ([relPath, fileNotes]): ReportFileChoice => ({
