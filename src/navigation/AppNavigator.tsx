@@ -4,6 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import FolderBrowserScreen from '../screens/FolderBrowserScreen';
 import LibraryScreen from '../screens/LibraryScreen';
 import LicensesScreen from '../screens/LicensesScreen';
+import NotesScreen from '../screens/NotesScreen';
+import ReportScreen from '../screens/ReportScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import { useTheme } from '../theme';
 import type { RouteParams } from './routes';
@@ -38,6 +40,8 @@ export default function AppNavigator() {
           name="FolderBrowser"
           getComponent={() => FolderBrowserScreen}
         />
+        <Stack.Screen name="Notes" getComponent={() => NotesScreen} />
+        <Stack.Screen name="Report" getComponent={() => ReportScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
       </Stack.Navigator>
