@@ -18,6 +18,18 @@ const LOCKED_CONFIG_KEYS = [
   'fontFamily',
 ];
 
+function createAccentVariables({ accents }: DiagramTheme) {
+  const lines = accents.map(accent => accent.line);
+  return {
+    borderColorArray: lines,
+    bkgColorArray: accents.map(accent => accent.fill),
+    xyChart: { plotColorPalette: lines.join() },
+    ...Object.fromEntries(
+      accents.map((accent, index) => [`cScale${index}`, accent.solid]),
+    ),
+  };
+}
+
 function createThemeVariables(theme: DiagramTheme) {
   return {
     fontFamily: 'Arimo',
@@ -40,6 +52,10 @@ function createThemeVariables(theme: DiagramTheme) {
     noteBkgColor: theme.noteFill,
     noteBorderColor: theme.noteBorder,
     noteTextColor: theme.text,
+    signalColor: theme.line,
+    actorLineColor: theme.groupBorder,
+    excludeBkgColor: theme.groupFill,
+    ...createAccentVariables(theme),
   };
 }
 
@@ -54,7 +70,9 @@ function createConfig(theme: DiagramTheme): InitializeConfig {
     fontFamily: 'Arimo',
     // The defaults suit a desktop column, and would shrink the labels here.
     flowchart: { minNodeWidth: 0, nodeSpacing: 28, rankSpacing: 36 },
-    sequence: { width: 96, height: 44, actorMargin: 24, diagramMarginX: 8 },
+    gantt: { useWidth: 640 },
+    xyChart: { width: 520, height: 380 },
+    sequence: { width: 104, height: 40, actorMargin: 32, diagramMarginX: 8 },
   };
 }
 

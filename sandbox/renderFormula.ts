@@ -55,7 +55,7 @@ function convertBases(bases: Element[]): Graphic {
   const bottom = Math.max(
     ...boxes.map(box => Math.max(box.bottom, box.baseline)),
   );
-  const baseline = Math.max(...boxes.map(box => box.baseline));
+  const baseline = boxes[0]?.baseline ?? bottom;
   return {
     width: roundLength(right - left),
     height: roundLength(bottom - top),

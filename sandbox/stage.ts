@@ -29,3 +29,13 @@ export function getTextNodes(root: Node): Text[] {
   }
   return textNodes;
 }
+
+const canvas = document.createElement('canvas');
+
+export function getCanvasContext(): CanvasRenderingContext2D {
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) {
+    throw new Error('The canvas has no 2D context.');
+  }
+  return context;
+}

@@ -23,6 +23,7 @@ import {
   roundLength,
 } from './geometry';
 import { convertReference } from './ids';
+import { isTransparent, normalizeColor } from './paint';
 import { parseSvg } from './parseSvg';
 
 /** The size that CSS gives to an image that declares none. */
@@ -41,10 +42,19 @@ function getLayerProps(element: SVGGraphicsElement): SvgProps {
   };
 }
 
-/** Omits a group that has no effect, because each one costs a native view. */
+/** Avoids a group where it can: each costs a native view, and a clip path may hold none. */
 function createGroup(props: SvgProps, children: SvgNode[]): SvgNode[] {
-  return children.length === 0 || Object.keys(props).length === 0
-    ? children
+  const [child, ...siblings] = children;
+  const propNames = Object.keys(props);
+  if (!child || propNames.length === 0) {
+    return children;
+  }
+  const isMergeable =
+    siblings.length === 0 &&
+    propNames.join() === 'transform' &&
+    !('transform' in child.props);
+  return isMergeable
+    ? [{ ...child, props: { ...child.props, ...props } }]
     : [{ tag: 'g', props, children }];
 }
 
@@ -124,6 +134,18 @@ function getNaturalSize(svg: SVGSVGElement) {
   };
 }
 
+function convertBackground(svg: SVGSVGElement, size: SvgProps): SvgNode[] {
+  const { backgroundColor } = getComputedStyle(svg);
+  return isTransparent(backgroundColor)
+    ? []
+    : [
+        {
+          tag: 'rect',
+          props: { ...size, fill: normalizeColor(backgroundColor) },
+        },
+      ];
+}
+
 export function convertSvg(xml: string): Graphic {
   const svg = parseSvg(xml);
   return withStage(stage => {
@@ -143,6 +165,7 @@ export function convertSvg(xml: string): Graphic {
     ).flatMap(definition => convertDefinition(definition, convertChildren));
     const nodes: SvgNode[] = [
       { tag: 'defs', props: {}, children: definitions },
+      ...convertBackground(svg, { width, height }),
       ...createGroup(getTransformProps(viewBoxMatrix), convertChildren(svg)),
     ];
     return { width, height, depth: 0, nodes };

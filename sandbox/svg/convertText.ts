@@ -4,12 +4,15 @@
  */
 import type { SvgNode } from '../../src/services/sandbox';
 import { getTextNodes } from '../stage';
-import { getFontProps, selectFontFamily } from './fonts';
+import { getBaseline, getFontProps, selectFontFamily } from './fonts';
 import { roundLength } from './geometry';
 import { getPaintProps } from './paint';
 import { createSvgElement } from './parseSvg';
 
 const RUN_ATTRIBUTE = 'data-run';
+
+/** SVG text can be laid out at any scale. At this size, rounding is negligible. */
+const METRICS_FONT_SIZE = 1000;
 
 /** Words joined by single spaces, which no white-space rule changes. */
 const RUN_PATTERN = /(\S+(?: \S+)*)/u;
@@ -71,17 +74,30 @@ function getDecorationProps(run: Element) {
   return decoration ? { textDecoration: decoration } : undefined;
 }
 
+function measureRun(run: SVGTSpanElement, style: CSSStyleDeclaration) {
+  const angle = run.getRotationOfChar(0);
+  if (angle !== 0) {
+    const start = run.getStartPositionOfChar(0);
+    return { x: roundLength(start.x), y: roundLength(start.y), angle };
+  }
+  const first = run.getExtentOfChar(0);
+  // In right-to-left text, the last character is the leftmost.
+  const last = run.getExtentOfChar(run.getNumberOfChars() - 1);
+  return {
+    x: roundLength(Math.min(first.x, last.x)),
+    y: roundLength(
+      getBaseline(first.y, first.height, style, METRICS_FONT_SIZE),
+    ),
+    angle,
+  };
+}
+
 function convertRun(run: SVGTSpanElement): SvgNode[] {
   const style = getComputedStyle(run);
   if (run.getNumberOfChars() === 0 || style.visibility !== 'visible') {
     return [];
   }
-  const start = run.getStartPositionOfChar(0);
-  const angle = run.getRotationOfChar(0);
-  // Right-to-left text starts at its right edge, and is drawn from its left.
-  const isRightToLeft = run.getEndPositionOfChar(0).x < start.x && angle === 0;
-  const x = roundLength(isRightToLeft ? run.getBBox().x : start.x);
-  const y = roundLength(start.y);
+  const { x, y, angle } = measureRun(run, style);
   const props = {
     x,
     y,

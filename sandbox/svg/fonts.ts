@@ -1,4 +1,5 @@
 import type { SvgProps } from '../../src/services/sandbox';
+import { getCanvasContext } from '../stage';
 
 const MIN_BOLD_WEIGHT = 600;
 const MONOSPACE_PATTERN = /mono|courier|consolas|menlo/i;
@@ -52,4 +53,21 @@ export function getFontProps(style: CSSStyleDeclaration): SvgProps {
     ...(face.includes('Italic') && { fontStyle: 'italic' }),
     ...(letterSpacing ? { letterSpacing } : {}),
   };
+}
+
+/**
+ * The baseline of a text rectangle, which spans its font's ascent and descent.
+ * Browsers round both to whole pixels at `fontSize`, the size of the layout.
+ */
+export function getBaseline(
+  top: number,
+  height: number,
+  style: CSSStyleDeclaration,
+  fontSize: number,
+): number {
+  const context = getCanvasContext();
+  context.font = `${style.fontStyle} ${style.fontWeight} ${fontSize}px ${style.fontFamily}`;
+  const { fontBoundingBoxAscent: ascent, fontBoundingBoxDescent: descent } =
+    context.measureText('x');
+  return top + (height * ascent) / (ascent + descent);
 }

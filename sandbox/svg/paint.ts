@@ -1,12 +1,8 @@
 import type { SvgProps } from '../../src/services/sandbox';
-import { INHERITED_COLOR } from '../stage';
+import { getCanvasContext, INHERITED_COLOR } from '../stage';
 import { convertReference } from './ids';
 
 const PAINT_SERVER_SELECTOR = 'linearGradient, radialGradient, pattern';
-
-const context = document.createElement('canvas').getContext('2d', {
-  willReadFrequently: true,
-});
 
 export function isTransparent(color: string): boolean {
   return color === 'none' || /^rgba\(.*, 0\)$/.test(color);
@@ -17,9 +13,10 @@ export function normalizeColor(color: string): string {
   if (color === INHERITED_COLOR || color.toLowerCase() === 'currentcolor') {
     return 'currentColor';
   }
-  if (color.startsWith('rgb') || !context) {
+  if (color.startsWith('rgb')) {
     return color;
   }
+  const context = getCanvasContext();
   context.clearRect(0, 0, 1, 1);
   context.fillStyle = color;
   context.fillRect(0, 0, 1, 1);

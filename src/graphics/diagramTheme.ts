@@ -1,5 +1,15 @@
 import type { DiagramTheme } from '../services/sandbox';
 import type { Theme } from '../theme';
+import { darkPalette } from '../theme/colors';
+
+const ACCENT_ROLES = [
+  ['primary', 'primaryContainer'],
+  ['success', 'successContainer'],
+  ['warning', 'warningContainer'],
+  ['important', 'importantContainer'],
+  ['error', 'errorContainer'],
+  ['noteAccent', 'noteHighlight'],
+] as const;
 
 export function createDiagramTheme({ isDark, colors }: Theme): DiagramTheme {
   return {
@@ -14,5 +24,11 @@ export function createDiagramTheme({ isDark, colors }: Theme): DiagramTheme {
     groupBorder: colors.outline,
     noteFill: colors.noteHighlight,
     noteBorder: colors.noteAccent,
+    accents: ACCENT_ROLES.map(([line, fill]) => ({
+      line: colors[line],
+      fill: colors[fill],
+      // Mermaid writes dark labels on solid areas in both themes.
+      solid: darkPalette[line],
+    })),
   };
 }

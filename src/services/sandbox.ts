@@ -21,6 +21,8 @@ export interface DiagramTheme {
   groupBorder: string;
   noteFill: string;
   noteBorder: string;
+  /** The colours that tell participants, branches and series apart. */
+  accents: { line: string; fill: string; solid: string }[];
 }
 
 export type RenderRequest =

@@ -1,23 +1,15 @@
 import { useCallback } from 'react';
-import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { SandboxHostProps } from '../sandbox';
+import { sandboxPageUri } from './sandboxPageUri';
 
-const PAGE_NAME = 'sandbox.html';
-
-/** iOS resolves a relative URI against the app's bundle. */
-const PAGE_SOURCE = {
-  uri:
-    Platform.OS === 'android'
-      ? `file:///android_asset/generated/${PAGE_NAME}`
-      : PAGE_NAME,
-};
+const PAGE_SOURCE = { uri: sandboxPageUri };
 
 /** The library opens any URL outside this list in the system browser. */
 const ALL_ORIGINS = ['*'];
 
 function isPageRequest({ url }: { url: string }): boolean {
-  return url.startsWith('file:///') && url.endsWith(`/${PAGE_NAME}`);
+  return url.startsWith('file:///') && url.endsWith(sandboxPageUri);
 }
 
 export default function WebViewSandboxHost({
