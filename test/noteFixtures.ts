@@ -1,5 +1,11 @@
+import { getFolderNotes } from '../src/database/notes';
+import type { Library } from '../src/folders/openLibrary';
+import { readFolderFile } from '../src/folders/readDocument';
 import { createAnchor } from '../src/notes/anchoring/createAnchor';
 import { buildTextIndex } from '../src/notes/anchoring/textIndex';
+import { getPassageRange } from '../src/notes/editor/passageWords';
+import { saveNote } from '../src/notes/editor/saveNote';
+import { formatLineRange } from '../src/notes/lineRange';
 import type { Anchor, Note } from '../src/notes/types';
 
 export function createLines(lineCount: number, prefix: string): string {
@@ -9,7 +15,7 @@ export function createLines(lineCount: number, prefix: string): string {
   ).join('\n');
 }
 
-export function removeBrackets(markedText: string): string {
+function removeBrackets(markedText: string): string {
   return markedText.replace(/[[\]]/g, '');
 }
 
@@ -48,4 +54,32 @@ export function createNote(fields: Partial<Note> = {}): Note {
     updatedAt: 0,
     ...fields,
   };
+}
+
+/** Saves a note on whole lines of a file, as the Note Editor does. */
+export async function addNote(
+  library: Library,
+  folderId: string,
+  {
+    relPath = 'guide.md',
+    startLine = 10,
+    endLine = 12,
+    body = 'Check this',
+  } = {},
+): Promise<void> {
+  const { text } = await readFolderFile(library, folderId, relPath);
+  const passage = { relPath, text, startLine, endLine };
+  await saveNote(library, {
+    folderId,
+    selection: { passage, span: getPassageRange(passage) },
+    body,
+    resolvedAt: null,
+  });
+}
+
+/** Describes the stored notes, for example "guide.md:L10-L12 open". */
+export async function describeNotes(library: Library, folderId: string) {
+  return (await getFolderNotes(library.database, folderId)).map(
+    note => `${note.relPath}:${formatLineRange(note)} ${note.status}`,
+  );
 }
