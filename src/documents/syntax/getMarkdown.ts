@@ -11,7 +11,7 @@ import { parseTooDeepLine } from './rules/nestingLimit';
 import { parseParagraph } from './rules/paragraph';
 import { parseTagLine } from './rules/tagLine';
 
-const INTERRUPTED_BLOCKS = ['paragraph', 'reference', 'blockquote'];
+const INTERRUPTED_BLOCKS = ['paragraph', 'blockquote'];
 
 function addBlockRules({ block: { ruler } }: MarkdownIt) {
   ruler.before('table', 'nesting_limit', parseTooDeepLine);
