@@ -1,5 +1,4 @@
 import { DomUtils, parseDocument as parseHtml } from 'htmlparser2';
-import createMarkdownIt from 'markdown-it';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { findFrontMatter } from '../../src/documents/frontMatter';
@@ -84,14 +83,7 @@ function listWords(html: string): string[] {
   return DomUtils.textContent(document).match(/[\p{L}\d]{2,}/gu) ?? [];
 }
 
-const referenceParser = createMarkdownIt({ html: true });
-
-function hasRawHtml(markdown: string): boolean {
-  return referenceParser
-    .parse(markdown, {})
-    .flatMap(token => [token, ...(token.children ?? [])])
-    .some(({ type }) => type.startsWith('html_'));
-}
+const RAW_HTML_PATTERN = /<(?:[!?]|\/?[a-z][a-z\d-]*(?:[\s/>]|$))/i;
 
 /** Names the deliberate difference that explains `actualHtml`, if one does. */
 function classifyDifference(
@@ -128,10 +120,7 @@ function classifyDifference(
   ) {
     return 'bare URLs follow linkify-it';
   }
-  if (
-    keepsProse &&
-    (hasRawHtml(markdown) || /^(?:Raw HTML|HTML)/.test(section))
-  ) {
+  if (keepsProse && RAW_HTML_PATTERN.test(markdown)) {
     return 'raw HTML is sanitised, and read as tags around Markdown';
   }
   return null;

@@ -2,6 +2,7 @@ import createMarkdownIt, { type MarkdownIt } from 'markdown-it';
 import footnotePlugin from 'markdown-it-footnote';
 import { applyDialects } from '../dialects';
 import { MAX_NESTING_DEPTH } from '../limits';
+import { alignFenceLines } from './rules/fenceIndent';
 import { markFootnoteLine, parseFootnoteReference } from './rules/footnote';
 import { parseIndentedBlock } from './rules/indentedBlock';
 import { parseInlineExpression, parseInlineTag } from './rules/inlineMarkup';
@@ -15,6 +16,7 @@ const INTERRUPTED_BLOCKS = ['paragraph', 'blockquote'];
 
 function addBlockRules({ block: { ruler } }: MarkdownIt) {
   ruler.before('table', 'nesting_limit', parseTooDeepLine);
+  ruler.before('code', 'fence_indent', alignFenceLines);
   ruler.before('code', 'indented_region', parseIndentedBlock);
   ruler.after('fence', 'module_statement', parseModuleStatement);
   ruler.after('fence', 'math_block', parseMathBlock, {
