@@ -2,7 +2,12 @@ import { DocumentParser } from '../src/documents/DocumentParser';
 import { getVisibleText } from '../src/documents/getVisibleText';
 import { getInlineNodes } from '../src/documents/inline/getInlineNodes';
 import { parseDocument } from '../src/documents/parseDocument';
-import type { BlockNode, DocumentTree, InlineNode, ParseOptions } from '../src/documents/types';
+import type {
+  BlockNode,
+  DocumentTree,
+  InlineNode,
+  ParseOptions,
+} from '../src/documents/types';
 import { walkBlocks } from '../src/documents/walkBlocks';
 
 type Kind = ParseOptions['kind'];
@@ -32,14 +37,18 @@ export function describeBlocks(text: string, kind: Kind = 'md') {
   walkBlocks(parseText(text, kind).children, (node, ancestors) => {
     const label = 'name' in node ? `<${node.name}>` : node.type;
     const lines = `${node.startLine}-${node.endLine}`;
-    descriptions.push(`${'  '.repeat(ancestors.length)}${label} ${lines} ${getVisibleText(node)}`.trimEnd());
+    descriptions.push(
+      `${'  '.repeat(ancestors.length)}${label} ${lines} ${getVisibleText(node)}`.trimEnd(),
+    );
   });
   return descriptions;
 }
 
 /** The inline nodes of the first paragraph. */
 export function parseInline(text: string, kind: Kind = 'md') {
-  const paragraph = listBlocks(parseText(text, kind)).find(node => node.type === 'paragraph');
+  const paragraph = listBlocks(parseText(text, kind)).find(
+    node => node.type === 'paragraph',
+  );
   return paragraph ? getInlineNodes(paragraph) : [];
 }
 

@@ -96,7 +96,7 @@ export class Slicer {
     const { resumeLine, undecidedLine } = window.environment;
     const maxLine = Math.min(
       window.lines.length - LOOKAHEAD_LINE_COUNT,
-      undecidedLine,
+      undecidedLine - 1,
     );
     const cuts = listCuts(window.tokens, maxLine).filter(
       ({ line }) => line > resumeLine,

@@ -28,6 +28,18 @@ export function listContainers(
   return container ? [...listContainers(container.parent), container] : [];
 }
 
+/** The line after a link definition is read as the rest of its paragraph. */
+function continuesDefinition(
+  token: Token,
+  previousToken: Token | undefined,
+): boolean {
+  return (
+    previousToken?.type === 'reference_definition' &&
+    token.type !== 'reference_definition' &&
+    previousToken.map?.[1] === token.map?.[0]
+  );
+}
+
 /**
  * Lists each line up to `maxLine` on which a block starts, and `maxLine` itself
  * if it is inside code.
@@ -48,7 +60,12 @@ export function listCuts(tokens: readonly Token[], maxLine: number): Cut[] {
     if (line > maxLine) {
       break;
     }
-    if (map && token.block && line >= firstFreeLine) {
+    if (
+      map &&
+      token.block &&
+      line >= firstFreeLine &&
+      !continuesDefinition(token, tokens[tokenIndex - 1])
+    ) {
       cuts.push({ line, tokenIndex, container });
     }
     if (token.nesting > 0) {

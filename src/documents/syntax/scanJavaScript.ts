@@ -36,7 +36,10 @@ export function findBefore(
   return index >= 0 && index + needle.length <= max ? index : -1;
 }
 
-/** Returns the index after the string, comment or character at `index`. */
+/**
+ * Returns the index after the string, comment or character at `index`, or -1
+ * for a block comment that is still open at `max`.
+ */
 export function skipLexeme(text: string, index: number, max: number): number {
   switch (text[index]) {
     case '\\':
@@ -56,7 +59,7 @@ export function skipLexeme(text: string, index: number, max: number): number {
       }
       const end = findBefore(text, next === '*' ? '*/' : '\n', index + 2, max);
       if (end < 0) {
-        return max;
+        return next === '*' ? -1 : max;
       }
       return next === '*' ? end + 2 : end;
     }
@@ -78,7 +81,7 @@ export function findBracketEnd(
   const outerClosers: string[] = [];
   let closer: string | undefined = CLOSING_BRACKETS[opener] ?? '`';
   let index = start + 1;
-  while (index < max) {
+  while (index >= 0 && index < max) {
     const character = text.charAt(index);
     if (character === closer) {
       closer = outerClosers.pop();

@@ -31,16 +31,14 @@ function skipBrackets(
   let lastLine = line;
   let index = getLineStart(state, line);
   while (index < getLineEnd(state, lastLine)) {
-    if ('{([`'.includes(src.charAt(index))) {
-      const end = scanner.findBracketEnd(index, limit);
-      if (end < 0) {
-        reportUnclosedMarkup(state, startLine, limit);
-        break;
-      }
-      index = end;
-    } else {
-      index = skipLexeme(src, index, Math.max(limit, index + 1));
+    const end = '{([`'.includes(src.charAt(index))
+      ? scanner.findBracketEnd(index, limit)
+      : skipLexeme(src, index, limit);
+    if (end < 0) {
+      reportUnclosedMarkup(state, startLine, limit);
+      break;
     }
+    index = end;
     lastLine = findLine(state, lastLine, Math.min(index, limit));
   }
   return lastLine;
