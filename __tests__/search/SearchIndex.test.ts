@@ -177,6 +177,7 @@ describe('searching', () => {
     ['absent', {}],
     ['zq', {}],
     ['ent', { isWholeWord: true }],
+    ['ENT', { isCaseSensitive: true }],
   ])('reads no text for %s with %j', async (query, options) => {
     const { databases, search } = await createIndex({ 'a.md': 'entry' });
     const counter = countTextReads(databases);

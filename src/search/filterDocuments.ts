@@ -1,3 +1,4 @@
+import { getBaseName } from '../utils/paths';
 import { foldCase } from './foldCase';
 import { isWordBoundary } from './wordBoundary';
 
@@ -24,7 +25,7 @@ function getSearchFields(document: FilterableDocument): SearchFields {
   let fields = fieldsByDocument.get(document);
   if (!fields) {
     const path = toSearchText(document.relPath);
-    const name = path.slice(path.lastIndexOf('/') + 1);
+    const name = getBaseName(path);
     fields = { name, path, title: toSearchText(document.title ?? '') };
     fieldsByDocument.set(document, fields);
   }

@@ -1,5 +1,5 @@
 /** Increase after a change to the tables or to `foldCase`: the index is rebuilt. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 const CONTENTLESS = "content='', contentless_delete=1, detail=none";
 
@@ -32,9 +32,12 @@ export const SCHEMA_STATEMENTS = [
   `PRAGMA user_version = ${SCHEMA_VERSION}`,
 ];
 
-/** Returns the text for `trigrams`. The padding makes each character start a trigram. */
-export function toTrigramText(foldedText: string): string {
-  return `${foldedText}\n\n`;
+/**
+ * Returns the text for `trigrams`, which serves queries with and without case.
+ * The padding makes each character the start of a trigram.
+ */
+export function toTrigramText(text: string, foldedText: string): string {
+  return `${text}\n${foldedText}\n\n`;
 }
 
 /**

@@ -39,28 +39,30 @@ async function createTrigramExpression(
   );
 }
 
-/** Returns the FTS5 table and the expression that select chunks for `pattern`. */
+/** Returns the FTS5 table and the expression that select chunks for `target`. */
 async function createFilter(
   database: SqlDatabase,
-  pattern: string,
-  isWholeWord: boolean,
+  { query, isCaseSensitive, isWholeWord }: MatchTarget,
 ): Promise<[table: string, expression: string]> {
-  const isAscii = toWordText(pattern) === pattern;
-  const words = isWholeWord && isAscii ? pattern.match(/\w+/g) : null;
-  return words
-    ? ['words', joinTerms(words, 'AND')]
-    : ['trigrams', await createTrigramExpression(database, pattern)];
+  const foldedQuery = foldCase(query);
+  const isAscii = toWordText(foldedQuery) === foldedQuery;
+  const words = isWholeWord && isAscii ? foldedQuery.match(/\w+/g) : null;
+  if (words) {
+    return ['words', joinTerms(words, 'AND')];
+  }
+  const pattern = isCaseSensitive ? query : foldedQuery;
+  return ['trigrams', await createTrigramExpression(database, pattern)];
 }
 
 /** Returns every chunk that can match `target`, in the order of the writes. */
 export async function selectCandidates(
   database: SqlDatabase,
   folderId: string,
-  { query, isWholeWord }: MatchTarget,
+  target: MatchTarget,
 ): Promise<Candidate[]> {
   const allFilters = await Promise.all(
-    getQueryForms(query).map(form =>
-      createFilter(database, foldCase(form), isWholeWord),
+    getQueryForms(target.query).map(query =>
+      createFilter(database, { ...target, query }),
     ),
   );
   const filters = allFilters.filter(([, expression]) => expression !== '');

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
+
 const TIME_SLICE_MS = 12;
 
 /** Returns a function that yields to the event loop once a time slice is used. */
@@ -5,7 +7,7 @@ export function createTimeSlicer(): () => Promise<void> {
   let deadline = Date.now() + TIME_SLICE_MS;
   return async function yieldIfDue() {
     if (Date.now() >= deadline) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       deadline = Date.now() + TIME_SLICE_MS;
     }
   };

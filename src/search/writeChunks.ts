@@ -64,7 +64,7 @@ function createInsertStatements(
       parameters: [folderId, relPath, startLine, isLast ? contentHash : null],
     },
     insertText('chunk_texts', text),
-    insertText('trigrams', toTrigramText(foldedText)),
+    insertText('trigrams', toTrigramText(text, foldedText)),
     insertText('words', toWordText(foldedText)),
   ];
 }
