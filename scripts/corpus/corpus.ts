@@ -31,7 +31,7 @@ export interface CheckResult {
 
 export type Check = (corpus: Corpus) => CheckResult | Promise<CheckResult>;
 
-function readDocuments(directory: string): CorpusDocument[] {
+export function readDocuments(directory: string): CorpusDocument[] {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter(relPath => /\.(md|mdx|markdown)$/i.test(relPath))
     .sort()
