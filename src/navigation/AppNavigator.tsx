@@ -6,6 +6,7 @@ import LibraryScreen from '../screens/LibraryScreen';
 import LicensesScreen from '../screens/LicensesScreen';
 import NotesScreen from '../screens/NotesScreen';
 import ReportScreen from '../screens/ReportScreen';
+import SearchScreen from '../screens/SearchScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import { useTheme } from '../theme';
 import type { RouteParams } from './routes';
@@ -42,6 +43,7 @@ export default function AppNavigator() {
         />
         <Stack.Screen name="Notes" getComponent={() => NotesScreen} />
         <Stack.Screen name="Report" getComponent={() => ReportScreen} />
+        <Stack.Screen name="Search" getComponent={() => SearchScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
       </Stack.Navigator>

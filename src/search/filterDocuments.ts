@@ -18,7 +18,11 @@ const fieldsByDocument = new WeakMap<FilterableDocument, SearchFields>();
 
 /** Ignores case, and treats "-" and "_" as spaces. */
 function toSearchText(text: string): string {
-  return foldCase(text.normalize('NFC')).replace(/[-_]/g, ' ');
+  // On Hermes, `normalize` calls the platform's Unicode library.
+  const foldedText = /^[ -~]*$/.test(text)
+    ? text.toLowerCase()
+    : foldCase(text.normalize('NFC'));
+  return foldedText.replace(/[-_]/g, ' ');
 }
 
 function getSearchFields(document: FilterableDocument): SearchFields {

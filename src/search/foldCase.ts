@@ -1,11 +1,3 @@
-/** Lower-case letters that share their capital with another lower-case letter. */
-const LETTER_VARIANTS = [
-  ['ς', 'σ'],
-  ['ı', 'i'],
-  ['ſ', 's'],
-  ['\u00B5', '\u03BC'], // Micro sign, Greek mu.
-] as const;
-
 function replaceLetter(text: string, letter: string, replacement: string) {
   return text.includes(letter) ? text.split(letter).join(replacement) : text;
 }
@@ -17,8 +9,9 @@ function replaceLetter(text: string, letter: string, replacement: string) {
 export function foldCase(text: string): string {
   // "İ" is the only letter whose lower-case form is longer than itself.
   let foldedText = replaceLetter(text, 'İ', 'i').toLowerCase();
-  for (const [variant, letter] of LETTER_VARIANTS) {
-    foldedText = replaceLetter(foldedText, variant, letter);
-  }
-  return foldedText;
+  // These lower-case letters share their capital with another one.
+  foldedText = replaceLetter(foldedText, 'ς', 'σ');
+  foldedText = replaceLetter(foldedText, 'ı', 'i');
+  foldedText = replaceLetter(foldedText, 'ſ', 's');
+  return replaceLetter(foldedText, '\u00B5', '\u03BC'); // Micro sign to mu.
 }

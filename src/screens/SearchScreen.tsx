@@ -1,0 +1,72 @@
+import { useCallback, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmptyState from '../components/EmptyState';
+import Screen from '../components/Screen';
+import { useFolderTree } from '../folders/useFolderTree';
+import type { ScreenProps } from '../navigation/routes';
+import { MIN_QUERY_LENGTH, type MatchTarget } from '../search/matcher';
+import CoverageNotices from '../search/ui/CoverageNotices';
+import type { OpenResult } from '../search/ui/ResultList';
+import SearchForm from '../search/ui/SearchForm';
+import SearchResultsView from '../search/ui/SearchResultsView';
+
+export default function SearchScreen({
+  navigation,
+  route,
+}: ScreenProps<'Search'>) {
+  const { folderId, query = '' } = route.params;
+  const tree = useFolderTree(folderId);
+  const insets = useSafeAreaInsets();
+  const [target, setTarget] = useState<MatchTarget>({
+    query,
+    isCaseSensitive: false,
+    isWholeWord: false,
+  });
+  const openResult: OpenResult = useCallback(
+    ({ relPath, line }, match) => {
+      Keyboard.dismiss();
+      navigation.navigate('Viewer', { folderId, relPath, line, match });
+    },
+    [navigation, folderId],
+  );
+
+  return (
+    <Screen>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={insets.top}
+        style={styles.content}
+      >
+        <SearchForm
+          target={target}
+          onChange={changes =>
+            setTarget(current => ({ ...current, ...changes }))
+          }
+          onBack={() => navigation.goBack()}
+        />
+        {tree && (
+          <CoverageNotices folderId={folderId} documents={tree.documents} />
+        )}
+        {tree && target.query.length >= MIN_QUERY_LENGTH ? (
+          <SearchResultsView
+            folderId={folderId}
+            tree={tree}
+            target={target}
+            onOpenResult={openResult}
+          />
+        ) : (
+          <EmptyState
+            icon="search"
+            title="Search every document"
+            message={`Type at least ${MIN_QUERY_LENGTH} characters. Search covers the text, code and markup of each file.`}
+          />
+        )}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});
