@@ -103,14 +103,12 @@ export async function openDocument() {
 
 export async function listFiles(uri: string) {
   const { directory, relPath } = provider.resolveUri('listFiles', uri);
-  return directory
-    .listEntries(relPath)
-    .map(({ name }) =>
-      provider.describeDocument({
-        directory,
-        relPath: joinPath(relPath, name),
-      }),
-    );
+  return directory.listEntries(relPath).map(({ name }) =>
+    provider.describeDocument({
+      directory,
+      relPath: joinPath(relPath, name),
+    }),
+  );
 }
 
 export async function readFile(uri: string) {
