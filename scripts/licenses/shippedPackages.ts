@@ -15,8 +15,8 @@ const toolingPackagePatterns = [
   /^(metro-source-map|react-devtools-core|tinyglobby|typeorm|ws|yargs)$/,
 ];
 
-/** Babel inserts imports of this package into the bundle. */
-const implicitPackageNames = ['@babel/runtime'];
+/** Babel and Metro add these packages to the bundle. */
+const implicitPackageNames = ['@babel/runtime', '@react-native/js-polyfills'];
 
 export function readManifest(packageDirectory: string): PackageManifest {
   const manifestPath = path.join(packageDirectory, 'package.json');

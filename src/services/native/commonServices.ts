@@ -10,10 +10,7 @@ import WebViewSandboxHost from './WebViewSandboxHost';
 const storage = createAsyncStorage('pilcrow');
 const settingsKey = 'settings';
 
-/**
- * The services that are equal on iOS and Android. Each library is referenced
- * only inside a function, so that Metro's inline requires load it on first use.
- */
+/** The services that are equal on iOS and Android. */
 export const commonServices = {
   settingsCache: {
     read: () => storage.getItem(settingsKey),
