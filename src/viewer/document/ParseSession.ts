@@ -1,0 +1,83 @@
+import { createStore } from 'zustand';
+import { DocumentParser } from '../../documents/DocumentParser';
+import type { PartialMap } from '../../documents/partials/types';
+import type { DocumentTree, ParseOptions } from '../../documents/types';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+import {
+  createRowStore,
+  setPartials,
+  updateRows,
+  type RowStore,
+} from '../rows/rowStore';
+
+/** The rows that follow a position must exist too, or it cannot scroll to the top. */
+const LOOKAHEAD_LINE_COUNT = 100;
+
+interface ParseStatus {
+  parsedLineCount: number;
+  isComplete: boolean;
+  /** Null until the partials have loaded, which follows the last slice. */
+  partials: PartialMap | null;
+}
+
+let sessionCount = 0;
+
+/** The parse of one version of a document's text, one slice a task. */
+export class ParseSession {
+  readonly id = ++sessionCount;
+  readonly document: DocumentTree;
+  readonly rowStore: RowStore;
+  readonly status = createStore<ParseStatus>(() => ({
+    parsedLineCount: 0,
+    isComplete: false,
+    partials: null,
+  }));
+  private readonly parser: DocumentParser;
+
+  constructor(text: string, options: ParseOptions) {
+    this.parser = new DocumentParser(text, options);
+    this.document = this.parser.document;
+    this.rowStore = createRowStore(this.document);
+  }
+
+  /** Parses the first slice synchronously. A later call resumes after an abort. */
+  async parseSlices(signal: AbortSignal): Promise<void> {
+    while (!this.document.isComplete && !signal.aborted) {
+      updateRows(this.rowStore, this.parser.parseNextSlice());
+      const { parsedLineCount, isComplete } = this.document;
+      this.status.setState({ parsedLineCount, isComplete });
+      await yieldToEventLoop();
+    }
+  }
+
+  setPartials(partials: PartialMap): void {
+    setPartials(this.rowStore, partials);
+    this.status.setState({ partials });
+  }
+
+  /** Resolves when `predicate` holds, or when nothing more will load. */
+  waitUntil(predicate: () => boolean): Promise<void> {
+    return new Promise(resolve => {
+      const checkStatus = () => {
+        if (this.status.getState().partials !== null || predicate()) {
+          unsubscribe();
+          resolve();
+        }
+      };
+      const unsubscribe = this.status.subscribe(checkStatus);
+      checkStatus();
+    });
+  }
+
+  waitForLine(line: number): Promise<void> {
+    return this.waitUntil(() => {
+      const { parsedLineCount, isComplete } = this.status.getState();
+      const requiredLine = line === 1 ? line : line + LOOKAHEAD_LINE_COUNT;
+      return isComplete || parsedLineCount >= requiredLine;
+    });
+  }
+
+  waitForPartials(): Promise<void> {
+    return this.waitUntil(() => false);
+  }
+}

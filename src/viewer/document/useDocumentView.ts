@@ -1,0 +1,113 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { readFrontMatter } from '../../documents/frontMatter';
+import { MAX_RENDERED_BYTES } from '../../directories/readText';
+import { useDocumentText } from '../../folders/useDocumentText';
+import { useStoredLine } from '../../folders/useReadingPosition';
+import type { Settings } from '../../settings/settings';
+import { getBaseName } from '../../utils/paths';
+import { resolveLocation } from '../navigation/resolveLocation';
+import type { ViewerLocation } from '../navigation/useViewerHistory';
+import { createPositionStore, jumpTo } from '../position/positionStore';
+import { usePositionPersistence } from '../position/usePositionPersistence';
+import { createSourceIndex } from '../source/sourceIndex';
+import { useParseSession } from './useParseSession';
+
+export type ViewMode = Settings['defaultMode'];
+
+export type DocumentView = ReturnType<typeof useDocumentView>;
+
+function getTitle(relPath: string, text: string): string {
+  const { title } = readFrontMatter(text).data;
+  const isText = typeof title === 'string' || typeof title === 'number';
+  return (isText && String(title).trim()) || getBaseName(relPath);
+}
+
+/** Reads and parses the document of `location`, and moves to its position. */
+export function useDocumentView(
+  folderId: string,
+  location: ViewerLocation,
+  preferredMode: ViewMode,
+) {
+  const { relPath } = location;
+  const showMessage = useSnackbar();
+  const textQuery = useDocumentText(folderId, relPath);
+  const storedLineQuery = useStoredLine(folderId, relPath);
+  const storedLine = storedLineQuery.isFetching
+    ? undefined
+    : (storedLineQuery.data ?? 1);
+  const text = textQuery.data?.text;
+  const isSourceOnly = (textQuery.data?.sizeBytes ?? 0) > MAX_RENDERED_BYTES;
+  const session = useParseSession(relPath, isSourceOnly ? undefined : text);
+
+  const [positionStore] = useState(createPositionStore);
+  usePositionPersistence(folderId, relPath, positionStore);
+
+  const [resolvedLocation, setResolvedLocation] = useState<ViewerLocation>();
+  const [isSourceForced, setIsSourceForced] = useState(false);
+  useEffect(() => {
+    if (
+      text === undefined ||
+      storedLine === undefined ||
+      location === resolvedLocation
+    ) {
+      return;
+    }
+    let isCancelled = false;
+    void resolveLocation(location, { text, session, storedLine }).then(
+      ({ position, needsSourceMode }) => {
+        if (isCancelled) {
+          return;
+        }
+        if (position) {
+          jumpTo(positionStore, position);
+        } else {
+          showMessage(`This page has no section “${location.anchor}”.`);
+        }
+        setIsSourceForced(needsSourceMode);
+        setResolvedLocation(location);
+      },
+    );
+    return () => {
+      isCancelled = true;
+    };
+  }, [
+    location,
+    resolvedLocation,
+    text,
+    session,
+    storedLine,
+    positionStore,
+    showMessage,
+  ]);
+
+  const mode: ViewMode =
+    isSourceOnly || isSourceForced ? 'source' : preferredMode;
+  const sourceIndex = useMemo(
+    () =>
+      mode === 'source' && text !== undefined ? createSourceIndex(text) : null,
+    [mode, text],
+  );
+  const title = useMemo(
+    () => (text === undefined ? null : getTitle(relPath, text)),
+    [relPath, text],
+  );
+
+  return {
+    relPath,
+    text,
+    error: textQuery.isFetching ? null : textQuery.error,
+    reload: () => void textQuery.refetch(),
+    title,
+    mode,
+    isSourceOnly,
+    /** False until the first position is known. */
+    isReady: resolvedLocation !== undefined,
+    /** Null for a document that is too large to render. */
+    session,
+    /** Null in Rendered mode. */
+    sourceIndex,
+    positionStore,
+    clearForcedMode: () => setIsSourceForced(false),
+  };
+}

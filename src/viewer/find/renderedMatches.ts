@@ -1,0 +1,143 @@
+import { getComponentModel } from '../../documents/components/getComponentModel';
+import type { ComponentModel } from '../../documents/components/models';
+import { getCodeModel } from '../../documents/dialects/code/getCodeModel';
+import {
+  getDescendantText,
+  getInlineText,
+  getVisibleText,
+} from '../../documents/getVisibleText';
+import { parseInlineContent } from '../../documents/inline/getInlineNodes';
+import type {
+  BlockNode,
+  HeadingNode,
+  ParagraphNode,
+} from '../../documents/types';
+import type { Matcher } from '../../search/matcher';
+import { createTimeSlicer } from '../../search/timeSlicer';
+import { iterateBlocks } from '../document/iterateBlocks';
+import type { ParseSession } from '../document/ParseSession';
+import { createPosition } from '../position/positionStore';
+import { MAX_MATCH_COUNT, type PageMatch } from './types';
+
+interface BlockMatch {
+  line: number;
+  index: number;
+}
+
+/** Returns the texts that a component draws from its props. */
+function listComponentTexts(model: ComponentModel): (string | null)[] {
+  switch (model.kind) {
+    case 'placeholder':
+      return [
+        model.tag,
+        ...model.props.flatMap(prop => [prop.name, prop.value]),
+      ];
+    case 'field':
+      return [model.name, model.type, model.description];
+    case 'fieldList':
+      return model.fields.flatMap(field => [
+        field.name,
+        field.type,
+        field.description,
+      ]);
+    case 'accordion':
+    case 'card':
+    case 'section':
+      return [model.title, model.description];
+    case 'callout':
+      return [model.title];
+    case 'frame':
+      return [model.title, model.caption];
+    default:
+      return [];
+  }
+}
+
+function findProseMatches(
+  block: ParagraphNode | HeadingNode,
+  matcher: Matcher,
+): BlockMatch[] {
+  const matches = matcher.findMatches(getVisibleText(block));
+  const { content, origin, startLine, endLine } = block;
+  // Visible text has no line breaks, so each source line is also searched alone.
+  const matchLines =
+    matches.length === 0 || startLine === endLine
+      ? []
+      : content
+          .split('\n')
+          .flatMap((source, lineIndex) =>
+            matcher
+              .findMatches(getInlineText(parseInlineContent(source, origin)))
+              .map(() => startLine + lineIndex),
+          );
+  return matches.map((_, index) => ({
+    line: Math.min(matchLines[index] ?? endLine, endLine),
+    index,
+  }));
+}
+
+/** Finds the matches in a block's own text. Diagrams and formulas are drawn as pictures and have none. */
+function findBlockMatches(block: BlockNode, matcher: Matcher): BlockMatch[] {
+  const findInLine = (text: string | null, line: number) =>
+    matcher.findMatches(text ?? '').map((_, index) => ({ line, index }));
+  switch (block.type) {
+    case 'paragraph':
+    case 'heading':
+      return findProseMatches(block, matcher);
+    case 'code':
+      return getCodeModel(block).lines.flatMap(({ text, sourceLine }) =>
+        findInLine(text, sourceLine),
+      );
+    case 'component':
+      return listComponentTexts(getComponentModel(block)).flatMap(text =>
+        findInLine(text, block.startLine),
+      );
+    default:
+      return [];
+  }
+}
+
+/** `blockPath` holds the blocks around `line`, from the outermost to the innermost. */
+export function hasRenderedMatch(
+  blockPath: BlockNode[],
+  line: number,
+  matcher: Matcher,
+): boolean {
+  const block = blockPath.at(-1);
+  const tableRow = blockPath.find(({ type }) => type === 'tableRow');
+  if (tableRow) {
+    return matcher.findMatches(getDescendantText(tableRow), 1).length > 0;
+  }
+  return (
+    block !== undefined &&
+    findBlockMatches(block, matcher).some(
+      // The props of one tag can span several lines.
+      match => match.line === line || block.type === 'component',
+    )
+  );
+}
+
+/** Searches the visible text in time slices, closed tabs and partials included. */
+export async function findRenderedMatches(
+  session: ParseSession,
+  matcher: Matcher,
+  signal: AbortSignal,
+): Promise<PageMatch[]> {
+  await session.waitForPartials();
+  const { children, origin } = session.document;
+  const { partials } = session.status.getState();
+  const yieldIfDue = createTimeSlicer();
+  const matches: PageMatch[] = [];
+  for (const { block, hostLine } of iterateBlocks(children, partials)) {
+    for (const { line, index } of findBlockMatches(block, matcher)) {
+      const source = { relPath: block.origin.relPath, line };
+      const position = createPosition(origin.relPath, hostLine, source);
+      matches.push({ position, index });
+    }
+    await yieldIfDue();
+    if (signal.aborted || matches.length >= MAX_MATCH_COUNT) {
+      break;
+    }
+  }
+  return matches.slice(0, MAX_MATCH_COUNT);
+}

@@ -1,0 +1,131 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import { getMaxScrollOffset, type RowTarget } from './alignRow';
+import { getTopPosition } from './getTopPosition';
+import { useRowAlignment } from './useRowAlignment';
+import { useRowWindow } from './useRowWindow';
+
+export interface RowListProps<Row> {
+  accessibilityLabel: string;
+  rowCount: number;
+  getRow: (rowIndex: number) => Row | undefined;
+  getRowType?: (row: Row) => string;
+  renderRow: (row: Row) => ReactElement;
+  footer: ReactElement | null;
+  target: RowTarget;
+  /** Called when the user scrolls, with the position at the top of the list. */
+  onTopRowChange: (row: Row, rowFraction: number) => void;
+  /** `progress` runs from 0 at the start of the list to 1 at its end. */
+  onProgressChange: (progress: number) => void;
+}
+
+interface WindowedListProps<Row> extends RowListProps<Row> {
+  onFarTarget: () => void;
+}
+
+/** The footer is an item, because FlashList's scroll range leaves out `ListFooterComponent`. */
+const FOOTER_ITEM = 'footer';
+
+type Item<Row> = Row | typeof FOOTER_ITEM;
+
+function getItemKey(item: Item<{ key: string }>): string {
+  return item === FOOTER_ITEM ? FOOTER_ITEM : item.key;
+}
+
+export default function WindowedList<Row extends { key: string }>({
+  accessibilityLabel,
+  rowCount,
+  getRow,
+  getRowType,
+  renderRow,
+  footer,
+  target,
+  onTopRowChange,
+  onProgressChange,
+  onFarTarget,
+}: WindowedListProps<Row>) {
+  const listRef = useRef<FlashListRef<Item<Row>>>(null);
+  const { startIndex, endIndex, extendStart, extendEnd } = useRowWindow(
+    target.rowIndex,
+    rowCount,
+  );
+  const hasFooter = footer !== null && endIndex === rowCount;
+  const items = useMemo(
+    () =>
+      Array.from(
+        { length: endIndex - startIndex + (hasFooter ? 1 : 0) },
+        (_, index): Item<Row> => getRow(startIndex + index) ?? FOOTER_ITEM,
+      ),
+    [startIndex, endIndex, hasFooter, getRow],
+  );
+
+  function reportProgress() {
+    const list = listRef.current;
+    if (list !== null) {
+      const windowProgress =
+        list.getAbsoluteLastScrollOffset() / (getMaxScrollOffset(list) || 1);
+      const rowIndex = startIndex + windowProgress * (endIndex - startIndex);
+      onProgressChange(Math.max(0, Math.min(1, rowIndex / (rowCount || 1))));
+    }
+  }
+
+  const alignment = useRowAlignment({
+    listRef,
+    target,
+    startIndex,
+    onFarTarget,
+    onAligned: reportProgress,
+  });
+
+  function handleScroll() {
+    if (listRef.current === null || alignment.isAligning()) {
+      return;
+    }
+    const { index, fraction } = getTopPosition(listRef.current);
+    const item = items[index];
+    if (item !== undefined && item !== FOOTER_ITEM) {
+      onTopRowChange(item, fraction);
+    }
+    reportProgress();
+  }
+
+  const renderItem = useCallback(
+    ({ item }: { item: Item<Row> }) =>
+      item === FOOTER_ITEM ? footer : renderRow(item),
+    [footer, renderRow],
+  );
+  const getItemType = useCallback(
+    (item: Item<Row>) => (item === FOOTER_ITEM ? item : getRowType?.(item)),
+    [getRowType],
+  );
+  const { rowIndex: initialRowIndex, topInset } = alignment.initialTarget;
+
+  return (
+    <FlashList
+      ref={listRef}
+      accessibilityLabel={accessibilityLabel}
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      initialScrollIndex={initialRowIndex - startIndex || undefined}
+      initialScrollIndexParams={{ viewOffset: -topInset }}
+      onLoad={alignment.handleLoad}
+      onScroll={handleScroll}
+      onScrollBeginDrag={alignment.cancelAlignment}
+      onStartReached={extendStart}
+      onStartReachedThreshold={4}
+      onEndReached={extendEnd}
+      onEndReachedThreshold={4}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.sm },
+});

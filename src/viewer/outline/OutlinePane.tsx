@@ -1,0 +1,49 @@
+import { useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import SectionLabel from '../../components/SectionLabel';
+import { useListPadding } from '../../components/useListPadding';
+import { space } from '../../theme';
+import { OUTLINE_PANE_WIDTH } from '../useViewerLayout';
+import type { OutlineHeading } from './listHeadings';
+import { useOutlineList, type OutlineSource } from './useOutlineList';
+
+interface OutlinePaneProps {
+  source: OutlineSource;
+}
+
+/** The outline beside the document. It follows the current heading. */
+export default function OutlinePane({ source }: OutlinePaneProps) {
+  const listRef = useRef<FlatList<OutlineHeading>>(null);
+  const { listProps, currentIndex } = useOutlineList(source);
+  const { paddingBottom } = useListPadding();
+  const headingCount = listProps.data.length;
+
+  useEffect(() => {
+    if (currentIndex < headingCount) {
+      listRef.current?.scrollToIndex({
+        index: currentIndex,
+        viewPosition: 0.5,
+        animated: false,
+      });
+    }
+  }, [currentIndex, headingCount]);
+
+  return (
+    <View role="navigation" aria-label="Outline" style={styles.pane}>
+      <View style={styles.label}>
+        <SectionLabel>On this page</SectionLabel>
+      </View>
+      <FlatList
+        ref={listRef}
+        {...listProps}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { width: OUTLINE_PANE_WIDTH, paddingEnd: space.lg },
+  label: { paddingStart: space.xs, paddingTop: space.sm },
+});

@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import AppText from '../../components/AppText';
+import { layout, space, typography } from '../../theme';
+import type { ParseSession } from '../document/ParseSession';
+import { jumpTo, type PositionStore } from '../position/positionStore';
+import {
+  findCurrentHeadingIndex,
+  listHeadings,
+  type OutlineHeading,
+} from './listHeadings';
+import OutlineRow from './OutlineRow';
+
+export interface OutlineSource {
+  session: ParseSession;
+  positionStore: PositionStore;
+}
+
+/** Returns the current heading, and the list props that the outline's sheet and pane share. */
+export function useOutlineList(
+  { session, positionStore }: OutlineSource,
+  onJump?: () => void,
+) {
+  const isComplete = useStore(session.status, status => status.isComplete);
+  const partials = useStore(session.status, status => status.partials);
+  const headings = useMemo(
+    () => (isComplete ? listHeadings(session.document, partials) : []),
+    [session, isComplete, partials],
+  );
+  const topLevel = useMemo(
+    () => headings.reduce((level, { node }) => Math.min(level, node.level), 6),
+    [headings],
+  );
+  const currentIndex = useStore(positionStore, ({ position }) =>
+    findCurrentHeadingIndex(headings, position),
+  );
+  // A fixed height of two lines lets the list open at any heading.
+  const { fontScale } = useWindowDimensions();
+  const rowHeight = Math.max(
+    layout.touchTarget,
+    2 * typography.body.lineHeight * fontScale + space.xs,
+  );
+
+  const listProps = {
+    data: headings,
+    extraData: currentIndex,
+    keyExtractor: ({ node }: OutlineHeading, index: number) =>
+      `${index}:${node.id}`,
+    getItemLayout: (_: unknown, index: number) => ({
+      index,
+      length: rowHeight,
+      offset: rowHeight * index,
+    }),
+    windowSize: 3,
+    initialNumToRender: 20,
+    renderItem: ({ item, index }: { item: OutlineHeading; index: number }) => (
+      <OutlineRow
+        node={item.node}
+        depth={item.node.level - topLevel}
+        height={rowHeight}
+        isCurrent={index === currentIndex}
+        onPress={() => {
+          jumpTo(positionStore, item.position);
+          onJump?.();
+        }}
+      />
+    ),
+    ListEmptyComponent: (
+      <AppText color="onSurfaceVariant" style={{ padding: space.md }}>
+        {isComplete ? 'This page has no headings.' : 'Finding headings…'}
+      </AppText>
+    ),
+  };
+  return { listProps, currentIndex, rowHeight };
+}

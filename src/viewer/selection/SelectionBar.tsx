@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import { useBackHandler } from '../../components/useBackHandler';
+import { formatLineRange } from '../../notes/lineRange';
+import type { LineRange } from '../../notes/types';
+import { fonts, space } from '../../theme';
+import BottomBar from '../controls/BottomBar';
+
+interface SelectionBarProps {
+  range: LineRange;
+  hint: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCopy: () => void;
+  /** Must be stable, because Android's Back calls it too. */
+  onCancel: () => void;
+}
+
+export default function SelectionBar({
+  range,
+  hint,
+  confirmLabel,
+  onConfirm,
+  onCopy,
+  onCancel,
+}: SelectionBarProps) {
+  useBackHandler(true, onCancel);
+  return (
+    <BottomBar label="Selection">
+      <View style={styles.summary}>
+        <IconButton icon="close" label="Cancel selection" onPress={onCancel} />
+        <View style={styles.texts}>
+          <AppText aria-live="polite" style={styles.range}>
+            {formatLineRange(range)}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+            {hint}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <IconButton icon="copy" label="Copy selection" onPress={onCopy} />
+        <Button
+          label={confirmLabel}
+          onPress={onConfirm}
+          style={styles.confirmButton}
+        />
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    maxWidth: '100%',
+  },
+  texts: { flexShrink: 1 },
+  range: { fontFamily: fonts.monoSemibold },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginStart: 'auto',
+    paddingEnd: space.sm,
+  },
+  confirmButton: { paddingHorizontal: space.lg },
+});

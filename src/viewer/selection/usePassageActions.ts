@@ -1,0 +1,77 @@
+import { useEffect, useMemo } from 'react';
+import { useCopyText } from '../../context/useCopyText';
+import type { Passage } from '../../notes/types';
+import { useUnresolvedNotes } from '../../notes/useNotes';
+import type { DocumentView } from '../document/useDocumentView';
+import type { PassageControls } from '../document/viewProps';
+import type { FolderEnvironment } from '../rendered/RenderedView';
+import { useLatestCallback } from '../useLatestCallback';
+import type { NoteActions } from './useNoteActions';
+
+/** Marks the notes of the open document and its partials, and acts on the selection. */
+export function usePassageActions(
+  { folder, documents }: FolderEnvironment,
+  { relPath, text }: DocumentView,
+  partialTexts: ReadonlyMap<string, string>,
+  noteActions: NoteActions,
+) {
+  const { marks, selection } = noteActions;
+  const { range, anchor, startSelection, extendSelection, clearSelection } =
+    selection;
+  const copyText = useCopyText();
+  const notes = useUnresolvedNotes(folder.id, [
+    relPath,
+    ...partialTexts.keys(),
+  ]);
+  useEffect(() => marks.setState({ notes }), [marks, notes]);
+  // Selected lines mean another passage in another document, or once the text has changed.
+  useEffect(() => clearSelection, [text, clearSelection]);
+
+  const openNotes = useLatestCallback((noteIds: string[]) =>
+    noteActions.openEditorForNotes(
+      notes.filter(({ id }) => noteIds.includes(id)),
+    ),
+  );
+  const controls = useMemo<PassageControls>(
+    () => ({
+      marks,
+      onPassageLongPress: startSelection,
+      onPassagePress: extendSelection,
+      onMarkerPress: openNotes,
+    }),
+    [marks, startSelection, extendSelection, openNotes],
+  );
+
+  function getSelectedPassage(): Passage | null {
+    const fileText = partialTexts.get(range?.relPath ?? relPath) ?? text;
+    return range && fileText !== undefined
+      ? { ...range, text: fileText }
+      : null;
+  }
+
+  function addNote() {
+    const passage = getSelectedPassage();
+    if (passage === null || anchor === null || text === undefined) {
+      return;
+    }
+    // An included file that the tree does not list cannot hold notes. Its tag does.
+    const line = anchor.hostLine;
+    const isListed =
+      passage.relPath === relPath ||
+      documents.some(file => file.relPath === passage.relPath);
+    noteActions.openEditorForPassage(
+      isListed ? passage : { relPath, text, startLine: line, endLine: line },
+    );
+  }
+
+  function copySelection() {
+    const passage = getSelectedPassage();
+    if (passage) {
+      const lines = passage.text.split('\n', passage.endLine);
+      copyText(lines.slice(passage.startLine - 1).join('\n'));
+      clearSelection();
+    }
+  }
+
+  return { controls, addNote, copySelection };
+}

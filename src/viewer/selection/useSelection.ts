@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import type { MarkStore, Passage } from '../rows/marks';
+import { useLatestCallback } from '../useLatestCallback';
+
+/** A long press sets the anchor. A tap selects from the anchor to the tapped passage. */
+export function useSelection(marks: MarkStore) {
+  const range = useStore(marks, state => state.selection);
+  const [anchor, setAnchor] = useState<Passage | null>(null);
+
+  const startSelection = useLatestCallback((passage: Passage) => {
+    const { relPath, startLine, endLine } = passage;
+    setAnchor(passage);
+    marks.setState({ selection: { relPath, startLine, endLine } });
+  });
+
+  const extendSelection = useLatestCallback((passage: Passage) => {
+    if (range === null || anchor === null) {
+      return;
+    }
+    // A note belongs to one file, so a selection cannot cross into a partial.
+    if (passage.relPath !== anchor.relPath) {
+      startSelection(passage);
+      return;
+    }
+    marks.setState({
+      selection: {
+        relPath: anchor.relPath,
+        startLine: Math.min(anchor.startLine, passage.startLine),
+        endLine: Math.max(anchor.endLine, passage.endLine),
+      },
+    });
+  });
+
+  const clearSelection = useLatestCallback(() =>
+    marks.setState({ selection: null }),
+  );
+
+  return { range, anchor, startSelection, extendSelection, clearSelection };
+}

@@ -1,0 +1,92 @@
+import { useCallback, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { typography } from '../../theme';
+import type { ModeViewProps } from '../document/viewProps';
+import DocumentList from '../list/DocumentList';
+import type { DocumentPosition } from '../position/positionStore';
+import { useRowTarget } from '../position/useRowTarget';
+import {
+  findRowAtLine,
+  findRowAtOffset,
+  getSourceRow,
+  type SourceIndex,
+  type SourceRow,
+} from './sourceIndex';
+import { findSourceRegions, getRowLanguage } from './sourceRegions';
+import SourceRowView from './SourceRowView';
+
+/** The advance of a JetBrains Mono character, as a fraction of the font size. */
+const CHARACTER_WIDTH = 0.6;
+
+interface SourceViewProps extends ModeViewProps {
+  relPath: string;
+  sourceIndex: SourceIndex;
+}
+
+export default function SourceView({
+  relPath,
+  sourceIndex,
+  controls,
+  positionStore,
+  textScale,
+  layoutKey,
+  footer,
+}: SourceViewProps) {
+  const { fontScale } = useWindowDimensions();
+  const { text, rowLines } = sourceIndex;
+  const regions = useMemo(() => findSourceRegions(text), [text]);
+  const lastLine = rowLines.at(-1) ?? 1;
+  const digitWidth =
+    CHARACTER_WIDTH * typography.code.fontSize * textScale * fontScale;
+  const numberWidth =
+    Math.ceil(Math.max(2, String(lastLine).length) * digitWidth) + 1;
+
+  const findRow = useCallback(
+    ({ line, offset }: DocumentPosition) => ({
+      rowIndex:
+        offset === undefined
+          ? findRowAtLine(sourceIndex, line)
+          : findRowAtOffset(sourceIndex, offset),
+      rowFraction: 0,
+    }),
+    [sourceIndex],
+  );
+  const target = useRowTarget(positionStore, findRow, layoutKey);
+  const getRow = useCallback(
+    (rowIndex: number) => getSourceRow(sourceIndex, rowIndex),
+    [sourceIndex],
+  );
+  const renderRow = useCallback(
+    (row: SourceRow) => (
+      <SourceRowView
+        row={row}
+        relPath={relPath}
+        language={getRowLanguage(regions, row)}
+        isLastLine={row.line === lastLine}
+        numberWidth={numberWidth}
+        textScale={textScale}
+        controls={controls}
+      />
+    ),
+    [relPath, regions, lastLine, numberWidth, textScale, controls],
+  );
+
+  return (
+    target && (
+      <DocumentList
+        accessibilityLabel="Source text"
+        rowCount={rowLines.length}
+        getRow={getRow}
+        renderRow={renderRow}
+        footer={footer}
+        target={target}
+        onTopRowChange={({ line, offset, isContinuation }) =>
+          positionStore.setState({
+            position: isContinuation ? { line, offset } : { line },
+          })
+        }
+        onProgressChange={progress => positionStore.setState({ progress })}
+      />
+    )
+  );
+}

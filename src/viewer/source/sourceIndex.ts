@@ -1,0 +1,86 @@
+import { findLineEnd } from '../../search/matcher';
+import { isInsideSurrogatePair } from '../../search/wordBoundary';
+import { findFirstIndex } from '../findFirstIndex';
+
+/** A longer line becomes several rows, because native text layout is not virtualised. */
+const MAX_ROW_LENGTH = 1000;
+
+/** The rows of Source mode, as parallel arrays: a 20 MB file has too many for objects. */
+export interface SourceIndex {
+  text: string;
+  rowOffsets: number[];
+  rowLines: number[];
+}
+
+export interface SourceRow {
+  key: string;
+  line: number;
+  /** The offset of `text` in the document. */
+  offset: number;
+  text: string;
+  /** True for every row of a split line except the first. */
+  isContinuation: boolean;
+}
+
+/** Returns where a full row from `offset` ends: after a space if possible, and never inside a surrogate pair. */
+function findSplitOffset(text: string, offset: number): number {
+  const rowText = text.slice(offset, offset + MAX_ROW_LENGTH);
+  const spaceIndex = rowText.lastIndexOf(' ');
+  if (spaceIndex > MAX_ROW_LENGTH / 2) {
+    return offset + spaceIndex + 1;
+  }
+  const endOffset = offset + MAX_ROW_LENGTH;
+  return isInsideSurrogatePair(text, endOffset) ? endOffset - 1 : endOffset;
+}
+
+export function createSourceIndex(text: string): SourceIndex {
+  const rowOffsets: number[] = [];
+  const rowLines: number[] = [];
+  for (let offset = 0, line = 1; offset < text.length; line++) {
+    const lineEnd = findLineEnd(text, offset);
+    while (lineEnd - offset > MAX_ROW_LENGTH) {
+      rowOffsets.push(offset);
+      rowLines.push(line);
+      offset = findSplitOffset(text, offset);
+    }
+    rowOffsets.push(offset);
+    rowLines.push(line);
+    offset = lineEnd + 1;
+  }
+  return { text, rowOffsets, rowLines };
+}
+
+export function getSourceRow(
+  { text, rowOffsets, rowLines }: SourceIndex,
+  rowIndex: number,
+): SourceRow | undefined {
+  const offset = rowOffsets[rowIndex];
+  const nextOffset = rowOffsets[rowIndex + 1] ?? text.length;
+  const line = rowLines[rowIndex];
+  if (offset === undefined || line === undefined) {
+    return undefined;
+  }
+  return {
+    key: String(rowIndex),
+    line,
+    offset,
+    text: text.slice(
+      offset,
+      text[nextOffset - 1] === '\n' ? nextOffset - 1 : nextOffset,
+    ),
+    isContinuation: rowLines[rowIndex - 1] === line,
+  };
+}
+
+/** Returns the first row of `line`, or the last row when `line` is past the end. */
+export function findRowAtLine({ rowLines }: SourceIndex, line: number): number {
+  const rowIndex = findFirstIndex(rowLines, rowLine => rowLine >= line);
+  return Math.max(0, Math.min(rowIndex, rowLines.length - 1));
+}
+
+export function findRowAtOffset(
+  { rowOffsets }: SourceIndex,
+  offset: number,
+): number {
+  return findFirstIndex(rowOffsets, rowOffset => rowOffset > offset) - 1;
+}
