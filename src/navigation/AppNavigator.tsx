@@ -8,6 +8,7 @@ import NotesScreen from '../screens/NotesScreen';
 import ReportScreen from '../screens/ReportScreen';
 import SearchScreen from '../screens/SearchScreen';
 import SettingsScreen from '../screens/SettingsScreen';
+import ViewerScreen from '../screens/ViewerScreen';
 import { useTheme } from '../theme';
 import type { RouteParams } from './routes';
 
@@ -40,6 +41,12 @@ export default function AppNavigator() {
         <Stack.Screen
           name="FolderBrowser"
           getComponent={() => FolderBrowserScreen}
+        />
+        <Stack.Screen
+          name="Viewer"
+          getComponent={() => ViewerScreen}
+          // The edge swipe opens the drawer instead.
+          options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="Notes" getComponent={() => NotesScreen} />
         <Stack.Screen name="Report" getComponent={() => ReportScreen} />

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useCopyText } from '../../context/useCopyText';
+import { getPassageRange } from '../../notes/editor/passageWords';
 import type { Passage } from '../../notes/types';
 import { useUnresolvedNotes } from '../../notes/useNotes';
 import type { DocumentView } from '../document/useDocumentView';
@@ -67,8 +68,8 @@ export function usePassageActions(
   function copySelection() {
     const passage = getSelectedPassage();
     if (passage) {
-      const lines = passage.text.split('\n', passage.endLine);
-      copyText(lines.slice(passage.startLine - 1).join('\n'));
+      const { start, end } = getPassageRange(passage);
+      copyText(passage.text.slice(start, end));
       clearSelection();
     }
   }
