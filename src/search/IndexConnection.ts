@@ -50,19 +50,23 @@ export class IndexConnection {
     operation: (database: SqlDatabase) => Promise<Result>,
   ): Promise<Result> {
     const initialResetCount = this.resetCount;
+    const isReplaced = () => this.resetCount !== initialResetCount;
     try {
-      return await operation(await this.getDatabase());
+      const result = await operation(await this.getDatabase());
+      if (!isReplaced()) {
+        return result;
+      }
     } catch (error) {
       // Concurrent operations fail together, and only the first one resets.
-      if (this.resetCount === initialResetCount) {
+      if (!isReplaced()) {
         if (!requiresRebuild(error)) {
           throw error;
         }
         this.resetCount += 1;
         this.opening = this.trackOpening(this.replaceDatabase());
       }
-      return await operation(await this.getDatabase());
     }
+    return operation(await this.getDatabase());
   }
 
   private getDatabase(): Promise<SqlDatabase> {

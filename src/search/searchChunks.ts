@@ -32,7 +32,7 @@ interface ChunkRow {
 
 export const MAX_RESULT_COUNT = 500;
 
-/** The number of chunks that one JavaScript task matches. */
+/** The number of chunks that one statement reads. */
 const PAGE_SIZE = 24;
 
 /** Returns the chunk ids in the order of `relPaths`, without other documents. */
@@ -73,15 +73,13 @@ export async function searchChunks(
   const chunkIds = orderCandidates(candidates, relPaths);
   const lines: SearchLine[] = [];
   for (let index = 0; index < chunkIds.length; index += PAGE_SIZE) {
-    await yieldIfDue();
     if (signal?.aborted) {
       throw new Error('signal aborted the search');
     }
     const page = chunkIds.slice(index, index + PAGE_SIZE);
-    for (const { relPath, startLine, text } of await readChunks(
-      database,
-      page,
-    )) {
+    const chunks = await readChunks(database, page);
+    for (const { relPath, startLine, text } of chunks) {
+      await yieldIfDue();
       const maxCount = MAX_RESULT_COUNT + 1 - lines.length;
       for (const match of matcher.findMatchingLines(text, maxCount)) {
         if (lines.length === MAX_RESULT_COUNT) {

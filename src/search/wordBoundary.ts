@@ -1,5 +1,10 @@
 const WORD_CHARACTER = /[\p{L}\p{M}\p{N}_]/u;
 
+/** By code point. On Hermes, a table is faster than a regular expression. */
+const IS_ASCII_WORD_CHARACTER = Array.from({ length: 0x80 }, (_, codePoint) =>
+  /\w/.test(String.fromCodePoint(codePoint)),
+);
+
 /** Scripts that write no space between words: each character is a word. */
 const UNSPACED_SCRIPT =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}ー]/u;
@@ -16,10 +21,10 @@ function getWordClass(codePoint: number | undefined): WordClass {
   if (codePoint === undefined) {
     return null;
   }
-  const character = String.fromCodePoint(codePoint);
-  if (codePoint < 0x80) {
-    return /\w/.test(character) ? 'other' : null;
+  if (codePoint < IS_ASCII_WORD_CHARACTER.length) {
+    return IS_ASCII_WORD_CHARACTER[codePoint] ? 'other' : null;
   }
+  const character = String.fromCodePoint(codePoint);
   if (
     !WORD_CHARACTER.test(character) ||
     UNSPACED_SCRIPT.test(character) ||

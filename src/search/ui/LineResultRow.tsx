@@ -63,7 +63,7 @@ const useStyles = createStyleHook(colors =>
     row: {
       justifyContent: 'center',
       minHeight: layout.touchTarget,
-      paddingVertical: space.xs,
+      paddingVertical: 6,
       paddingStart: 10,
       paddingEnd: space.lg,
     },
