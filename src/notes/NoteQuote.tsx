@@ -8,6 +8,14 @@ interface NoteQuoteProps {
   maxLineCount: number;
 }
 
+/** Drops blank lines and indentation, and joins the lines of a wrapped sentence. */
+function compactQuote(quote: string): string {
+  return quote
+    .trim()
+    .replace(/\n\s*/g, '\n')
+    .replace(/\n(?=\p{Ll})/gu, ' ');
+}
+
 export default function NoteQuote({
   quote,
   isTruncated,
@@ -21,7 +29,7 @@ export default function NoteQuote({
         numberOfLines={maxLineCount}
         style={styles.text}
       >
-        {quote.trim().replace(/\n\s*\n/g, '\n') + (isTruncated ? '…' : '')}
+        {compactQuote(quote) + (isTruncated ? '…' : '')}
       </AppText>
     </View>
   );

@@ -35,13 +35,11 @@ export default function ReportList({ heading, selection }: ReportListProps) {
   const visibleFileCount = showsAllFiles ? files.length : COLLAPSED_FILE_COUNT;
   const rows = useMemo(
     (): ReportRow[] => [
-      ...files
-        .slice(0, visibleFileCount)
-        .map((file): ReportRow => ({
-          type: 'file',
-          key: `file:${file.relPath}`,
-          file,
-        })),
+      ...files.slice(0, visibleFileCount).map((file): ReportRow => ({
+        type: 'file',
+        key: `file:${file.relPath}`,
+        file,
+      })),
       { type: 'options', key: 'options' },
       ...includedNotes.map((note): ReportRow => ({
         type: 'entry',
