@@ -35,6 +35,16 @@ function rankListedPaths(
   documents: readonly OrderedDocument[],
   files: readonly NavigationFile[],
 ): Map<string, number> {
+  const entries = files.flatMap(file =>
+    listNavigationPaths(file).map(path => ({
+      path,
+      rootPath: getDirectoryPath(file.relPath),
+    })),
+  );
+  const ranks = new Map<string, number>();
+  if (entries.length === 0) {
+    return ranks;
+  }
   const treePaths = [
     ...new Set(documents.flatMap(({ relPath }) => listTreePaths(relPath))),
   ];
@@ -42,12 +52,6 @@ function rankListedPaths(
   const pathsByParent = new PathIndex(treePaths, path => [
     getDirectoryPath(path),
   ]);
-  const entries = files.flatMap(file =>
-    listNavigationPaths(file).map(path => ({
-      path,
-      rootPath: getDirectoryPath(file.relPath),
-    })),
-  );
   const entryKeys = new Set(entries.map(({ path }) => getEntryKey(path)));
 
   function findPaths(entry: string): readonly string[] {
@@ -59,7 +63,6 @@ function rankListedPaths(
       : pathsByKey.findValues(getEntryKey(entry));
   }
 
-  const ranks = new Map<string, number>();
   entries.forEach(({ path: entry, rootPath }, rank) => {
     // A file orders only the paths inside its own directory.
     findPaths(entry)

@@ -45,8 +45,15 @@ describe('tabs', () => {
     `<CodeGroup>\n${fence('js a.js', 'x')}${fence('py', 'y')}</CodeGroup>`,
     `::: code-group\n${fence('js [a.js]', 'x')}${fence('py', 'y')}:::`,
     `${fence('js tab="a.js"', 'x')}${fence('py tab="py"', 'y')}`,
+    `${fence('js tab title="a.js"', 'x')}${fence('py tab', 'y')}`,
   ])('makes a tab of each fence in %j', text => {
     expect(describeTabs(text)).toEqual(['a.js: code(x)', 'py: code(y)']);
+  });
+
+  it('shows the label of a MkDocs tab without its markup', () => {
+    expect(
+      describeTabs('=== ":material-apple: `mac` <b>OS</b>"\n    x'),
+    ).toEqual(['mac OS: x']);
   });
 
   it('keeps prose that is outside every tab', () => {

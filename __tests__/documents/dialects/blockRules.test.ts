@@ -142,6 +142,16 @@ describe('MkDocs blocks', () => {
       'Valve\n\n:   Stops flow.\n\n    Twice.',
       'dl(dt(Valve), dd(Stops flow., Twice.))',
     ],
+    [
+      'reads a definition that has no term',
+      '<!-- term -->\n\n:   !!! note\n\n        A\n\nB',
+      'dd(callout(A)), B',
+    ],
+    [
+      'reads several definitions of a term',
+      'Valve\n:   A\n:   B\n\nPump\n:   C',
+      'dl(dt(Valve), dd(A), dd(B), dt(Pump), dd(C))',
+    ],
     ['leaves an exclamation', '!!! What a day', '!!! What a day'],
     ['leaves a setext heading', 'Title\n===', 'heading(Title)'],
   ])('%s', (_, text, expected) => {

@@ -23,6 +23,8 @@ describe('parseFenceInfo', () => {
     ['bash /etc/pump/start.sh', 'bash', '/etc/pump/start.sh'],
     ['{ .yaml .copy title="a.yml" }', 'yaml', 'a.yml'],
     ['title="notes.txt"', '', 'notes.txt'],
+    ['js Start a live preview wrap', 'js', 'Start a live preview'],
+    ['js ins=/a b/', 'js', null],
     ['ts twoslash', 'ts', null],
     ['css "marked text"', 'css', null],
     ['rust,ignore', 'rust', null],

@@ -15,6 +15,7 @@ describe('resolveImage', () => {
     ['../pump.png', 'web/docs/a/pump.png'],
     ['/img/pump.png', 'web/static/img/pump.png'],
     ['/pump.png', 'web/docs/public/pump.png'],
+    ['/img/pump.png', 'website/static/img/pump.png'],
     ['/base/pump.png', 'public/pump.png'],
     ['@site/static/pump.png', 'web/static/pump.png'],
     ['~/assets/pump.png', 'web/src/assets/pump.png'],

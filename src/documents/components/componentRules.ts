@@ -42,7 +42,7 @@ export type Renderer =
 export const DEFAULT_PROP_NAMES = {
   code: ['code'],
   defaultValue: ['default', 'defaultValue'],
-  description: ['description'],
+  description: ['description', 'comment'],
   href: ['href', 'to', 'link', 'url'],
   icon: ['icon'],
   image: ['src', 'img', 'image'],
@@ -165,7 +165,7 @@ const ROWS: readonly Row[] = [
   // Inline labels
   ['Badge', 'badge', { title: ['text'], type: ['type', 'variant', 'color'] }],
   ['Icon', 'icon', { icon: ['icon', 'name'] }],
-  ['Tooltip', 'tooltip', { description: ['tip'] }],
+  ['Tooltip', 'tooltip', { title: ['headline'], description: ['tip'] }],
 
   // Content from props
   ['Code', 'code', { title: ['title', 'filename'] }],
@@ -179,7 +179,7 @@ const ROWS: readonly Row[] = [
   ['ThemedImage', 'image', { image: ['sources'] }],
   ['LiteYouTubeEmbed', 'video', { href: ['id'] }],
   ['YouTube', 'video', { href: ['id', 'videoId'] }],
-  ['Video', 'video', { href: ['src', 'url'] }],
+  ['Video', 'video', { href: ['src', 'url'], title: ['title', 'caption'] }],
   ['Link', 'link'],
   ['Button', 'button', { title: ['text', 'label'] }],
   ['LinkButton', 'button'],

@@ -85,7 +85,9 @@ const MODEL_FACTORIES: Readonly<Record<Renderer, ModelFactory>> = {
   tip: node => createCalloutModel(node, 'tip'),
   tooltip: node => ({
     kind: 'tooltip',
-    tip: readText(node, 'description') ?? '',
+    tip: [readText(node, 'title'), readText(node, 'description')]
+      .filter(text => text !== null)
+      .join(': '),
   }),
   video: createVideoModel,
   warning: node => createCalloutModel(node, 'warning'),

@@ -1,4 +1,6 @@
 import { parseFenceInfo } from '../dialects/code/parseFenceInfo';
+import { getInlineText } from '../getVisibleText';
+import { parseInlineContent } from '../inline/getInlineNodes';
 import { getPropValue, getStringProp } from '../props';
 import type { BlockNode, ComponentNode } from '../types';
 import { groupBlocks } from './groupBlocks';
@@ -45,14 +47,15 @@ function listDeclaredTabs(node: ComponentNode): DeclaredTab[] {
   ];
 }
 
+function getFenceInfo(block: BlockNode): string {
+  if (block.type === 'component') {
+    return readIncludeReference(block)?.codeInfo ?? '';
+  }
+  return 'info' in block ? block.info : '';
+}
+
 function readCodeLabel(block: BlockNode): string | null {
-  const info = parseFenceInfo(
-    block.type === 'component'
-      ? (readIncludeReference(block)?.codeInfo ?? '')
-      : 'info' in block
-        ? block.info
-        : '',
-  );
+  const info = parseFenceInfo(getFenceInfo(block));
   return info.tabLabel ?? info.title ?? (info.language || null);
 }
 
@@ -74,8 +77,10 @@ function readLabel(
     declaredTab?.label ??
     value ??
     `Tab ${index + 1}`;
-  // A label is plain text, so it loses icon shortcodes and code spans.
-  return label.replace(/:[a-z]+-[\w-]+:|`/g, '').trim() || label;
+  // A label that is not a prop is Markdown, which a tab shows as plain text.
+  return block.isJsx
+    ? label
+    : getInlineText(parseInlineContent(label, block.origin)).trim() || label;
 }
 
 function findDefaultIndex(node: ComponentNode, heads: BlockNode[]): number {

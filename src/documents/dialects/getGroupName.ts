@@ -4,8 +4,8 @@ import { DIALECT_ELEMENTS } from './elementNames';
 
 const { codeGroup, slashBlock, tab, tabs } = DIALECT_ELEMENTS;
 
-/** Fumadocs' fence option. */
-const TAB_OPTION_PATTERN = /\btab=["']/;
+/** Fumadocs' `tab="Label"`, and the bare `tab` of Docusaurus' tab-blocks plugin. */
+const TAB_OPTION_PATTERN = /\btab=["'{]|^\S+ +tab( |$)/;
 
 /** Returns the name of the element that wraps `node` and its like neighbours. */
 export function getGroupName(node: BlockNode): string | null {

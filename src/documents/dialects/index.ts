@@ -4,6 +4,7 @@ import { parseAdmonition } from './block/admonition';
 import { parseApiReference } from './block/apiReference';
 import { parseContainer } from './block/container';
 import { parseContentTab } from './block/contentTab';
+import { parseDefinition } from './block/definition';
 import { parseLineElement } from './block/lineElements';
 import { parseMdxCodeBlock } from './block/mdxCodeBlock';
 import { parseSlashBlock } from './block/slashBlock';
@@ -29,6 +30,7 @@ export function applyDialects(markdown: MarkdownIt): void {
   blockRules.before('fence', 'content_tab', parseContentTab, INTERRUPTING);
   blockRules.before('fence', 'line_element', parseLineElement, INTERRUPTING);
   blockRules.before('fence', 'mdx_code_block', parseMdxCodeBlock);
+  blockRules.before('fence', 'definition', parseDefinition, INTERRUPTING);
   markdown.use(addDefinitionLists);
 
   const inlineRules = markdown.inline.ruler;

@@ -14,7 +14,7 @@ export interface LinkLookup {
   documentsByRouteName: PathIndex<LinkableDocument>;
   /** Keyed by the name of each directory above the document. */
   documentsByDirectoryName: PathIndex<LinkableDocument>;
-  /** Keyed by `foldPath`. */
+  /** Keyed by the results of `listAssetKeys`. */
   assetsByPath: PathIndex<string>;
 }
 
@@ -38,6 +38,13 @@ function listRouteNames({ relPath, slug }: LinkableDocument): string[] {
   );
 }
 
+/** Lists the folded path, and for a file that a site serves, its "/" URL. */
+function listAssetKeys(path: string): string[] {
+  const key = foldPath(path);
+  const url = /(?:^|\/)(?:static|public)(\/.+)$/.exec(key)?.[1];
+  return url === undefined ? [key] : [key, url];
+}
+
 /** Costs constant time. Create a new lookup when the folder's files change. */
 export function createLinkLookup(
   documents: readonly LinkableDocument[],
@@ -51,6 +58,6 @@ export function createLinkLookup(
     documentsByDirectoryName: new PathIndex(documents, ({ relPath }) =>
       relPath.split('/').slice(0, -1),
     ),
-    assetsByPath: new PathIndex(assetPaths, path => [foldPath(path)]),
+    assetsByPath: new PathIndex(assetPaths, listAssetKeys),
   };
 }

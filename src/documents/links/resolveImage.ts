@@ -18,11 +18,10 @@ function resolveAsset(
   sourcePath: string,
   path: string,
 ): ImageTarget {
-  for (const candidate of listFileCandidates(
-    sourcePath,
-    path,
-    STATIC_DIRECTORIES,
-  )) {
+  const candidates = listFileCandidates(sourcePath, path, STATIC_DIRECTORIES);
+  // The site can also be beside the documents, as `website` is beside `docs`.
+  const urls = path.startsWith('/') ? [path] : [];
+  for (const candidate of [...candidates, ...urls]) {
     const matches = lookup.assetsByPath.findValues(foldPath(candidate));
     const relPath =
       matches.length === 1

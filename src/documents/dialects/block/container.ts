@@ -6,7 +6,7 @@ import { parseAttributeList } from '../attributes';
 import { DIALECT_ELEMENTS } from '../elementNames';
 import { matchLine } from './lines';
 
-const MARKER_PATTERN = /^:{3,}\s*(?:([a-z][\w-]*)(.*))?$/i;
+const MARKER_PATTERN = /^(:{3,})\s*(?:([a-z][\w-]*)(.*))?$/i;
 
 const INLINE_CLOSER_PATTERN = /\s:{3,}$/;
 
@@ -37,14 +37,16 @@ export function parseContainer(
   if (!match || isSilent) {
     return match !== null;
   }
-  const [, type, suffix = ''] = match;
+  const [, marker = '', type, suffix = ''] = match;
+  // One closing line ends each enclosing container whose marker is not longer.
+  const markerProps = createProps({ markerLength: marker.length });
   const name = DIALECT_ELEMENTS.container;
   if (type === undefined) {
-    pushTag(state, { kind: 'close', name, props: [] }, startLine);
+    pushTag(state, { kind: 'close', name, props: markerProps }, startLine);
   } else {
     const label = suffix.replace(INLINE_CLOSER_PATTERN, '');
     const kind = label === suffix ? 'open' : 'selfClosing';
-    const props = createContainerProps(type, label);
+    const props = [...markerProps, ...createContainerProps(type, label)];
     pushTag(state, { kind, name, props }, startLine);
   }
   state.line = startLine + 1;

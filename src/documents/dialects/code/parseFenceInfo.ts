@@ -20,14 +20,14 @@ const LANGUAGE_PATTERN = /^\.?([^\s{[:=,"']*)(?=$|[\s{[:,])/;
 
 /** `key=value`, `{ranges}`, `[label]`, a quoted or `/slashed/` marker, a word. */
 const TOKEN_PATTERN =
-  /([\w-]+)=("[^"]*"|'[^']*'|\{[^}]*\}|\S*)|\{([^}]*)\}|\[(.*)\]|"[^"]*"|'[^']*'|\/.+?\/(?=[\s\d]|$)\S*|([^\s{]+)/g;
+  /([\w-]+)=("[^"]*"|'[^']*'|\{[^}]*\}|\/.+?\/(?=\s|$)|\S*)|\{([^}]*)\}|\[(.*)\]|"[^"]*"|'[^']*'|\/.+?\/(?=[\s\d]|$)\S*|([^\s{]+)/g;
 
 const LINE_NUMBER_OPTION_PATTERN =
   /^:?(showLineNumbers|line-?numbers|linenums|lines)(=\d+)?$/i;
 
 /** Words that switch a framework's feature on, and so are not a title. */
 const FLAG_PATTERN =
-  /^([:,].*|twoslash|wrap|expandable|nocopy|noCopy|copy|live|noInline|npm2yarn|word-highlight|keepBackground)$/;
+  /^([:,].*|twoslash|wrap|expandable|nocopy|noCopy|copy|live|noInline|npm2yarn|ts2js|tab|word-highlight|keepBackground)$/;
 
 const MARKS_BY_OPTION = new Map<string, LineMark>([
   ['highlight', 'highlighted'],
@@ -65,6 +65,23 @@ function applyOption(info: FenceInfo, name: string, rawValue: string) {
   }
 }
 
+/** Bare words are a title, with flags before or after it. */
+function applyWords(info: FenceInfo, words: string[]) {
+  const isTitleWord = words.map(
+    word => !FLAG_PATTERN.test(word) && !LINE_NUMBER_OPTION_PATTERN.test(word),
+  );
+  const startIndex = Math.max(isTitleWord.indexOf(true), 0);
+  const endIndex = isTitleWord.lastIndexOf(true) + 1;
+  info.title ??= words.slice(startIndex, endIndex).join(' ') || null;
+  const numberFlag = [
+    ...words.slice(0, startIndex),
+    ...words.slice(endIndex),
+  ].find(flag => LINE_NUMBER_OPTION_PATTERN.test(flag));
+  if (numberFlag !== undefined) {
+    info.firstLineNumber = parseLineRanges(numberFlag)[0]?.first ?? 1;
+  }
+}
+
 /** Rewrites MkDocs' `{ .yaml .copy title="a" }` as `yaml title="a"`. */
 function removeAttributeBraces(source: string): string {
   const match = /^(\S*?)\s*\{:?\s*((?:[.#]|\w+=).*)\}$/.exec(source);
@@ -91,21 +108,19 @@ export function parseFenceInfo(infoString: string): FenceInfo {
     firstLineNumber: null,
     markedRanges: [],
   };
-  const titleWords: string[] = [];
+  const words: string[] = [];
   const tokens = source.slice(languageSource.length).matchAll(TOKEN_PATTERN);
-  for (const [, option, value = '', ranges, label, word = ''] of tokens) {
+  for (const [, option, value = '', ranges, label, word] of tokens) {
     if (option !== undefined) {
       applyOption(info, option, value);
     } else if (ranges !== undefined) {
       addRanges(info, ranges, 'highlighted');
     } else if (label !== undefined) {
       info.title = label;
-    } else if (LINE_NUMBER_OPTION_PATTERN.test(word)) {
-      info.firstLineNumber = parseLineRanges(word)[0]?.first ?? 1;
-    } else if (word !== '' && !FLAG_PATTERN.test(word)) {
-      titleWords.push(word);
+    } else if (word !== undefined) {
+      words.push(word);
     }
   }
-  info.title ??= titleWords.join(' ') || null;
+  applyWords(info, words);
   return info;
 }
