@@ -1,4 +1,5 @@
 import { Image } from 'react-native';
+import { readText } from '../../directories/readText';
 import type { ImageTarget, ResolutionFailure } from '../../documents/links';
 import type { RenderQueue } from '../../graphics/RenderQueue';
 import type { FolderAccess } from '../../services/folderAccess';
@@ -47,6 +48,14 @@ function loadVector(xml: string, queue: RenderQueue): Promise<LoadedImage> {
   });
 }
 
+async function readSvg(
+  relPath: string,
+  { folderAccess, bookmark }: ImageSources,
+): Promise<string> {
+  const { sizeBytes } = await folderAccess.stat(bookmark, relPath);
+  return readText(folderAccess, bookmark, { relPath, sizeBytes });
+}
+
 async function fetchSvg(url: string): Promise<string> {
   const response = await fetch(url, { credentials: 'omit' });
   const contentType = response.headers.get('content-type') ?? '';
@@ -60,12 +69,13 @@ async function fetchSvg(url: string): Promise<string> {
 
 export async function loadImage(
   target: Exclude<ImageTarget, ResolutionFailure>,
-  { folderAccess, bookmark, queue }: ImageSources,
+  sources: ImageSources,
 ): Promise<LoadedImage> {
+  const { folderAccess, bookmark, queue } = sources;
   switch (target.type) {
     case 'asset':
       return /\.svg$/i.test(target.relPath)
-        ? loadVector(await folderAccess.read(bookmark, target.relPath), queue)
+        ? loadVector(await readSvg(target.relPath, sources), queue)
         : loadBitmap(await folderAccess.getImageUri(bookmark, target.relPath));
     case 'embedded':
       return loadBitmap(target.url);

@@ -28,9 +28,6 @@ type ImageState =
   | { status: 'loaded'; image: LoadedImage }
   | ImageNotice;
 
-// A known size lets a recycled row take its final height at once.
-const CACHE_DURATION_MS = 60_000;
-
 const failureMessages: Record<ResolutionFailure['type'], string> = {
   blocked: 'This kind of image address is not allowed',
   outside: 'Image is outside this folder',
@@ -57,19 +54,25 @@ function getLocation(target: ImageTarget): string {
 }
 
 function useImageQuery(target: ImageTarget, isEnabled: boolean) {
-  const { folder } = useRenderEnvironment();
+  const { folder, rowStore } = useRenderEnvironment();
   const { folderAccess } = useServices();
   const queue = useRenderQueue();
+  const { loadedImages } = rowStore.getState();
+  const imageKey = JSON.stringify(target);
   const sources = { folderAccess, bookmark: folder.bookmark, queue };
   return useQuery({
-    queryKey: [...queryKeys.fileContents(folder.id), 'image', target],
+    queryKey: [...queryKeys.fileContents(folder.id), 'image', imageKey],
     queryFn:
       isEnabled && !isFailure(target)
-        ? () => loadImage(target, sources)
+        ? async () => {
+            const image = await loadImage(target, sources);
+            loadedImages.set(imageKey, image);
+            return image;
+          }
         : skipToken,
+    initialData: loadedImages.get(imageKey),
     staleTime: Infinity,
     structuralSharing: false,
-    gcTime: CACHE_DURATION_MS,
   });
 }
 

@@ -1,9 +1,17 @@
 import type { PartialMap } from '../../documents/partials/types';
 import type { Alignment, BlockNode } from '../../documents/types';
+import { findFirstIndex } from '../findFirstIndex';
 import type { TextVariant } from '../inline/textVariants';
 import type { Choices } from './choices';
 import { getRowGap } from './getRowGap';
 import type { Frame, FrameContent, Row, RowContent } from './types';
+
+export interface RowOptions {
+  choices: Choices;
+  partials: PartialMap;
+}
+
+type BlockRule = (writer: RowWriter, node: BlockNode, scope: Scope) => void;
 
 /** What a block inherits from its ancestors. */
 export interface Scope {
@@ -39,15 +47,23 @@ function countSharedFrames(first: readonly Frame[], second: readonly Frame[]) {
 /** Appends rows to `rows`, and relates each to the row before it. */
 export class RowWriter {
   constructor(
+    readonly options: RowOptions,
+    private readonly writeBlock: BlockRule,
     readonly rows: Row[],
-    readonly choices: Choices,
-    readonly partials: PartialMap,
     /** `rows` already holds the rows before this line of the open file. */
-    readonly resumeLine: number,
+    private readonly resumeLine: number,
   ) {}
 
-  isWritten(line: number, scope: Scope): boolean {
-    return (scope.includeLine ?? line) < this.resumeLine;
+  listUnwrittenBlocks(blocks: readonly BlockNode[], scope: Scope): BlockNode[] {
+    return blocks.slice(
+      findFirstIndex(blocks, block => !this.isWritten(block.endLine, scope)),
+    );
+  }
+
+  writeBlocks(blocks: readonly BlockNode[], scope: Scope): void {
+    for (const block of this.listUnwrittenBlocks(blocks, scope)) {
+      this.writeBlock(this, block, scope);
+    }
   }
 
   writeRow(content: RowContent, span: RowSpan, scope: Scope): void {
@@ -91,6 +107,10 @@ export class RowWriter {
     ) {
       this.updateLastRow('coveredEndLine', endLine);
     }
+  }
+
+  private isWritten(line: number, scope: Scope): boolean {
+    return (scope.includeLine ?? line) < this.resumeLine;
   }
 
   /** Replaces the row, because a mounted row re-renders only for a new object. */

@@ -1,17 +1,13 @@
-import type { PartialMap } from '../../documents/partials/types';
 import type { DocumentTree } from '../../documents/types';
 import { findFirstIndex } from '../findFirstIndex';
-import type { Choices } from './choices';
 import { createMarkdownSource, createPlainSource } from './inlineSources';
-import { RowWriter, type Scope } from './RowWriter';
+import { RowWriter, type RowOptions, type Scope } from './RowWriter';
 import type { Row } from './types';
-import { writeBlock } from './writeBlocks';
+import { writeBlock } from './writeBlock';
 import { createParagraph } from './writeLeaves';
 
-export interface RowInput {
+export interface RowInput extends RowOptions {
   document: DocumentTree;
-  partials: PartialMap;
-  choices: Choices;
   /** The rows that are already built. They are not modified. */
   rows: readonly Row[];
 }
@@ -63,6 +59,10 @@ function findFirstRowIndex(rows: readonly Row[], line: number): number {
   return findFirstIndex(rows, row => row.passage.hostLine >= line);
 }
 
+function findPreviousRow(rows: readonly Row[], line: number): Row | undefined {
+  return rows[findFirstRowIndex(rows, line) - 1];
+}
+
 /** Returns the first line whose row can differ after a change at `changedLine`. */
 function findResumeLine({ document, rows }: RowInput, changedLine: number) {
   const blocks = document.children;
@@ -74,7 +74,9 @@ function findResumeLine({ document, rows }: RowInput, changedLine: number) {
   if (changedLine - blockLine <= MAX_REBUILT_LINE_COUNT) {
     return blockIndex === 0 ? 1 : Math.min(blockLine, changedLine);
   }
-  const lastRow = rows[findFirstRowIndex(rows, changedLine) - 1];
+  // A caption can follow the last chunk of the growing block, so go back twice.
+  const lastLine = findPreviousRow(rows, changedLine)?.passage.hostLine ?? 1;
+  const lastRow = findPreviousRow(rows, lastLine);
   // The tab bar lists every tab, so a tab group is always rebuilt whole.
   const tabsFrame = lastRow?.frames.find(frame => frame.type === 'tabs');
   return tabsFrame?.hostLine ?? lastRow?.passage.hostLine ?? 1;
@@ -82,10 +84,10 @@ function findResumeLine({ document, rows }: RowInput, changedLine: number) {
 
 /** Returns the rows after the tree changed from `changedLine` on. */
 export function buildRows(input: RowInput, changedLine: number): Row[] {
-  const { document, partials, choices, rows } = input;
+  const { document, rows } = input;
   const resumeLine = findResumeLine(input, changedLine);
   const keptRows = rows.slice(0, findFirstRowIndex(rows, resumeLine));
-  const writer = new RowWriter(keptRows, choices, partials, resumeLine);
+  const writer = new RowWriter(input, writeBlock, keptRows, resumeLine);
   writeFrontMatter(writer, document);
   const firstIndex = findFirstIndex(
     document.children,
@@ -99,13 +101,14 @@ export function buildRows(input: RowInput, changedLine: number): Row[] {
 
 /** Rebuilds each top-level block that has a row for which `isOutdated` is true. */
 export function rebuildBlocks(
-  { document, partials, choices, rows }: RowInput,
+  input: RowInput,
   isOutdated: (row: Row) => boolean,
 ): Row[] {
+  const { document, rows } = input;
   const blockIndexes = new Set(
     rows.filter(isOutdated).map(row => row.blockIndex),
   );
-  const writer = new RowWriter([], choices, partials, 1);
+  const writer = new RowWriter(input, writeBlock, [], 1);
   let previousIndex = -1;
   for (const row of rows) {
     const { blockIndex } = row;

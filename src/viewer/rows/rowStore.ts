@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { PartialMap } from '../../documents/partials/types';
 import type { DocumentTree } from '../../documents/types';
+import type { LoadedImage } from '../inline/loadImage';
 import { buildRows, rebuildBlocks, type RowInput } from './buildRows';
 import { createChoices, setSelectedTabIndex } from './choices';
 import type { TabGroup } from './types';
@@ -10,6 +11,8 @@ export interface RowState extends RowInput {
   /** The horizontal offset of each table and fence, by node key. */
   scrollOffsets: StoreApi<Record<string, number>>;
   approvedImageUrls: ReadonlySet<string>;
+  /** Lets a row that mounts again take its final height at once. */
+  loadedImages: Map<string, LoadedImage>;
 }
 
 export type RowStore = StoreApi<RowState>;
@@ -22,6 +25,7 @@ export function createRowStore(document: DocumentTree): RowStore {
     rows: [],
     scrollOffsets: createStore(() => ({})),
     approvedImageUrls: new Set(),
+    loadedImages: new Map(),
   }));
   updateRows(store, 1);
   return store;

@@ -9,7 +9,6 @@ import {
   createOptionalSource,
 } from './inlineSources';
 import { addFrame, type RowWriter, type Scope } from './RowWriter';
-import { writeBlock, writeBlocks } from './writeBlocks';
 import {
   writeCallout,
   writeDisclosure,
@@ -35,7 +34,7 @@ function writePartial(
     const { path, reason } = partial;
     writer.writeRow({ type: 'include', path, status: reason }, node, scope);
   } else {
-    writeBlocks(writer, partial.blocks, {
+    writer.writeBlocks(partial.blocks, {
       ...scope,
       relPath: partial.relPath,
       includeLine: scope.includeLine ?? node.startLine,
@@ -82,7 +81,7 @@ function writeModel(
     case 'fileTree': {
       const { startLine, endLine } = getHeaderSpan(node, model.trailingBlocks);
       writeFileTree(writer, { key, startLine, endLine }, model.entries, scope);
-      return writeBlocks(writer, model.trailingBlocks, scope);
+      return writer.writeBlocks(model.trailingBlocks, scope);
     }
     case 'section':
       return writeSection(writer, node, model, scope);
@@ -114,10 +113,10 @@ function writeModel(
       return writer.writeRow({ ...content, status: 'loading' }, node, scope);
     }
     case 'generatedBlock':
-      return writeBlock(writer, model.node, scope);
+      return writer.writeBlocks([model.node], scope);
     case 'wrapper':
     case 'cardGroup':
-      return writeBlocks(writer, children, scope);
+      return writer.writeBlocks(children, scope);
   }
 }
 
@@ -126,7 +125,7 @@ export function writeComponent(
   node: ComponentNode,
   scope: Scope,
 ): void {
-  const partial = writer.partials.get(node.key);
+  const partial = writer.options.partials.get(node.key);
   if (partial) {
     writePartial(writer, node, partial, scope);
   } else {

@@ -8,7 +8,6 @@ import { getSelectedTabIndex, isBlockOpen } from './choices';
 import { createMarkdownSource } from './inlineSources';
 import { addFrame, type RowWriter, type Scope } from './RowWriter';
 import type { InlineSource, RowContent } from './types';
-import { writeBlock, writeBlocks } from './writeBlocks';
 import { createLabel, getHeaderSpan, writeCode } from './writeLeaves';
 
 /** Writes `header` for the opening lines of `node`, then the nested blocks. */
@@ -19,7 +18,7 @@ export function writeWithHeader(
   scope: Scope,
 ): void {
   writer.writeRow(header, getHeaderSpan(node, node.children), scope);
-  writeBlocks(writer, node.children, scope);
+  writer.writeBlocks(node.children, scope);
 }
 
 export function writeCallout(
@@ -50,7 +49,7 @@ export function writeDisclosure(
   scope: Scope,
 ): void {
   const { key, startLine, endLine } = node;
-  const isOpen = isBlockOpen(writer.choices, node);
+  const isOpen = isBlockOpen(writer.options.choices, node);
   const frame = { type: 'disclosure', tone } as const;
   const bodyScope = addFrame(scope, key, frame, 'compact');
   const range = { relPath: scope.relPath, startLine, endLine };
@@ -60,7 +59,7 @@ export function writeDisclosure(
     bodyScope,
   );
   if (isOpen) {
-    writeBlocks(writer, blocks, bodyScope);
+    writer.writeBlocks(blocks, bodyScope);
   } else {
     writer.skipClosedLines(endLine, scope);
   }
@@ -72,7 +71,7 @@ export function writeTabs(
   model: TabsModel,
   scope: Scope,
 ): void {
-  const selectedIndex = getSelectedTabIndex(writer.choices, key, model);
+  const selectedIndex = getSelectedTabIndex(writer.options.choices, key, model);
   const tabs = { key, relPath: scope.relPath, model, selectedIndex };
   const hostLine = scope.includeLine ?? startLine;
   const tabScope = addFrame(scope, key, { type: 'tabs', hostLine });
@@ -85,7 +84,7 @@ export function writeTabs(
     const barSpan = { key, startLine, endLine: startLine };
     writer.writeRow({ type: 'tabs', tabs }, barSpan, tabScope);
     writer.skipClosedLines(previousEndLine, scope);
-    writeBlocks(writer, blocks, tabScope);
+    writer.writeBlocks(blocks, tabScope);
   }
   writer.skipClosedLines(endLine, scope);
 }
@@ -96,7 +95,7 @@ export function writeSteps(
   { leadingBlocks, steps }: StepsModel,
   scope: Scope,
 ): void {
-  writeBlocks(writer, leadingBlocks, scope);
+  writer.writeBlocks(leadingBlocks, scope);
   steps.forEach((step, index) => {
     const key = `${node.key}:step${index}`;
     const stepScope = addFrame(scope, key, {
@@ -106,8 +105,8 @@ export function writeSteps(
     });
     const [firstBlock, ...otherBlocks] = step.blocks;
     if (step.title === null && firstBlock?.type === 'heading') {
-      writeBlock(writer, firstBlock, { ...stepScope, variant: 'title' });
-      writeBlocks(writer, otherBlocks, stepScope);
+      writer.writeBlocks([firstBlock], { ...stepScope, variant: 'title' });
+      writer.writeBlocks(otherBlocks, stepScope);
       return;
     }
     if (step.title !== null) {
@@ -117,6 +116,6 @@ export function writeSteps(
         stepScope,
       );
     }
-    writeBlocks(writer, step.blocks, stepScope);
+    writer.writeBlocks(step.blocks, stepScope);
   });
 }

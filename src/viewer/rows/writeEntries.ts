@@ -12,7 +12,6 @@ import {
 } from './inlineSources';
 import { addFrame, type RowWriter, type Scope } from './RowWriter';
 import type { EntryLabel, RowContent } from './types';
-import { writeBlocks } from './writeBlocks';
 import { writeWithHeader } from './writeContainers';
 import { createLabel, createParagraph, getHeaderSpan } from './writeLeaves';
 
@@ -47,7 +46,7 @@ export function writeCard(
   } else if (title || description || href || imageUrl) {
     writeWithHeader(writer, node, card, cardScope);
   } else {
-    writeBlocks(writer, children, cardScope);
+    writer.writeBlocks(children, cardScope);
   }
 }
 
@@ -109,7 +108,7 @@ export function writeFigure(
     const label = createLabel(createMarkdownSource(title, origin), 'caption');
     writer.writeRow(label, getHeaderSpan(node, children), boxScope);
   }
-  writeBlocks(writer, children, boxScope);
+  writer.writeBlocks(children, boxScope);
   if (caption !== null) {
     const captionScope: Scope = {
       ...boxScope,

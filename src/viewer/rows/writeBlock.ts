@@ -7,7 +7,6 @@ import type {
   HtmlNode,
   ListNode,
 } from '../../documents/types';
-import { findFirstIndex } from '../findFirstIndex';
 import { getHeadingVariant } from '../inline/textVariants';
 import { createMarkdownSource, createPlainSource } from './inlineSources';
 import { addFrame, type RowWriter, type Scope } from './RowWriter';
@@ -25,20 +24,10 @@ const alerts: Record<AlertKind, { tone: Tone; title: string }> = {
 
 const alignments: readonly Alignment[] = ['left', 'center', 'right'];
 
-function listUnwrittenBlocks(
-  writer: RowWriter,
-  blocks: readonly BlockNode[],
-  scope: Scope,
-): BlockNode[] {
-  return blocks.slice(
-    findFirstIndex(blocks, block => !writer.isWritten(block.endLine, scope)),
-  );
-}
-
 /** Writes an empty row for a container without content, to show its marker. */
 function writeMarkedBody(writer: RowWriter, node: BlockNode, scope: Scope) {
   const rowCount = writer.rows.length;
-  writeBlocks(writer, node.children, scope);
+  writer.writeBlocks(node.children, scope);
   if (writer.rows.length === rowCount) {
     writer.writeRow(createParagraph([], scope), node, scope);
   }
@@ -49,7 +38,7 @@ function writeList(writer: RowWriter, list: ListNode, scope: Scope) {
   const digitCount = String(
     (list.start ?? 0) + list.children.length - 1,
   ).length;
-  for (const node of listUnwrittenBlocks(writer, list.children, scope)) {
+  for (const node of writer.listUnwrittenBlocks(list.children, scope)) {
     if (node.type === 'listItem') {
       const frame = { type: 'listItem', node, depth, digitCount } as const;
       writeMarkedBody(writer, node, addFrame(scope, node.key, frame));
@@ -134,7 +123,7 @@ export function writeBlock(
       return writeComponent(writer, node, scope);
     case 'blockquote': {
       const quoteScope = addFrame(scope, node.key, { type: 'quote' }, 'quote');
-      return writeBlocks(writer, node.children, quoteScope);
+      return writer.writeBlocks(node.children, quoteScope);
     }
     case 'footnote': {
       const frame = { type: 'footnote', node } as const;
@@ -144,20 +133,10 @@ export function writeBlock(
     case 'html':
       return node.name === 'details'
         ? writeDetails(writer, node, scope)
-        : writeBlocks(writer, node.children, getHtmlScope(node, scope));
+        : writer.writeBlocks(node.children, getHtmlScope(node, scope));
     case 'listItem':
     case 'tableRow':
     case 'tableCell':
-      return writeBlocks(writer, node.children, scope);
-  }
-}
-
-export function writeBlocks(
-  writer: RowWriter,
-  blocks: readonly BlockNode[],
-  scope: Scope,
-): void {
-  for (const block of listUnwrittenBlocks(writer, blocks, scope)) {
-    writeBlock(writer, block, scope);
+      return writer.writeBlocks(node.children, scope);
   }
 }

@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import { renderDocument } from '../../../test/renderDocument';
+
+// React Native's mock of Image.getSize reports 320 x 240.
+const files = { 'rig.png': '', 'night.png': '', 'flow.svg': '<svg />' };
+const remoteImage = '![Usage](https://cdn.example.com/usage.png)';
+
+async function findBitmap(name) {
+  const button = await screen.findByRole('button', { name });
+  return button.queryAll(node => node.type === 'Image')[0];
+}
+
+async function pressLoadButton() {
+  await fireEvent.press(
+    screen.getByRole('button', { name: 'Load remote image' }),
+  );
+}
+
+beforeEach(() => {
+  jest.spyOn(Image, 'getSize').mockClear();
+});
+
+describe('folder images', () => {
+  test('an image has its natural size', async () => {
+    await renderDocument('![Rig](rig.png)', { files });
+    expect(await findBitmap('Rig')).toHaveStyle({ width: 320, height: 240 });
+  });
+
+  test('an image shrinks to the column', async () => {
+    await renderDocument('![Rig](rig.png)', { files, listWidth: 204 });
+    expect(await findBitmap('Rig')).toHaveStyle({ width: 160, height: 120 });
+  });
+
+  test('an image has its declared width', async () => {
+    await renderDocument('<img src="rig.png" alt="Rig" width="80" />', {
+      files,
+    });
+    expect(await findBitmap('Rig')).toHaveStyle({ width: 80, height: 60 });
+  });
+
+  test('an image before text fits the line', async () => {
+    await renderDocument('![Rig](rig.png) is ready', { files });
+    const { height } = (await findBitmap('Rig')).props.style;
+    expect(height).toBeLessThan(60);
+  });
+
+  test('a tap opens the zoom view', async () => {
+    await renderDocument('![Rig](rig.png)', { files });
+    await fireEvent.press(await screen.findByRole('button', { name: 'Rig' }));
+    expect(await screen.findByRole('button', { name: /Close/ })).toBeTruthy();
+  });
+
+  test('a tap on a linked image follows the link', async () => {
+    const { onLinkPress } = await renderDocument('[![Rig](rig.png)](./rig)', {
+      files,
+    });
+    await fireEvent.press(await screen.findByRole('link', { name: 'Rig' }));
+    expect(onLinkPress).toHaveBeenCalledWith('./rig', expect.anything());
+  });
+
+  test('an SVG file is drawn through the sandbox', async () => {
+    await renderDocument('![Flow](flow.svg)', { files });
+    expect(await screen.findByRole('button', { name: 'Flow' })).toBeTruthy();
+    expect(Image.getSize).not.toHaveBeenCalled();
+  });
+
+  test('an invalid SVG file offers a retry', async () => {
+    await renderDocument('![Flow](flow.svg)', {
+      files: { 'flow.svg': 'invalid' },
+    });
+    expect(await screen.findByRole('button', { name: /Retry/ })).toBeTruthy();
+  });
+
+  test('an image for the other theme does not show', async () => {
+    await renderDocument(
+      '![Day](rig.png#only-light)\n![Night](night.png#only-dark)',
+      { files },
+    );
+    await findBitmap('Day');
+    expect(screen.queryByRole('button', { name: 'Night' })).toBeNull();
+  });
+
+  test.each([
+    ['gone.png', 'Image not found in this folder'],
+    ['../../secret.png', 'Image is outside this folder'],
+  ])('the unresolved path %s says why', async (path, message) => {
+    await renderDocument(`![Rig](${path})`, { files });
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+});
+
+describe('remote images', () => {
+  test('nothing is requested before a tap', async () => {
+    await renderDocument(`${remoteImage}\n\n${remoteImage} inline`);
+    expect(screen.getByText('Usage · cdn.example.com')).toBeOnTheScreen();
+    expect(Image.getSize).not.toHaveBeenCalled();
+  });
+
+  test('a tap loads the image', async () => {
+    await renderDocument(remoteImage);
+    await pressLoadButton();
+    expect((await findBitmap('Usage')).props.source).toEqual({
+      uri: 'https://cdn.example.com/usage.png',
+    });
+  });
+
+  test('the setting loads it without a tap', async () => {
+    await renderDocument(remoteImage, {
+      settings: { allowRemoteImages: true },
+    });
+    expect(await findBitmap('Usage')).toBeOnTheScreen();
+  });
+
+  test('the placeholder stays while offline', async () => {
+    const { services } = await renderDocument(remoteImage);
+    await act(() => services.connectivity.setConnected(false));
+    await pressLoadButton();
+    expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
+    expect(screen.getByText('Load remote image')).toBeOnTheScreen();
+    expect(Image.getSize).not.toHaveBeenCalled();
+  });
+});
