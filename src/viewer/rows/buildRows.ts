@@ -77,9 +77,11 @@ function findResumeLine({ document, rows }: RowInput, changedLine: number) {
   // A caption can follow the last chunk of the growing block, so go back twice.
   const lastLine = findPreviousRow(rows, changedLine)?.passage.hostLine ?? 1;
   const lastRow = findPreviousRow(rows, lastLine);
-  // The tab bar lists every tab, so a tab group is always rebuilt whole.
-  const tabsFrame = lastRow?.frames.find(frame => frame.type === 'tabs');
-  return tabsFrame?.hostLine ?? lastRow?.passage.hostLine ?? 1;
+  // A later tab or step changes the rows of these frames, so they are rebuilt whole.
+  const wholeFrame = lastRow?.frames.find(
+    frame => frame.type === 'tabs' || frame.type === 'step',
+  );
+  return wholeFrame?.hostLine ?? lastRow?.passage.hostLine ?? 1;
 }
 
 /** Returns the rows after the tree changed from `changedLine` on. */

@@ -29,7 +29,7 @@ export type InlineSource = ParagraphNode | HeadingNode | InlineNode[];
 
 export type FrameContent =
   | { type: 'listItem'; node: ListItemNode; depth: number; digitCount: number }
-  | { type: 'step'; ordinal: number; hasNext: boolean }
+  | { type: 'step'; ordinal: number; hasNext: boolean; hostLine: number }
   | { type: 'footnote'; node: FootnoteNode }
   | { type: 'callout'; tone: Tone }
   | { type: 'disclosure'; tone: Tone | null }
