@@ -1,16 +1,8 @@
 import type { Services } from '../src/services';
-import { FolderAccessError } from '../src/services/folderAccess';
+import { decodeUtf8 } from './decodeUtf8';
 import IframeSandboxHost from './IframeSandboxHost';
 
 const SETTINGS_KEY = 'pilcrow.settings';
-
-export function decodeUtf8(bytes: ArrayBuffer, relPath: string): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (cause) {
-    throw new FolderAccessError('INVALID_ENCODING', relPath, { cause });
-  }
-}
 
 async function hashText(text: string): Promise<string> {
   const digest = await crypto.subtle.digest(

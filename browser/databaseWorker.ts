@@ -3,22 +3,27 @@ import { expose, proxy } from 'comlink';
 import type { DatabaseName } from '../src/services/sql';
 import { createWasmDatabase } from './wasmDatabase';
 
-// Synchronous file handles exist only in a worker. They are exclusive, so a
-// second window fails to open the pool and cannot damage the files.
-async function openFilePool() {
-  const sqlite = await initializeSqlite();
-  return sqlite.installOpfsSAHPoolVfs({ name: 'pilcrow' });
-}
+const sqliteModule = initializeSqlite();
 
-const filePool = openFilePool();
+// By default, a pool that fails to open deletes its files and never retries.
+const POOL_OPTIONS = {
+  name: 'pilcrow',
+  preserveOnInitFailure: true,
+  forceReinitIfPreviouslyFailed: true,
+};
+
+/** Every call resolves to the same pool. Its file handles exist only in a worker. */
+async function openFilePool() {
+  return (await sqliteModule).installOpfsSAHPoolVfs(POOL_OPTIONS);
+}
 
 const workerApi = {
   async openDatabase(name: DatabaseName) {
-    const { OpfsSAHPoolDb } = await filePool;
+    const { OpfsSAHPoolDb } = await openFilePool();
     return proxy(createWasmDatabase(new OpfsSAHPoolDb(`/${name}.sqlite`)));
   },
   async deleteDatabase(name: DatabaseName) {
-    (await filePool).unlink(`/${name}.sqlite`);
+    (await openFilePool()).unlink(`/${name}.sqlite`);
   },
 };
 

@@ -7,7 +7,7 @@ import { showSystemSheet } from './standIns/showSystemSheet';
 
 window.deviceControls = deviceControls;
 
-void mountApp({
+void mountApp(() => ({
   ...browserServices,
   folderAccess: previewFolderAccess,
   databases: createWorkerDatabases(),
@@ -21,4 +21,4 @@ void mountApp({
     useDeviceState.setState({ sharedReport: report });
     await showSystemSheet(`Share ${report.fileName}`, ['Done'], report.text);
   },
-});
+}));

@@ -6,7 +6,7 @@ import { PNG } from 'pngjs';
 import { findChromium } from './findChromium';
 import { createAndroidResources } from './icons/androidResources';
 import { createIosResources } from './icons/iosResources';
-import { createMarkSvg, type MarkColors } from './icons/mark';
+import { createMarkSvg, iconColors, type MarkColors } from './icons/mark';
 
 const projectRoot = path.join(__dirname, '..');
 
@@ -47,6 +47,9 @@ async function generateIcons(): Promise<void> {
         renderMark(page, colors, sizePx),
       ),
     );
+    await writeFiles('desktop/public', {
+      'icon.png': await renderMark(page, iconColors, 512),
+    });
   } finally {
     await browser.close();
   }

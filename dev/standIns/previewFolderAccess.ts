@@ -1,4 +1,4 @@
-import { decodeUtf8 } from '../../browser/browserServices';
+import { decodeUtf8 } from '../../browser/decodeUtf8';
 import {
   FolderAccessError,
   type DirectoryEntry,

@@ -1,8 +1,18 @@
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useLibrary } from '../context/LibraryContext';
+import { useServices } from '../context/ServicesContext';
 import { updateFolder } from '../database/folders';
 import { useFolderMutation } from './useFolders';
+
+function subscribeToForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}
 
 /**
  * Keeps an open folder current: scans it on opening, and whenever the user
@@ -10,6 +20,7 @@ import { useFolderMutation } from './useFolders';
  */
 export function useFolderSession(folderId: string): () => void {
   const { folderSync } = useLibrary();
+  const { desktop } = useServices();
   const rescan = useCallback(
     () => void folderSync.rescan(folderId),
     [folderSync, folderId],
@@ -21,19 +32,19 @@ export function useFolderSession(folderId: string): () => void {
   useEffect(() => {
     recordOpening();
     rescan();
-    const subscription = AppState.addEventListener('change', state => {
-      if (
-        state === 'active' &&
-        folderSync.getStatus(folderId).phase === 'idle'
-      ) {
-        rescan();
-      }
-    });
-    return () => {
-      subscription.remove();
-      folderSync.stop(folderId);
-    };
+    return () => folderSync.stop(folderId);
   }, [folderSync, folderId, recordOpening, rescan]);
+
+  useEffect(
+    () =>
+      (desktop?.subscribeToWindowFocus ?? subscribeToForeground)(() => {
+        // A rescan would cancel "Download all".
+        if (folderSync.getStatus(folderId).phase !== 'downloading') {
+          rescan();
+        }
+      }),
+    [desktop, folderSync, folderId, rescan],
+  );
 
   return rescan;
 }

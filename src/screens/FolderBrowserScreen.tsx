@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { RefreshControl, View, type TextInputInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../components/Button';
 import Header from '../components/Header';
@@ -14,6 +14,7 @@ import { useFolder, useSyncStatus } from '../folders/useFolders';
 import { useFolderSession } from '../folders/useFolderSession';
 import { useFolderTree } from '../folders/useFolderTree';
 import type { ScreenProps } from '../navigation/routes';
+import { useShortcuts } from '../shortcuts/useShortcuts';
 import { useTheme } from '../theme';
 import TreePanel from '../tree/TreePanel';
 import { formatCount } from '../utils/formatCount';
@@ -29,6 +30,7 @@ export default function FolderBrowserScreen({
   const tree = useFolderTree(folderId);
   const rescan = useFolderSession(folderId);
   const phase = useSyncStatus(folderId, status => status.phase);
+  const fileFieldRef = useRef<TextInputInstance>(null);
   const [isPulled, setIsPulled] = useState(false);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
@@ -37,7 +39,14 @@ export default function FolderBrowserScreen({
   }
 
   const goBack = () => navigation.goBack();
+  const openSearch = () => navigation.navigate('Search', { folderId });
   const openNotes = () => navigation.navigate('Notes', { folderId });
+
+  useShortcuts({
+    goToFile: () => fileFieldRef.current?.focus(),
+    search: openSearch,
+    find: openSearch,
+  });
 
   function rescanFromPull() {
     rescan();
@@ -64,11 +73,7 @@ export default function FolderBrowserScreen({
         subtitle={folder && formatCount(folder.fileCount, 'file')}
         onBack={goBack}
       >
-        <IconButton
-          icon="search"
-          label="Search"
-          onPress={() => navigation.navigate('Search', { folderId })}
-        />
+        <IconButton icon="search" label="Search" onPress={openSearch} />
         <IconButton icon="note" label="Notes" onPress={openNotes} />
         <IconButton
           icon="more"
@@ -81,6 +86,7 @@ export default function FolderBrowserScreen({
           <ScanNotices folderId={folderId} onRetry={rescan} />
           <TreePanel
             hasCard
+            inputRef={fileFieldRef}
             folderId={folderId}
             tree={tree}
             onOpenDocument={relPath =>

@@ -13,6 +13,7 @@ import type { ScreenProps } from '../navigation/routes';
 import ChoiceSetting from '../settings/ChoiceSetting';
 import TextSizeSetting from '../settings/TextSizeSetting';
 import { useSettings, useUpdateSettings } from '../settings/useSettings';
+import ShortcutList from '../shortcuts/ShortcutList';
 import { space } from '../theme';
 
 const THEME_SEGMENTS = [
@@ -57,6 +58,7 @@ export default function SettingsScreen({
             onChange={defaultMode => updateSettings({ defaultMode })}
           />
         </Card>
+        <ShortcutList />
         <SectionLabel>Privacy</SectionLabel>
         <Card>
           <SwitchRow

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { DesktopServices } from './desktop';
 import type { FolderAccess } from './folderAccess';
 import type { SandboxHostProps } from './sandbox';
 import type { DatabaseProvider } from './sql';
@@ -35,4 +36,6 @@ export interface Services {
   copyText(text: string): Promise<void>;
   /** Hosts the page that runs Mermaid and KaTeX. */
   SandboxHost: ComponentType<SandboxHostProps>;
+  /** Absent on phones and tablets. Its presence also means that there is a mouse. */
+  desktop?: DesktopServices;
 }
