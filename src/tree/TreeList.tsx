@@ -1,17 +1,22 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../components/Card';
 import EmptyState from '../components/EmptyState';
 import type { TreeNode, TreeRow } from '../directories/tree';
 import type { FolderTree } from '../folders/useFolderTree';
 import { space } from '../theme';
+import { alignRow } from '../viewer/list/alignRow';
 import TreeRowView from './TreeRowView';
 import { useNoteCountsByPath } from './useNoteCountsByPath';
 import { useTreeRows } from './useTreeRows';
 
-/** The rows that stay visible above the current file when the list opens. */
-const CONTEXT_ROW_COUNT = 4;
+/** Keeps four rows visible above the current file when the list opens. */
+const CURRENT_ROW_INSET = 208;
 
 interface TreeListProps extends Pick<
   FlashListProps<TreeRow>,
@@ -43,11 +48,7 @@ export default function TreeList({
   );
   const noteCounts = useNoteCountsByPath(folderId);
   const isFiltered = filterQuery !== '';
-  const [initialIndex] = useState(
-    () =>
-      rows.findIndex(({ node }) => node.relPath === currentRelPath) -
-      CONTEXT_ROW_COUNT,
-  );
+  const listRef = useRef<FlashListRef<TreeRow>>(null);
   const handlePress = useCallback(
     (node: TreeNode) =>
       node.type === 'directory'
@@ -55,6 +56,19 @@ export default function TreeList({
         : onOpenDocument(node.relPath),
     [toggleDirectory, onOpenDocument],
   );
+
+  function scrollToCurrentRow() {
+    const rowIndex = rows.findIndex(
+      ({ node }) => node.relPath === currentRelPath,
+    );
+    if (listRef.current && !isFiltered && rowIndex !== -1) {
+      void alignRow(
+        listRef.current,
+        { rowIndex, rowFraction: 0, topInset: CURRENT_ROW_INSET },
+        () => listRef.current === null,
+      );
+    }
+  }
 
   function renderRow({
     item: { node, depth },
@@ -115,11 +129,8 @@ export default function TreeList({
         renderItem={renderRow}
         keyExtractor={({ node }) => node.relPath}
         getItemType={({ node }) => node.type}
-        initialScrollIndex={
-          !isFiltered && initialIndex > 0 && initialIndex < rows.length
-            ? initialIndex
-            : undefined
-        }
+        ref={listRef}
+        onLoad={scrollToCurrentRow}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={isFiltered ? 'on-drag' : 'none'}
