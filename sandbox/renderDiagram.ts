@@ -18,12 +18,16 @@ const LOCKED_CONFIG_KEYS = [
   'fontFamily',
 ];
 
-function createAccentVariables({ accents }: DiagramTheme) {
-  const lines = accents.map(accent => accent.line);
+function createAccentVariables({ accents, isDark }: DiagramTheme) {
+  // The first series of a chart is usually its bars, and the others are lines.
+  const plotColors = accents.map((accent, index) =>
+    index === 0 ? accent.solid : accent.line,
+  );
   return {
-    borderColorArray: lines,
-    bkgColorArray: accents.map(accent => accent.fill),
-    xyChart: { plotColorPalette: lines.join() },
+    borderColorArray: accents.map(accent => accent.solid),
+    // With these, a dark timeline would have light labels on solid areas.
+    ...(!isDark && { bkgColorArray: accents.map(accent => accent.fill) }),
+    xyChart: { plotColorPalette: plotColors.join() },
     ...Object.fromEntries(
       accents.map((accent, index) => [`cScale${index}`, accent.solid]),
     ),
@@ -54,6 +58,9 @@ function createThemeVariables(theme: DiagramTheme) {
     noteTextColor: theme.text,
     signalColor: theme.line,
     actorLineColor: theme.groupBorder,
+    pieOpacity: 1,
+    pieStrokeColor: theme.background,
+    pieOuterStrokeColor: theme.background,
     excludeBkgColor: theme.groupFill,
     ...createAccentVariables(theme),
   };
@@ -70,7 +77,7 @@ function createConfig(theme: DiagramTheme): InitializeConfig {
     fontFamily: 'Arimo',
     // The defaults suit a desktop column, and would shrink the labels here.
     flowchart: { minNodeWidth: 0, nodeSpacing: 28, rankSpacing: 36 },
-    gantt: { useWidth: 640 },
+    gantt: { useWidth: 960 },
     xyChart: { width: 520, height: 380 },
     sequence: { width: 104, height: 40, actorMargin: 32, diagramMarginX: 8 },
   };

@@ -3,9 +3,9 @@ import type { Theme } from '../theme';
 import { darkPalette } from '../theme/colors';
 
 const ACCENT_ROLES = [
-  ['primary', 'primaryContainer'],
-  ['success', 'successContainer'],
+  ['info', 'infoContainer'],
   ['warning', 'warningContainer'],
+  ['success', 'successContainer'],
   ['important', 'importantContainer'],
   ['error', 'errorContainer'],
   ['noteAccent', 'noteHighlight'],
