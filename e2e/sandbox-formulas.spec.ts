@@ -147,6 +147,7 @@ for (const [name, source, message] of [
   ['an unknown command', tex`\frobnicate{x}`, /Undefined control sequence/],
   ['an unclosed group', tex`\frac{1}{`, /end of input/],
   ['a recursive macro', tex`\def\a{\a\a}\a`, /Too many expansions/],
+  ['a formula of 12,000 symbols', 'x+'.repeat(6000), /too many shapes/],
   ['an empty formula', ' ', /empty/],
 ] as const) {
   test(`${name} gets an error that names the cause`, async ({ sandbox }) => {

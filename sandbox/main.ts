@@ -5,6 +5,7 @@ import type {
   RenderResult,
   RequestMessage,
 } from '../src/services/sandbox';
+import { checkElementCount, countNodes } from './elementLimit';
 import { renderDiagram } from './renderDiagram';
 import { renderBlockFormula, renderInlineFormula } from './renderFormula';
 import { convertSvg } from './svg/convertSvg';
@@ -39,7 +40,9 @@ async function renderGraphics(request: RenderRequest) {
 
 async function renderRequest(request: RenderRequest): Promise<RenderResult> {
   try {
-    const [first, ...rest] = await renderGraphics(request);
+    const graphics = await renderGraphics(request);
+    checkElementCount(countNodes(graphics.flatMap(graphic => graphic.nodes)));
+    const [first, ...rest] = graphics;
     return first
       ? { status: 'rendered', graphics: [first, ...rest] }
       : { status: 'failed', message: 'There is nothing to draw.' };

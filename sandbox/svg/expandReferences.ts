@@ -1,17 +1,10 @@
 /** Replaces `<use>` elements and markers with copies of what they refer to. */
+import { checkElementCount } from '../elementLimit';
 import { findReferencedElement } from './ids';
 import { createSvgElement } from './parseSvg';
 
-/** Each element becomes a native view. The bound also ends circular references. */
-const MAX_ELEMENT_COUNT = 10_000;
 const TANGENT_LENGTH = 0.1;
 const USE_GEOMETRY_NAMES = ['x', 'y', 'width', 'height', 'href'];
-
-function checkElementCount(elementCount: number): void {
-  if (elementCount > MAX_ELEMENT_COUNT) {
-    throw new Error('The drawing has too many shapes to show.');
-  }
-}
 
 function copyChildren(source: Element): Node[] {
   return Array.from(source.childNodes, child => child.cloneNode(true));
@@ -60,7 +53,8 @@ function expandUse(use: SVGUseElement): number {
 export function expandUses(svg: SVGSVGElement): void {
   let elementCount = svg.querySelectorAll('*').length;
   checkElementCount(elementCount);
-  // Each pass expands the references that the previous one copied.
+  // Each pass expands the references that the previous one copied. The
+  // element limit ends circular references.
   while (svg.querySelector('use')) {
     for (const use of svg.querySelectorAll('use')) {
       elementCount += expandUse(use);
