@@ -56,6 +56,21 @@ describe('tabs', () => {
     ).toEqual(['mac OS: x']);
   });
 
+  it('puts fences with one tab label in one tab', () => {
+    const text = ['A', 'A', 'B'].map(label => fence(`js tab="${label}"`, 'x'));
+
+    expect(describeTabs(text.join(''))).toEqual([
+      'A: code(x), code(x)',
+      'B: code(x)',
+    ]);
+  });
+
+  it('numbers a repeated label', () => {
+    const text = `<CodeGroup>\n${fence('js', 'x')}${fence('js', 'y')}</CodeGroup>`;
+
+    expect(describeTabs(text)).toEqual(['js: code(x)', 'js (2): code(y)']);
+  });
+
   it('keeps prose that is outside every tab', () => {
     expect(
       describeTabs('<Tabs>\n\nBefore\n\n<Tab>x</Tab>\n\nAfter\n\n</Tabs>'),
@@ -163,6 +178,9 @@ describe('components from props', () => {
       "<OptionTable options={[['size', 'number', 'Bore']]} />",
       { fields: [{ name: 'size', description: 'Bore' }] },
     ],
+    ['<Visibility for="agents" />', { kind: 'accordion', isOpen: false }],
+    ['<Button href="/a">{"Go"}</Button>', { label: 'Go' }],
+    ['<Code>{a + b}</Code>', { node: { lines: ['{a + b}'] } }],
     ['<Frame caption="A" />', { kind: 'frame', caption: 'A' }],
     ['<Update label="v2" tags={["API"]} />', { title: 'v2', labels: ['API'] }],
     ['<Badge text="New" variant="tip" />', { label: 'New', tone: 'tip' }],

@@ -33,6 +33,7 @@ describe('loadPartials', () => {
   it.each([
     "import Part from './_part.mdx';\n\n<Part />",
     "import Part from '@site/docs/_part.mdx';\n\n<Part />",
+    "import Part from '@docs/_part.mdx';\n\n<Part />",
     "import Part from '/_part.mdx';\n\n<Part />",
     '<include>./_part.mdx</include>',
     '<!--@include: ./_part.mdx-->',

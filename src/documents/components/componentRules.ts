@@ -2,6 +2,7 @@ import { DIALECT_ELEMENTS } from '../dialects/elementNames';
 
 export type Renderer =
   | 'accordion'
+  | 'audience'
   | 'badge'
   | 'button'
   | 'callout'
@@ -159,7 +160,7 @@ const ROWS: readonly Row[] = [
   ['MDX', 'wrapper'],
   ['Panel', 'wrapper'],
   ['Translate', 'wrapper'],
-  ['Visibility', 'wrapper'],
+  ['Visibility', 'audience', { type: ['for'] }],
   ['Wrapper', 'wrapper'],
 
   // Inline labels

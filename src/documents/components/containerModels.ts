@@ -58,6 +58,20 @@ export function createAccordionModel(node: AnyComponentNode): AccordionModel {
   };
 }
 
+/** The site hides what is written for agents; a reviewer can still open it. */
+export function createAudienceModel(
+  node: AnyComponentNode,
+): AccordionModel | WrapperModel {
+  return readValue(node, 'type') === 'agents'
+    ? {
+        kind: 'accordion',
+        title: 'For AI agents',
+        description: null,
+        isOpen: false,
+      }
+    : { kind: 'wrapper' };
+}
+
 export function createCardModel(node: AnyComponentNode): CardModel {
   return {
     kind: 'card',

@@ -2,6 +2,7 @@ import type { ComponentNode } from '../types';
 import type { Renderer } from './componentRules';
 import {
   createAccordionModel,
+  createAudienceModel,
   createBadgeModel,
   createCalloutModel,
   createCardModel,
@@ -41,6 +42,7 @@ function requireBlock(createModel: ModelFactory<ComponentNode>): ModelFactory {
 
 const MODEL_FACTORIES: Readonly<Record<Renderer, ModelFactory>> = {
   accordion: createAccordionModel,
+  audience: createAudienceModel,
   badge: createBadgeModel,
   button: node => createLinkModel(node, true),
   callout: node => createCalloutModel(node),

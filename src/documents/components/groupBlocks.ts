@@ -11,14 +11,14 @@ export interface HeadedGroup {
 /** Splits `blocks` before each head, so that every block stays in the result. */
 export function groupBlocks(
   blocks: readonly BlockNode[],
-  isHead: (block: BlockNode) => boolean,
+  isHead: (block: BlockNode, previous: BlockNode | undefined) => boolean,
 ): { leadingBlocks: BlockNode[]; groups: HeadedGroup[] } {
   const leadingBlocks: BlockNode[] = [];
   const groups: HeadedGroup[] = [];
-  for (const block of blocks) {
+  for (const [index, block] of blocks.entries()) {
     const { startLine, endLine } = block;
     const group = groups[groups.length - 1];
-    if (isHead(block)) {
+    if (isHead(block, blocks[index - 1])) {
       groups.push({ head: block, tail: [], startLine, endLine });
     } else if (group) {
       group.tail.push(block);

@@ -86,7 +86,7 @@ export function createVideoModel(node: AnyComponentNode): LinkModel | null {
   };
 }
 
-/** Reads the `code` prop, or a string literal that is the only child. */
+/** Reads the `code` prop, or an only child that is a string or its source. */
 function readCode(node: ComponentNode): string | null {
   const [child] = node.children;
   const source =
@@ -94,7 +94,9 @@ function readCode(node: ComponentNode): string | null {
       ? /^\{([^]*)\}$/.exec(child.content.trim())?.[1]
       : undefined;
   const code =
-    source === undefined ? readValue(node, 'code') : parseLiteral(source);
+    source === undefined
+      ? readValue(node, 'code')
+      : (parseLiteral(source) ?? `{${source}}`);
   return typeof code === 'string' ? code.replace(/^\n+/, '').trimEnd() : null;
 }
 

@@ -113,5 +113,9 @@ export function getChildText(node: AnyComponentNode): string {
     node.type === 'component'
       ? getDescendantText(node)
       : getInlineText(node.children);
-  return text.replace(/\s+/g, ' ').trim();
+  // A label is sometimes a string expression: `{'Label'}`.
+  return text
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^\{(['"])([^'"]*)\1\}$/, '$2');
 }

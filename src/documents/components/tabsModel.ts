@@ -1,4 +1,7 @@
-import { parseFenceInfo } from '../dialects/code/parseFenceInfo';
+import {
+  parseFenceInfo,
+  type FenceInfo,
+} from '../dialects/code/parseFenceInfo';
 import { getInlineText } from '../getVisibleText';
 import { parseInlineContent } from '../inline/getInlineNodes';
 import { getPropValue, getStringProp } from '../props';
@@ -47,15 +50,15 @@ function listDeclaredTabs(node: ComponentNode): DeclaredTab[] {
   ];
 }
 
-function getFenceInfo(block: BlockNode): string {
-  if (block.type === 'component') {
-    return readIncludeReference(block)?.codeInfo ?? '';
+function readFence(block: BlockNode | undefined): FenceInfo {
+  if (block?.type === 'component') {
+    return parseFenceInfo(readIncludeReference(block)?.codeInfo ?? '');
   }
-  return 'info' in block ? block.info : '';
+  return parseFenceInfo(block && 'info' in block ? block.info : '');
 }
 
 function readCodeLabel(block: BlockNode): string | null {
-  const info = parseFenceInfo(getFenceInfo(block));
+  const info = readFence(block);
   return info.tabLabel ?? info.title ?? (info.language || null);
 }
 
@@ -104,6 +107,34 @@ function isCodeTab(block: BlockNode): boolean {
   );
 }
 
+/** Fumadocs puts consecutive fences with one `tab` label in the same tab. */
+function startsCodeTab(
+  block: BlockNode,
+  previous: BlockNode | undefined,
+): boolean {
+  const label = readFence(block).tabLabel;
+  return (
+    isCodeTab(block) &&
+    (label === null || label !== readFence(previous).tabLabel)
+  );
+}
+
+/** Whether `block` is a fence that has no title besides the label of its tab. */
+function isPlainFence(block: BlockNode): boolean {
+  const info = readFence(block);
+  return block.type === 'code' && !(info.tabLabel && info.title);
+}
+
+/** A tab is selected by its label, so a repeated label gets a number. */
+function numberRepeatedLabels(labels: string[]): string[] {
+  const counts = new Map<string, number>();
+  return labels.map(label => {
+    const count = (counts.get(label) ?? 0) + 1;
+    counts.set(label, count);
+    return count === 1 ? label : `${label} (${count})`;
+  });
+}
+
 /** A group of explicit tabs, or else of fences that are each a tab. */
 export function createTabsModel(node: ComponentNode): TabsModel | WrapperModel {
   const blocks = node.children.filter(
@@ -112,14 +143,17 @@ export function createTabsModel(node: ComponentNode): TabsModel | WrapperModel {
   const isTab = (block: BlockNode) => getRenderer(block) === 'tab';
   const { leadingBlocks, groups } = groupBlocks(
     blocks,
-    blocks.some(isTab) ? isTab : isCodeTab,
+    blocks.some(isTab) ? isTab : startsCodeTab,
   );
   if (groups.length === 0) {
     return { kind: 'wrapper' };
   }
   const declaredTabs = listDeclaredTabs(node);
+  const labels = numberRepeatedLabels(
+    groups.map(({ head }, index) => readLabel(head, index, declaredTabs)),
+  );
   const tabs = groups.map(({ head, tail, startLine, endLine }, index) => ({
-    label: readLabel(head, index, declaredTabs),
+    label: labels[index] ?? '',
     blocks: [
       ...(index === 0 ? leadingBlocks : []),
       ...(isTab(head) ? head.children : [head]),
@@ -134,12 +168,12 @@ export function createTabsModel(node: ComponentNode): TabsModel | WrapperModel {
       getStringProp(node, 'groupId') ??
       getStringProp(node, 'syncKey') ??
       getStringProp(node, 'storageKey') ??
-      tabs.map(tab => tab.label).join('\n'),
+      labels.join('\n'),
     tabs,
     defaultIndex: findDefaultIndex(
       node,
       groups.map(group => group.head),
     ),
-    isCodeGroup: blocks.every(block => block.type === 'code'),
+    isCodeGroup: blocks.length === tabs.length && blocks.every(isPlainFence),
   };
 }

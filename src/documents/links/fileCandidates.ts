@@ -5,6 +5,9 @@ import { getPagePath } from './routes';
 /** Bundler aliases for a site's root or its `src` directory. */
 export const ROOT_ALIAS_PATTERN = /^(@site|@|~)\//;
 
+/** By convention, `@components/` is an alias for the `components` directory. */
+const DIRECTORY_ALIAS_PATTERN = /^[@~][\w-]+\//;
+
 function listDirectCandidates(
   sourcePath: string,
   path: string,
@@ -38,10 +41,12 @@ export function listFileCandidates(
   path: string,
   rootDirectories: readonly string[],
 ): string[] {
-  // The first segment can be a base URL, or the name of the picked directory.
   const sitePath = path.replace(ROOT_ALIAS_PATTERN, '/');
-  const shortPath = /^\/[^/]+(\/.+)$/.exec(sitePath)?.[1];
-  return [path, ...(shortPath === undefined ? [] : [shortPath])].flatMap(
+  const alternativePath = DIRECTORY_ALIAS_PATTERN.test(sitePath)
+    ? `/${sitePath.slice(1)}`
+    : // The first segment can be a base URL, or the picked directory's name.
+      /^\/[^/]+(\/.+)$/.exec(sitePath)?.[1];
+  return (alternativePath ? [path, alternativePath] : [path]).flatMap(
     candidate => listDirectCandidates(sourcePath, candidate, rootDirectories),
   );
 }
