@@ -274,6 +274,22 @@ describe('writing', () => {
     expect((await index.getIndexedHashes('docs')).get('a.md')).toBe('');
   });
 
+  test('merges all segments in optimizeIndex and keeps the results', async () => {
+    const { databases, index, findLocations } = await createIndex({
+      'a.md': 'pump',
+    });
+    await index.writeDocuments('docs', toDocuments({ 'b.md': 'pumps' }));
+    await index.optimizeIndex();
+    databases.releaseConnections();
+    const database = await databases.openDatabase('search');
+    expect(
+      await database.execute('SELECT DISTINCT segid FROM trigrams_idx'),
+    ).toHaveLength(1);
+    expect(await findLocations('pump', { relPaths: ['a.md', 'b.md'] })).toEqual(
+      ['a.md:1', 'b.md:1'],
+    );
+  });
+
   test('keeps the index when the disk is full', async () => {
     const { databases, index, findLocations } = await createIndex({
       'a.md': 'pump',

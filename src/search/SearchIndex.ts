@@ -1,5 +1,6 @@
 import type { DatabaseProvider, SqlDatabase } from '../services/sql';
 import { IndexConnection } from './IndexConnection';
+import { mergeSegments } from './mergeSegments';
 import {
   searchChunks,
   type SearchRequest,
@@ -71,6 +72,11 @@ export class SearchIndex {
         },
       ]),
     );
+  }
+
+  /** Makes queries faster after many writes. It rewrites much of the index. */
+  optimizeIndex(): Promise<void> {
+    return this.connection.run(mergeSegments);
   }
 
   /** Rejects when `request.signal` aborts before the last page is read. */

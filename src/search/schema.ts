@@ -1,5 +1,5 @@
 /** Increase after a change to the tables or to `foldCase`: the index is rebuilt. */
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = 3;
 
 const CONTENTLESS = "content='', contentless_delete=1, detail=none";
 
@@ -21,6 +21,8 @@ export const SCHEMA_STATEMENTS = [
   'CREATE TABLE chunk_texts (id INTEGER PRIMARY KEY, text TEXT NOT NULL)',
   `CREATE VIRTUAL TABLE trigrams
     USING fts5(text, ${CONTENTLESS}, tokenize='trigram case_sensitive 1')`,
+  // FTS5 builds a skip list only for a list of chunks that spans several pages.
+  "INSERT INTO trigrams (trigrams, rank) VALUES ('pgsz', 480)",
   'CREATE VIRTUAL TABLE trigram_terms USING fts5vocab(trigrams, row)',
   `CREATE VIRTUAL TABLE words
     USING fts5(text, ${CONTENTLESS}, tokenize='ascii tokenchars _')`,
