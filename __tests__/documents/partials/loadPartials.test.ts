@@ -36,6 +36,7 @@ describe('loadPartials', () => {
     "import Part from '@docs/_part.mdx';\n\n<Part />",
     "import Part from '/_part.mdx';\n\n<Part />",
     '<include>./_part.mdx</include>',
+    '<include cwd>content/docs/_part.mdx</include>',
     '<!--@include: ./_part.mdx-->',
     '--8<-- "docs/_part.mdx"',
   ])('loads %j with its own path and lines', async text => {

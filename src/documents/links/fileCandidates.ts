@@ -8,6 +8,9 @@ export const ROOT_ALIAS_PATTERN = /^(@site|@|~)\//;
 /** By convention, `@components/` is an alias for the `components` directory. */
 const DIRECTORY_ALIAS_PATTERN = /^[@~][\w-]+\//;
 
+/** A first segment that can be a base URL, or the picked directory's name. */
+const FIRST_SEGMENT_PATTERN = /^(?:\/[^/]+|docs|content)(\/.+)$/;
+
 function listDirectCandidates(
   sourcePath: string,
   path: string,
@@ -44,8 +47,7 @@ export function listFileCandidates(
   const sitePath = path.replace(ROOT_ALIAS_PATTERN, '/');
   const alternativePath = DIRECTORY_ALIAS_PATTERN.test(sitePath)
     ? `/${sitePath.slice(1)}`
-    : // The first segment can be a base URL, or the picked directory's name.
-      /^\/[^/]+(\/.+)$/.exec(sitePath)?.[1];
+    : FIRST_SEGMENT_PATTERN.exec(sitePath)?.[1];
   return (alternativePath ? [path, alternativePath] : [path]).flatMap(
     candidate => listDirectCandidates(sourcePath, candidate, rootDirectories),
   );
