@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
@@ -149,41 +149,43 @@ export default function NotesScreen({
   const noteCount = notes?.length ?? 0;
   return (
     <>
-      <Screen>
-        <Header
-          title="Notes"
-          subtitle={
-            folder && noteCount > 0
-              ? `${folder.name} · ${formatCount(noteCount, 'note')}`
-              : folder?.name
-          }
-          onBack={() => navigation.goBack()}
-        >
-          {noteCount > 0 && (
-            <IconButton
-              icon="fileImport"
-              label="Import report"
-              disabled={isImporting}
-              onPress={startImport}
-            />
-          )}
-        </Header>
-        {isAccessLost && (
-          <Banner
-            icon="folderLocked"
-            tone="error"
-            message="Access lost. You can still read and share your notes."
-            style={styles.banner}
+      <View aria-hidden={request !== null} style={styles.screen}>
+        <Screen>
+          <Header
+            title="Notes"
+            subtitle={
+              folder && noteCount > 0
+                ? `${folder.name} · ${formatCount(noteCount, 'note')}`
+                : folder?.name
+            }
+            onBack={() => navigation.goBack()}
           >
-            <Button
-              variant="text"
-              label="Choose folder again"
-              onPress={repickFolder}
-            />
-          </Banner>
-        )}
-        {renderContent()}
-      </Screen>
+            {noteCount > 0 && (
+              <IconButton
+                icon="fileImport"
+                label="Import report"
+                disabled={isImporting}
+                onPress={startImport}
+              />
+            )}
+          </Header>
+          {isAccessLost && (
+            <Banner
+              icon="folderLocked"
+              tone="error"
+              message="Access lost. You can still read and share your notes."
+              style={styles.banner}
+            >
+              <Button
+                variant="text"
+                label="Choose folder again"
+                onPress={repickFolder}
+              />
+            </Banner>
+          )}
+          {renderContent()}
+        </Screen>
+      </View>
       <NoteEditor
         folderId={folderId}
         request={request}
@@ -195,5 +197,6 @@ export default function NotesScreen({
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   banner: { marginHorizontal: space.lg, marginBottom: space.sm },
 });
