@@ -44,7 +44,7 @@ test('acceptance 8: a saved note has a marker and is listed with its lines', asy
   await openGuideWithNote();
 
   expect(
-    await screen.findByRole('button', { name: 'Open note' }),
+    await screen.findByRole('button', { name: 'Note on L10-L12' }),
   ).toBeOnTheScreen();
   await pressButton('Notes');
   expect(await findListedNote('L10-L12, Open: Check this')).toHaveTextContent(
@@ -76,7 +76,7 @@ test('tapping a listed note opens its file, which re-anchors it', async () => {
   directory.writeFile('guide.md', `New\n${guide}`);
 
   await pressButton('L10-L12, Open: Check this');
-  await screen.findByRole('button', { name: 'Open note' });
+  await screen.findByRole('button', { name: 'Note on L11-L13' });
   await pressButton('Back');
 
   expect(await findListedNote('L11-L13, Open: Check this')).toBeOnTheScreen();
@@ -115,7 +115,7 @@ test('each of two notes on one passage can be opened', async () => {
   await pressButton('Add note');
   await saveNote('And this');
 
-  await pressButton('Open 2 notes');
+  await pressButton('2 notes on L10-L12');
   await findListedNote('L10-L12, Open: Check this');
   await pressButton('L10-L12, Open: And this');
 

@@ -21,6 +21,8 @@ interface SheetProps {
   label: string;
   /** Called for a swipe down, a press on the scrim and Android's Back. */
   onClose: () => void;
+  /** Called when the sheet has slid in. */
+  onOpen?: () => void;
   /** False while `onClose` may keep the sheet open. It disables the swipe. */
   isDismissible?: boolean;
   /** A scrollable of @gorhom/bottom-sheet. The sheet takes its height. */
@@ -31,6 +33,7 @@ interface SheetProps {
 export default function Sheet({
   label,
   onClose,
+  onOpen,
   isDismissible = true,
   children,
 }: SheetProps) {
@@ -78,6 +81,7 @@ export default function Sheet({
         topInset={insets.top + space.sm}
         enablePanDownToClose={isDismissible}
         keyboardBlurBehavior="restore"
+        onChange={index => index === 0 && onOpen?.()}
         onClose={requestClose}
         containerStyle={{ marginHorizontal }}
         backgroundStyle={styles.background}

@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ComponentRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { createStyleHook, fonts, radius, space, useTheme } from '../../theme';
@@ -8,11 +9,21 @@ import { getBodyLength, MAX_BODY_LENGTH } from '../noteBody';
 interface BodyFieldProps {
   value: string;
   onChangeText: (value: string) => void;
-  autoFocus: boolean;
+  /** The input takes the focus when this becomes true. */
+  shouldFocus: boolean;
 }
 
 /** Has no `maxLength`, which would silently cut pasted text. */
-export default function BodyField(inputProps: BodyFieldProps) {
+export default function BodyField({
+  shouldFocus,
+  ...inputProps
+}: BodyFieldProps) {
+  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+  useEffect(() => {
+    if (shouldFocus) {
+      inputRef.current?.focus();
+    }
+  }, [shouldFocus]);
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const bodyLength = getBodyLength(inputProps.value);
@@ -22,6 +33,7 @@ export default function BodyField(inputProps: BodyFieldProps) {
     <View style={styles.field}>
       <BottomSheetTextInput
         {...inputProps}
+        ref={inputRef}
         multiline
         disableFullscreenUI
         aria-label="Note"

@@ -49,6 +49,8 @@ export default function NoteForm({
   const confirm = useConfirm();
   const showMessage = useSnackbar();
   const [body, setBody] = useState(note?.body ?? '');
+  // The keyboard waits for the sheet, so that their animations do not compete.
+  const [isOpen, setIsOpen] = useState(false);
   const selection = usePassageSelection(passage);
   const saving = useNotesMutation(saveNote);
   const deletion = useNotesMutation(({ database }, noteId: string) =>
@@ -115,6 +117,7 @@ export default function NoteForm({
       label={getTitle(note, passage)}
       trailing={range && <LineRangeLabel range={range} />}
       isDismissible={!hasUnsavedText && !isBusy}
+      onOpen={() => setIsOpen(true)}
       onClose={() => void requestClose()}
     >
       {selection && <PassageField selection={selection} />}
@@ -143,7 +146,11 @@ export default function NoteForm({
           )}
         </Banner>
       )}
-      <BodyField value={body} onChangeText={setBody} autoFocus={!note} />
+      <BodyField
+        value={body}
+        onChangeText={setBody}
+        shouldFocus={isOpen && !note}
+      />
       {(saving.isError || deletion.isError) && (
         <Banner icon="error" tone="error" message={SAVE_FAILURE_MESSAGE} />
       )}
