@@ -4,3 +4,8 @@ import type { LineRange } from './types';
 export function formatLineRange({ startLine, endLine }: LineRange): string {
   return startLine === endLine ? `L${startLine}` : `L${startLine}-L${endLine}`;
 }
+
+/** Returns "guide.md:12", the form that editors and terminals open. */
+export function formatEditorLocation(relPath: string, line: number): string {
+  return `${relPath}:${line}`;
+}

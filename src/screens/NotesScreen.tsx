@@ -25,6 +25,7 @@ import {
   useFolderNotes,
   useNotesMutation,
 } from '../notes/useNotes';
+import { useShortcuts } from '../shortcuts/useShortcuts';
 import { space } from '../theme';
 import { formatCount } from '../utils/formatCount';
 
@@ -48,6 +49,11 @@ export default function NotesScreen({
   const [request, setRequest] = useState<NoteEditorRequest | null>(null);
   const [noteWithoutFile, setNoteWithoutFile] = useState<Note | null>(null);
   const closeFilePicker = useCallback(() => setNoteWithoutFile(null), []);
+  useShortcuts(
+    request
+      ? {}
+      : { search: () => navigation.navigate('Search', { folderId }) },
+  );
 
   const notes = notesQuery.data;
   const documentsByPath = filesQuery.data?.documentsByPath;

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Banner from '../components/Banner';
@@ -6,12 +5,11 @@ import Button from '../components/Button';
 import Header from '../components/Header';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
-import { useServices } from '../context/ServicesContext';
-import { useSnackbar } from '../context/SnackbarContext';
 import { useCopyText } from '../context/useCopyText';
 import { useFolder } from '../folders/useFolders';
 import type { ScreenProps } from '../navigation/routes';
 import NotesLoadState from '../notes/NotesLoadState';
+import ExportButton from '../notes/preview/ExportButton';
 import ReportList from '../notes/preview/ReportList';
 import { useLineCheck } from '../notes/preview/useLineCheck';
 import { useReportSelection } from '../notes/preview/useReportSelection';
@@ -25,8 +23,6 @@ export default function ReportScreen({
   route,
 }: ScreenProps<'Report'>) {
   const { folderId } = route.params;
-  const services = useServices();
-  const showMessage = useSnackbar();
   const copyText = useCopyText();
   const { bottom } = useSafeAreaInsets();
   const folderName = useFolder(folderId)?.name ?? '';
@@ -37,11 +33,6 @@ export default function ReportScreen({
 
   const createReport = () =>
     formatReport(folderName, new Date(), includedNotes);
-  const sharing = useMutation({
-    mutationFn: async () => services.shareReport(await createReport()),
-    onError: () =>
-      showMessage('The report could not be shared. Try again, or copy it.'),
-  });
   const isReady = !isChecking && includedNotes.length > 0;
 
   return (
@@ -83,12 +74,7 @@ export default function ReportScreen({
             <Button variant="text" label="Skip" onPress={skipCheck} />
           </Banner>
         ) : (
-          <Button
-            icon="share"
-            label="Share"
-            disabled={!isReady || sharing.isPending}
-            onPress={() => sharing.mutate()}
-          />
+          <ExportButton createReport={createReport} disabled={!isReady} />
         )}
       </View>
     </Screen>

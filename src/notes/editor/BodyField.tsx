@@ -1,10 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ComponentRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInputInstance } from 'react-native';
 import AppText from '../../components/AppText';
 import { createStyleHook, fonts, radius, space, useTheme } from '../../theme';
 import { formatCount, formatNumber } from '../../utils/formatCount';
 import { getBodyLength, MAX_BODY_LENGTH } from '../noteBody';
+
+/** The library types its ref as the component, but passes the instance. */
+type InputRef = ComponentRef<typeof BottomSheetTextInput> & TextInputInstance;
 
 interface BodyFieldProps {
   value: string;
@@ -18,7 +21,7 @@ export default function BodyField({
   shouldFocus,
   ...inputProps
 }: BodyFieldProps) {
-  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+  const inputRef = useRef<InputRef>(null);
   useEffect(() => {
     if (shouldFocus) {
       inputRef.current?.focus();

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import { useServices } from '../../context/ServicesContext';
+import { useCopyText } from '../../context/useCopyText';
 import { space } from '../../theme';
+import { formatEditorLocation } from '../lineRange';
 import { getNoteState } from '../noteState';
 import NoteSummary from '../NoteSummary';
 import type { Note } from '../types';
@@ -25,11 +28,22 @@ export default function NoteItem({
   onToggleResolved,
   onReattach,
 }: NoteItemProps) {
+  const { desktop } = useServices();
+  const copyText = useCopyText();
   const state = getNoteState(note);
   return (
     <Card style={styles.card}>
       <NoteSummary note={note} onPress={onOpen} />
       <View style={styles.actions}>
+        {desktop && (
+          <Button
+            variant="text"
+            label="Copy path and line"
+            onPress={() =>
+              copyText(formatEditorLocation(note.relPath, note.startLine))
+            }
+          />
+        )}
         {state === 'stale' && onReattach && (
           <Button
             variant="text"
