@@ -7,8 +7,10 @@ import type { DocumentTree, Origin, ParseOptions } from './types';
 /** About two phone screens of prose. */
 const FIRST_SLICE_LENGTH = 2_000;
 
-/** Keeps a slice of the densest input, a table of short cells, a short task. */
-const SLICE_LENGTH = 8_000;
+const MAX_SLICE_LENGTH = 8_000;
+
+/** The work of a slice follows its tokens, so dense text gets shorter slices. */
+const TARGET_TOKEN_COUNT = 1_000;
 
 /** Parses normalised text into `document`, one slice at a time. */
 export class DocumentParser {
@@ -16,6 +18,7 @@ export class DocumentParser {
   readonly document: DocumentTree;
   private readonly slicer: Slicer;
   private readonly builder: TreeBuilder;
+  private sliceLength = FIRST_SLICE_LENGTH;
 
   constructor(
     text: string,
@@ -58,19 +61,17 @@ export class DocumentParser {
    * Adds about `length` characters to `document`. Returns the first line that
    * changed: every node that ends before it is as it was.
    */
-  parseNextSlice(length = this.getDefaultLength()): number {
+  parseNextSlice(length = this.sliceLength): number {
     const { document, slicer } = this;
     const firstLine = document.parsedLineCount + 1;
     const slice = slicer.readSlice(length);
     const replacedLine = this.builder.addSlice(slice, slicer.isFinished);
     document.parsedLineCount = slice.lineCount;
     document.isComplete = slicer.isFinished;
+    this.sliceLength = Math.min(
+      MAX_SLICE_LENGTH,
+      Math.ceil((length * TARGET_TOKEN_COUNT) / (slice.tokens.length + 1)),
+    );
     return Math.min(firstLine, replacedLine);
-  }
-
-  private getDefaultLength(): number {
-    return this.document.children.length === 0
-      ? FIRST_SLICE_LENGTH
-      : SLICE_LENGTH;
   }
 }

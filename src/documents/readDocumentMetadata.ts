@@ -1,4 +1,5 @@
 import type { DocumentMetadata } from '../database/entities';
+import { splitHeadingId } from './dialects/splitHeadingId';
 import { findFrontMatter, parseYamlMapping } from './frontMatter';
 
 /** A title heading is at the top of a page, so only this much is searched. */
@@ -32,10 +33,8 @@ function getPosition(data: Record<string, unknown>): number | null {
 
 /** Approximates the visible text of a heading without an inline parser. */
 function stripInlineMarkup(heading: string): string {
-  return heading
-    .replace(/\s#+\s*$/, '')
-    .replace(/\{\s*(?:#|\/\*)[^{}]*\}|\[#[^[\]]*\]/g, '')
-    .split('`')
+  return splitHeadingId(heading.replace(/\s#+\s*$/, ''))
+    .content.split('`')
     .map((part, index) =>
       index % 2 === 1
         ? part

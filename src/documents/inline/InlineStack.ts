@@ -39,7 +39,7 @@ export class InlineStack {
     // The line break in the source after `<br>` adds no space.
     const startsLine = lastNode
       ? lastNode.type === 'lineBreak'
-      : this.frames.length === 0;
+      : siblings === this.nodes;
     const text = startsLine ? content.replace(/^[ \n]+/, '') : content;
     if (text !== '') {
       siblings.push({

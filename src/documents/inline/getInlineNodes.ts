@@ -1,3 +1,4 @@
+import { MAX_MARKUP_LENGTH } from '../limits';
 import { getMarkdown } from '../syntax/getMarkdown';
 import type { HeadingNode, InlineNode, Origin, ParagraphNode } from '../types';
 import { buildInlineNodes } from './buildInlineNodes';
@@ -14,7 +15,10 @@ export function parseInlineContent(
   content: string,
   origin: Origin,
 ): InlineNode[] {
-  if (!INLINE_SYNTAX_PATTERN.test(content)) {
+  // Paragraphs are divided before they reach this length; a heading is not.
+  const isTooLong =
+    content.length > MAX_MARKUP_LENGTH && !content.includes(';base64,');
+  if (isTooLong || !INLINE_SYNTAX_PATTERN.test(content)) {
     return content === ''
       ? []
       : [{ type: 'text', key: '0', children: [], content }];

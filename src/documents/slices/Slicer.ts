@@ -1,4 +1,5 @@
 import type { MarkdownIt, Token } from 'markdown-it';
+import { MAX_MARKUP_LENGTH } from '../limits';
 import { trackTag } from '../syntax/environment';
 import { getTag } from '../syntax/tokens';
 import type { Definitions, Origin } from '../types';
@@ -69,27 +70,17 @@ export class Slicer {
     let end = this.index;
     for (let increment = length; ; increment *= 2) {
       end = skipLines(this.text, end + increment, 2 * LOOKAHEAD_LINE_COUNT);
-      const window = this.tokenize(
-        this.prefixLines,
-        this.text.slice(this.index, end),
-      );
+      const window = tokenizeWindow(this.markdown, this.origin, {
+        prefixLines: this.prefixLines,
+        text: this.text.slice(this.index, end),
+        followingText: this.text.slice(end, end + MAX_MARKUP_LENGTH),
+        openTagNames: this.openTagNames,
+      });
       const cut = end < this.text.length ? this.chooseCut(window) : null;
       if (cut !== undefined) {
         return this.advance(window, cut);
       }
     }
-  }
-
-  private tokenize(
-    prefixLines: readonly string[],
-    text: string,
-    openTagNames = this.openTagNames,
-  ): Window {
-    return tokenizeWindow(this.markdown, this.origin, {
-      prefixLines,
-      text,
-      openTagNames,
-    });
   }
 
   private chooseCut(window: Window): Cut | undefined {
@@ -117,11 +108,12 @@ export class Slicer {
       openTagNames,
       window.tokens.slice(findResumeCut(window)?.tokenIndex, cut.tokenIndex),
     );
-    const probe = this.tokenize(
-      createPrefixLines(window, cut),
-      `${lines.join('\n')}\n`,
+    const probe = tokenizeWindow(this.markdown, this.origin, {
+      prefixLines: createPrefixLines(window, cut),
+      text: `${lines.join('\n')}\n`,
+      followingText: '',
       openTagNames,
-    );
+    });
     const probeCut = findResumeCut(probe);
     return (
       probeCut !== undefined && hasSameContainers(window, cut, probe, probeCut)

@@ -85,15 +85,18 @@ export function listCuts(tokens: readonly Token[], maxLine: number): Cut[] {
   return cuts;
 }
 
-/** Returns an empty line inside the block quotes among `containers`. */
-function createBlankLine(
-  followingLine: string,
+/** Returns the start of `line` up to the markers of the quotes among `containers`. */
+function getQuoteMarkers(
+  line: string,
   containers: readonly OpenContainer[],
 ): string {
   const quoteCount = containers.filter(
     ({ type }) => type === 'blockquote_open',
   ).length;
-  return `${followingLine.split('>', quoteCount).join('>')}${quoteCount > 0 ? '>' : ''}`;
+  return line
+    .split('>', quoteCount)
+    .map(part => `${part}>`)
+    .join('');
 }
 
 /**
@@ -113,11 +116,16 @@ export function createPrefixLines({ lines }: Window, cut: Cut): string[] {
     if (type === 'tbody_open' || isCodeType(type)) {
       return lines.slice(line, line + 1);
     }
-    const blankLine = createBlankLine(
-      lines[nextLine] ?? '',
-      containers.slice(0, index + 1),
-    );
-    return [...lines.slice(line, line + 1), blankLine];
+    const enclosing = containers.slice(0, index + 1);
+    if (type === 'blockquote_open') {
+      return [getQuoteMarkers(lines[line] ?? '', enclosing)];
+    }
+    // A definition list is one only from its first definition on.
+    const lineCount = type === 'dl_open' ? Math.min(3, nextLine - line) : 1;
+    return [
+      ...lines.slice(line, line + lineCount),
+      getQuoteMarkers(lines[nextLine] ?? '', enclosing),
+    ];
   });
 }
 
@@ -130,19 +138,23 @@ export function findResumeCut({
   return cut?.line === environment.resumeLine ? cut : undefined;
 }
 
-/** Whether two cuts are inside containers of the same types and first lines. */
+/** Whether `probe` has reopened the containers of `cut` from their first lines. */
 export function hasSameContainers(
   window: Window,
   cut: Cut,
-  otherWindow: Window,
-  otherCut: Cut,
+  probe: Window,
+  probeCut: Cut,
 ): boolean {
-  const describeContainers = ({ lines }: Window, { container }: Cut) =>
-    listContainers(container)
-      .map(({ type, line }) => `${type} ${lines[line]}`)
-      .join('\n');
+  const containers = listContainers(cut.container);
+  const probeContainers = listContainers(probeCut.container);
   return (
-    describeContainers(window, cut) ===
-    describeContainers(otherWindow, otherCut)
+    containers.length === probeContainers.length &&
+    containers.every(({ type, line }, index) => {
+      const probeContainer = probeContainers[index];
+      return (
+        probeContainer?.type === type &&
+        window.lines[line]?.startsWith(probe.lines[probeContainer.line] ?? '')
+      );
+    })
   );
 }

@@ -10,6 +10,8 @@ export interface WindowInput {
   /** The lines that reopen the enclosing containers. */
   prefixLines: readonly string[];
   text: string;
+  /** The text after the window, in which markup may end. */
+  followingText: string;
   openTagNames: readonly string[];
 }
 
@@ -58,7 +60,7 @@ function indexLines(
 export function tokenizeWindow(
   markdown: MarkdownIt,
   origin: Origin,
-  { prefixLines, text, openTagNames }: WindowInput,
+  { prefixLines, text, followingText, openTagNames }: WindowInput,
 ): Window {
   const source = [...prefixLines, text].join('\n');
   const lines = source.split('\n');
@@ -67,7 +69,7 @@ export function tokenizeWindow(
   }
   const environment: BlockEnvironment = {
     origin,
-    scanner: new MarkupScanner(source, origin.kind, markdown),
+    scanner: new MarkupScanner(source + followingText, origin.kind, markdown),
     resumeLine: prefixLines.length,
     openTagNames: [...openTagNames],
     undecidedLine: Infinity,

@@ -2,7 +2,7 @@ import type { MarkdownIt } from 'markdown-it';
 import type { DocumentKind } from '../../database/entities';
 import { getTagCategory, isVoidTag, normalizeTagName } from '../html/tagNames';
 import type { Prop } from '../types';
-import { findBefore, findBracketEnd } from './scanJavaScript';
+import { BoundedSearch } from './BoundedSearch';
 import type { Tag } from './tokens';
 
 export type Markup = { start: number; end: number } & (
@@ -23,70 +23,36 @@ const TAG_END_PATTERN = /\/?[ \t]*>/y;
 const DECLARATION_PATTERN = /<!doctype[^<>]*>|<\?xml[^<>]*\?>/iy;
 const ENTITY_PATTERN = /&#?\w+;/g;
 
-/**
- * Searches for one delimiter stop after this many have failed, which keeps the
- * work linear when thousands of openers are never closed.
- */
-const MAX_FAILED_SEARCH_COUNT = 24;
-
 function isCommentOnly(source: string): boolean {
   return source.replace(/\/\*[^]*?\*\/|\/\/.*/g, '').trim() === '';
 }
 
 /** Finds the extent of tags, comments and MDX expressions in one text. */
 export class MarkupScanner {
-  /** Whether the last search reached its limit without finding an end. */
-  hasReachedLimit = false;
-
-  private readonly failedSearchCounts: Record<string, number> = {};
+  readonly search: BoundedSearch;
 
   constructor(
-    private readonly text: string,
+    readonly text: string,
     private readonly kind: DocumentKind,
     private readonly markdown: MarkdownIt,
-  ) {}
+  ) {
+    this.search = new BoundedSearch(text);
+  }
 
   /** Returns the markup that starts at `start` and ends by `max`, if any. */
   scan(start: number, max: number): Markup | null {
-    this.hasReachedLimit = false;
     if (this.text[start] === '<') {
       return this.scanAngleBracket(start, max);
     }
     if (this.text[start] !== '{' || this.kind !== 'mdx') {
       return null;
     }
-    const end = this.findBracketEnd(start, max);
+    const end = this.search.findBracketEnd(start, max);
     if (end < 0) {
       return null;
     }
     const isHidden = isCommentOnly(this.text.slice(start + 1, end - 1));
     return { type: isHidden ? 'hidden' : 'expression', start, end };
-  }
-
-  /** Returns the index after the JavaScript bracket at `start`, or -1. */
-  findBracketEnd(start: number, max: number): number {
-    return this.search('bracket', () => findBracketEnd(this.text, start, max));
-  }
-
-  private search(delimiter: string, find: () => number): number {
-    const failedCount = this.failedSearchCounts[delimiter] ?? 0;
-    if (failedCount >= MAX_FAILED_SEARCH_COUNT) {
-      return -1;
-    }
-    const index = find();
-    if (index < 0) {
-      this.failedSearchCounts[delimiter] = failedCount + 1;
-      this.hasReachedLimit = true;
-    }
-    return index;
-  }
-
-  /** Returns the index after the next `needle`, or -1. */
-  private findEnd(needle: string, start: number, max: number): number {
-    const index = this.search(needle, () =>
-      findBefore(this.text, needle, start, max),
-    );
-    return index < 0 ? -1 : index + needle.length;
   }
 
   /** Returns the index after the match of a sticky `pattern`, or -1. */
@@ -107,7 +73,7 @@ export class MarkupScanner {
     const { name, kind } = markup.tag;
     const isRemoved = getTagCategory(name) === 'removed';
     if (kind === 'open' && (isRemoved || name === 'pre')) {
-      const end = this.findClosingTagEnd(name, markup.end, max);
+      const end = this.search.findClosingTagEnd(name, markup.end, max);
       if (end >= 0) {
         return { type: isRemoved ? 'hidden' : 'preformatted', start, end };
       }
@@ -120,7 +86,7 @@ export class MarkupScanner {
   private findCommentEnd(start: number, max: number): number {
     const { text } = this;
     if (text.startsWith('<!--', start)) {
-      return this.findEnd('-->', start + 2, max);
+      return this.search.findEnd('-->', start + 2, max);
     }
     if (text[start + 1] === '!' || text[start + 1] === '?') {
       return this.match(DECLARATION_PATTERN, start);
@@ -130,16 +96,6 @@ export class MarkupScanner {
     return isFragment && this.kind === 'mdx'
       ? text.indexOf('>', start) + 1
       : -1;
-  }
-
-  private findClosingTagEnd(name: string, start: number, max: number): number {
-    const pattern = new RegExp(`</${name}\\s*>`, 'gi');
-    pattern.lastIndex = start;
-    return this.search(name, () =>
-      pattern.test(this.text) && pattern.lastIndex <= max
-        ? pattern.lastIndex
-        : -1,
-    );
   }
 
   private scanTag(start: number, max: number): Markup | null {
@@ -155,7 +111,6 @@ export class MarkupScanner {
     while (index >= 0) {
       const next = this.match(SPACE_PATTERN, index);
       if (next >= max) {
-        this.hasReachedLimit = true;
         return null;
       }
       const end = this.match(TAG_END_PATTERN, next);
@@ -206,7 +161,7 @@ export class MarkupScanner {
     const { text } = this;
     const opener = text.charAt(start);
     if (opener === '{') {
-      const end = this.findBracketEnd(start, max);
+      const end = this.search.findBracketEnd(start, max);
       if (end >= 0) {
         props.push({
           kind: 'expression',
@@ -218,7 +173,7 @@ export class MarkupScanner {
     }
     const isQuoted = opener === '"' || opener === "'";
     const end = isQuoted
-      ? this.findEnd(opener, start + 1, max)
+      ? this.search.findEnd(opener, start + 1, max)
       : this.match(UNQUOTED_VALUE_PATTERN, start);
     if (end >= 0) {
       const value = isQuoted

@@ -7,12 +7,13 @@ import type { Tag } from './tokens';
 /** The state of the block pass over one window of lines. */
 export interface BlockEnvironment extends Env {
   origin: Origin;
+  /** Scans the window and the text that follows it. */
   scanner: MarkupScanner;
   /** The lines before this one only reopen the enclosing containers. */
   resumeLine: number;
   /** The names of the flat tags that are open, outermost first. */
   openTagNames: string[];
-  /** The first line whose meaning depends on text after the window. */
+  /** The first line with markup that ends after the window. */
   undecidedLine: number;
 }
 
@@ -71,33 +72,40 @@ export function findLine(
   return result;
 }
 
-/** Returns the index by which markup that starts on `line` must end. */
+/**
+ * Returns the index by which markup that starts on `line` must end. It is after
+ * the window if the container of the line reaches the end of the window.
+ */
 export function getMarkupLimit(
   state: StateBlock,
   line: number,
   endLine: number,
 ): number {
+  const { resumeLine, scanner } = getBlockEnvironment(state);
   const lineEnd = getLineEnd(state, line);
-  if (line < getBlockEnvironment(state).resumeLine) {
+  if (line < resumeLine) {
     return lineEnd;
   }
+  const containerEnd = getLineEnd(state, endLine - 1);
   return Math.min(
-    getLineEnd(state, endLine - 1),
+    containerEnd + 1 >= state.src.length ? scanner.text.length : containerEnd,
     Math.max(lineEnd, getLineStart(state, line) + MAX_MARKUP_LENGTH),
   );
 }
 
-/** Records that the markup on `line` was still open at the index `limit`. */
-export function reportUnclosedMarkup(
+/**
+ * Returns whether markup from `line` to the index `end` fits in the window. If
+ * it does not, the line is left to a later window.
+ */
+export function fitsInWindow(
   state: StateBlock,
   line: number,
-  limit: number,
-): void {
-  const environment = getBlockEnvironment(state);
-  const isCutByWindow =
-    limit >= state.src.length - 1 &&
-    limit < getLineStart(state, line) + MAX_MARKUP_LENGTH;
-  if (isCutByWindow) {
-    environment.undecidedLine = Math.min(environment.undecidedLine, line);
+  end: number,
+): boolean {
+  if (end <= state.src.length) {
+    return true;
   }
+  const environment = getBlockEnvironment(state);
+  environment.undecidedLine = Math.min(environment.undecidedLine, line);
+  return false;
 }

@@ -26,6 +26,9 @@ const IMPLIED_END_TAGS = new Map([
   ['tr', ['p', 'td', 'th', 'tr']],
 ]);
 
+/** A call with many more arguments overflows the stack. */
+const MAX_ARGUMENT_COUNT = 4_096;
+
 /** Nests flat opening and closing tags. An unmatched tag damages only itself. */
 export class TagNester {
   /** The first line of the nodes that were replaced, since it was last reset. */
@@ -123,7 +126,13 @@ export class TagNester {
     if (frame && replacement) {
       const { siblings } = this.stack;
       siblings.pop();
-      replacement.forEach(node => siblings.push(node));
+      for (
+        let index = 0;
+        index < replacement.length;
+        index += MAX_ARGUMENT_COUNT
+      ) {
+        siblings.push(...replacement.slice(index, index + MAX_ARGUMENT_COUNT));
+      }
       this.replacedLine = Math.min(this.replacedLine, frame.node.startLine);
     }
   }

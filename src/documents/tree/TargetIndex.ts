@@ -2,6 +2,7 @@ import GithubSlugger from 'github-slugger';
 import { splitHeadingId } from '../dialects';
 import { getInlineText } from '../getVisibleText';
 import { parseInlineContent } from '../inline/getInlineNodes';
+import { MAX_PARAGRAPH_LENGTH } from '../limits';
 import { getMarkdown } from '../syntax/getMarkdown';
 import { listMarkup } from '../syntax/listMarkup';
 import { MarkupScanner } from '../syntax/MarkupScanner';
@@ -30,7 +31,12 @@ export class TargetIndex {
       id:
         id ??
         this.slugger.slug(
-          getInlineText(parseInlineContent(content, fields.origin)).trim(),
+          getInlineText(
+            parseInlineContent(
+              content.slice(0, MAX_PARAGRAPH_LENGTH),
+              fields.origin,
+            ),
+          ).trim(),
         ),
     };
     this.document.headings.push(heading);

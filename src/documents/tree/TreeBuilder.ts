@@ -1,4 +1,5 @@
 import MarkdownIt, { type Token } from 'markdown-it';
+import { MAX_PARAGRAPH_LENGTH } from '../limits';
 import type { Slice } from '../slices/Slicer';
 import { createContentTokens } from '../syntax/contentTokens';
 import { getMarkdown } from '../syntax/getMarkdown';
@@ -142,7 +143,10 @@ export class TreeBuilder {
   private addInline(content: string, previousToken: Token | undefined) {
     const isCell =
       previousToken?.type === 'td_open' || previousToken?.type === 'th_open';
-    if (isCell && content.includes('<') && BLOCK_HTML_PATTERN.test(content)) {
+    const hasBlocks =
+      content.length > MAX_PARAGRAPH_LENGTH ||
+      (content.includes('<') && BLOCK_HTML_PATTERN.test(content));
+    if (isCell && hasBlocks) {
       this.addCellBlocks(content);
       return;
     }
@@ -157,7 +161,7 @@ export class TreeBuilder {
     }
   }
 
-  /** Block-level HTML is the only way to put a list in a Markdown cell. */
+  /** Divides a cell that holds block-level HTML or very long text into blocks. */
   private addCellBlocks(content: string) {
     const { kind, hasDialects } = this.document.origin;
     const tokens = createContentTokens(content, 0, {

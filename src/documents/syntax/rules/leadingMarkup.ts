@@ -2,16 +2,20 @@ import type { StateBlock } from 'markdown-it';
 import { getTagCategory } from '../../html/tagNames';
 import {
   findLine,
+  fitsInWindow,
+  getLineText,
   getBlockEnvironment,
   getLineEnd,
   getLineStart,
   getMarkupLimit,
-  reportUnclosedMarkup,
 } from '../environment';
 import type { Markup } from '../MarkupScanner';
 
 /** Bounds the work on one very long line. */
 const MAX_LEADING_MARKUP_COUNT = 200;
+
+/** The text before a script tag that is neither in a code span nor followed by prose. */
+const SCRIPT_START_PATTERN = /^[^`]*?(?=<(?:script|style)(?:\s|>(?![ .,])))/i;
 
 /** The tags, comments and expressions at the start of a line. */
 export interface LeadingMarkup {
@@ -36,6 +40,41 @@ function isContiguous(
   return true;
 }
 
+/** Returns the last line of `markup`, which starts on `line`, or -1 if it cannot be read yet. */
+function findMarkupLastLine(
+  state: StateBlock,
+  blockLine: number,
+  line: number,
+  markup: Markup,
+): number {
+  if (!fitsInWindow(state, blockLine, markup.end)) {
+    return -1;
+  }
+  const lastLine = findLine(state, line, markup.end);
+  return isContiguous(state, line, lastLine) ? lastLine : -1;
+}
+
+/** Returns the last line of a script or style sheet that starts inside `line`, or else `line`. */
+export function skipScript(
+  state: StateBlock,
+  line: number,
+  endLine: number,
+): number {
+  const text = getLineText(state, line);
+  const match = text.includes('<') ? SCRIPT_START_PATTERN.exec(text) : null;
+  if (!match) {
+    return line;
+  }
+  const markup = getBlockEnvironment(state).scanner.scan(
+    getLineStart(state, line) + match[0].length,
+    getMarkupLimit(state, line, endLine),
+  );
+  return Math.max(
+    line,
+    markup ? findMarkupLastLine(state, line, line, markup) : -1,
+  );
+}
+
 export function scanLeadingMarkup(
   state: StateBlock,
   line: number,
@@ -54,13 +93,10 @@ export function scanLeadingMarkup(
     markups.length < MAX_LEADING_MARKUP_COUNT
   ) {
     const markup = scanner.scan(index, limit);
-    if (scanner.hasReachedLimit) {
-      reportUnclosedMarkup(state, line, limit);
-    }
     const markupLastLine = markup
-      ? findLine(state, lastLine, markup.end)
-      : lastLine;
-    if (!markup || !isContiguous(state, lastLine, markupLastLine)) {
+      ? findMarkupLastLine(state, line, lastLine, markup)
+      : -1;
+    if (!markup || markupLastLine < 0) {
       break;
     }
     markups.push(markup);

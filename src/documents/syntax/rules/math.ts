@@ -1,11 +1,12 @@
 import type { StateBlock, StateInline } from 'markdown-it';
 import {
+  findLine,
+  fitsInWindow,
+  getBlockEnvironment,
   getLineEnd,
   getLineStart,
-  getLineText,
   getMarkupLimit,
   getRelativeIndent,
-  reportUnclosedMarkup,
 } from '../environment';
 import { findBefore } from '../scanJavaScript';
 
@@ -15,28 +16,32 @@ function findClosingLine(
   startLine: number,
   endLine: number,
 ): number {
+  const contentStart = getLineStart(state, startLine) + '$$'.length;
   const limit = getMarkupLimit(state, startLine, endLine);
-  const openingText = getLineText(state, startLine).slice(2).trimEnd();
-  for (
-    let line = startLine;
-    line < endLine && getLineEnd(state, line) <= limit;
-    line++
-  ) {
-    const text =
-      line === startLine ? openingText : getLineText(state, line).trimEnd();
-    // Only a formula that starts on a line of its own may hold blank lines.
-    const isOutside =
-      text === '' ? openingText !== '' : getRelativeIndent(state, line) < 0;
-    if (line > startLine && isOutside) {
+  const end = getBlockEnvironment(state).scanner.search.findEnd(
+    '$$',
+    contentStart,
+    limit,
+  );
+  if (end < 0 || !fitsInWindow(state, startLine, end)) {
+    return -1;
+  }
+  const closingLine = findLine(state, startLine, end);
+  // Only a formula that starts on a line of its own may hold blank lines.
+  const allowsBlankLines =
+    state.skipSpaces(contentStart) >= getLineEnd(state, startLine);
+  for (let line = startLine + 1; line <= closingLine; line++) {
+    if (
+      state.isEmpty(line)
+        ? !allowsBlankLines
+        : getRelativeIndent(state, line) < 0
+    ) {
       return -1;
     }
-    const delimiterIndex = text.indexOf('$$');
-    if (delimiterIndex >= 0) {
-      return delimiterIndex === text.length - 2 ? line : -1;
-    }
   }
-  reportUnclosedMarkup(state, startLine, limit);
-  return -1;
+  return state.skipSpaces(end) >= getLineEnd(state, closingLine)
+    ? closingLine
+    : -1;
 }
 
 /** `$$...$$` from the start of a line to the end of the same or a later line. */
@@ -92,7 +97,8 @@ function findDelimiter(
  */
 export function parseInlineMath(state: StateInline, silent: boolean): boolean {
   const { src, pos } = state;
-  if (src[pos] !== '$' || src[pos - 1] === '$') {
+  // Pending text that ends with a dollar sign is the start of an unclosed `$$`.
+  if (src[pos] !== '$' || (src[pos - 1] === '$' && state.pending !== '')) {
     return false;
   }
   const delimiter = src[pos + 1] === '$' ? '$$' : '$';

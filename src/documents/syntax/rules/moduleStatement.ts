@@ -1,13 +1,14 @@
 import type { StateBlock } from 'markdown-it';
 import {
   findLine,
+  fitsInWindow,
   getBlockEnvironment,
   getLineEnd,
   getLineStart,
   getLineText,
   getMarkupLimit,
-  reportUnclosedMarkup,
 } from '../environment';
+import type { MarkupScanner } from '../MarkupScanner';
 import { skipLexeme } from '../scanJavaScript';
 
 // The patterns are strict, since prose may also start with "import" or "export".
@@ -19,6 +20,19 @@ const EXPORT_PATTERN =
 const CONTINUATION_START_PATTERN = /^(?:[ \t.?:|&]|\/[/*]|(?:im|ex)port\b)/;
 const CONTINUATION_END_PATTERN = /(?:[=,?:+]|=>|\bfrom)\s*$/;
 
+function findLexemeEnd(
+  { text, search }: MarkupScanner,
+  index: number,
+  limit: number,
+): number {
+  if (text.startsWith('/*', index)) {
+    return search.findEnd('*/', index + 2, limit);
+  }
+  return '{([`'.includes(text.charAt(index))
+    ? search.findBracketEnd(index, limit)
+    : skipLexeme(text, index, limit);
+}
+
 /** Returns the line on which the brackets that `line` opens are closed. */
 function skipBrackets(
   state: StateBlock,
@@ -26,20 +40,20 @@ function skipBrackets(
   startLine: number,
   limit: number,
 ): number {
-  const { src } = state;
   const { scanner } = getBlockEnvironment(state);
   let lastLine = line;
   let index = getLineStart(state, line);
   while (index < getLineEnd(state, lastLine)) {
-    const end = '{([`'.includes(src.charAt(index))
-      ? scanner.findBracketEnd(index, limit)
-      : skipLexeme(src, index, limit);
-    if (end < 0) {
-      reportUnclosedMarkup(state, startLine, limit);
+    const end = findLexemeEnd(scanner, index, limit);
+    if (end < 0 || !fitsInWindow(state, startLine, end)) {
       break;
     }
     index = end;
-    lastLine = findLine(state, lastLine, Math.min(index, limit));
+    lastLine = findLine(
+      state,
+      lastLine,
+      Math.min(index, limit, state.src.length - 1),
+    );
   }
   return lastLine;
 }
@@ -79,6 +93,7 @@ export function parseModuleStatement(
   const limit = getMarkupLimit(state, startLine, endLine);
   let lastLine = skipBrackets(state, startLine, startLine, limit);
   while (
+    lastLine + 1 < endLine &&
     getLineEnd(state, lastLine) < limit &&
     continuesAfter(state, lastLine)
   ) {

@@ -10,7 +10,7 @@ import {
   trackTag,
 } from '../environment';
 import { getTag } from '../tokens';
-import { isBlockHtml, scanLeadingMarkup } from './leadingMarkup';
+import { isBlockHtml, scanLeadingMarkup, skipScript } from './leadingMarkup';
 
 // Replaces markdown-it's `paragraph` and `lheading` rules. Unlike them, it
 // keeps a tag whole across blank lines, lets an indented block interrupt where
@@ -113,7 +113,7 @@ export function parseParagraph(
     leading !== null &&
     (leading.isWholeLine || isBlockHtml(leading.markups[0]));
   const maxIndex = getLineStart(state, startLine) + MAX_PARAGRAPH_LENGTH;
-  let line = (leading?.lastLine ?? startLine) + 1;
+  let line = skipScript(state, leading?.lastLine ?? startLine, endLine) + 1;
   while (line < endLine && !state.isEmpty(line)) {
     const setextLevel = isHtml ? 0 : getSetextLevel(state, line);
     if (getLineStart(state, line) > maxIndex) {
@@ -126,7 +126,8 @@ export function parseParagraph(
     if (startsBlock(state, line, endLine)) {
       break;
     }
-    line = (scanLeadingMarkup(state, line, endLine)?.lastLine ?? line) + 1;
+    const lastLine = scanLeadingMarkup(state, line, endLine)?.lastLine ?? line;
+    line = skipScript(state, lastLine, endLine) + 1;
   }
   pushContent(state, startLine, line);
   return true;

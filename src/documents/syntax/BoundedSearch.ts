@@ -1,0 +1,74 @@
+import { findBefore, findBracketEnd } from './scanJavaScript';
+
+/** The characters, beyond the text's length, that failed searches may cover. */
+const FAILURE_ALLOWANCE = 50_000;
+
+/** The reach of a search once that allowance is spent. */
+const REDUCED_SEARCH_LENGTH = 2_000;
+
+/**
+ * Finds closing delimiters in one text. Each method returns the index after the
+ * delimiter, or -1 if there is none before `max`.
+ *
+ * Failed searches for a delimiter first shorten later ones and then stop them,
+ * so the work is linear even when thousands of openers are never closed.
+ */
+export class BoundedSearch {
+  private readonly failedLengths = new Map<string, number>();
+  /** Several rules look at each line, and repeat the same search. */
+  private lastFailure = { delimiter: '', start: -1, max: -1 };
+
+  constructor(private readonly text: string) {}
+
+  findEnd(delimiter: string, start: number, max: number): number {
+    return this.search(delimiter, start, max, limit => {
+      const index = findBefore(this.text, delimiter, start, limit);
+      return index < 0 ? -1 : index + delimiter.length;
+    });
+  }
+
+  /** `start` is the index of a JavaScript bracket or backtick. */
+  findBracketEnd(start: number, max: number): number {
+    return this.search('}', start, max, limit =>
+      findBracketEnd(this.text, start, limit),
+    );
+  }
+
+  findClosingTagEnd(name: string, start: number, max: number): number {
+    return this.search(name, start, max, limit => {
+      const match = new RegExp(`</${name}\\s*>`, 'i').exec(
+        this.text.slice(start, limit),
+      );
+      return match ? start + match.index + match[0].length : -1;
+    });
+  }
+
+  private search(
+    delimiter: string,
+    start: number,
+    max: number,
+    find: (limit: number) => number,
+  ): number {
+    const { lastFailure } = this;
+    if (
+      lastFailure.start === start &&
+      lastFailure.delimiter === delimiter &&
+      lastFailure.max >= max
+    ) {
+      return -1;
+    }
+    const failedLength = this.failedLengths.get(delimiter) ?? 0;
+    const overdraft = failedLength - this.text.length - FAILURE_ALLOWANCE;
+    if (overdraft > this.text.length + FAILURE_ALLOWANCE) {
+      return -1;
+    }
+    const limit =
+      overdraft > 0 ? Math.min(max, start + REDUCED_SEARCH_LENGTH) : max;
+    const end = find(limit);
+    if (end < 0) {
+      this.lastFailure = { delimiter, start, max };
+      this.failedLengths.set(delimiter, failedLength + limit - start);
+    }
+    return end;
+  }
+}
