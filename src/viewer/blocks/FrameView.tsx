@@ -45,7 +45,7 @@ export default function FrameView({ part, row, children }: FrameViewProps) {
     case 'step': {
       const { ordinal, hasNext } = frame;
       return renderBeside(
-        <StepMarker {...{ ordinal, hasNext, isFirst, isLast }} />,
+        <StepMarker {...{ ordinal, hasNext, isFirst }} />,
         hasNext && <View style={styles.stepGap} />,
       );
     }

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { createStyleHook, fonts, radius, space } from '../../theme';
+import { createStyleHook, fonts, radius } from '../../theme';
 import { useLayoutScale } from '../inline/useTextStyle';
 import { getMarkerScale, STEP_MARKER_SIZE } from './frameLayout';
 
@@ -7,7 +7,6 @@ interface StepMarkerProps {
   ordinal: number;
   hasNext: boolean;
   isFirst: boolean;
-  isLast: boolean;
 }
 
 /** One row's part of a step's number and of the line to the next step. */
@@ -15,7 +14,6 @@ export default function StepMarker({
   ordinal,
   hasNext,
   isFirst,
-  isLast,
 }: StepMarkerProps) {
   const styles = useStyles();
   const size = Math.round(STEP_MARKER_SIZE * getMarkerScale(useLayoutScale()));
@@ -32,11 +30,7 @@ export default function StepMarker({
           </Text>
         </View>
       )}
-      {hasNext && (
-        <View
-          style={[styles.line, isFirst && styles.start, isLast && styles.end]}
-        />
-      )}
+      {hasNext && <View style={styles.line} />}
     </View>
   );
 }
@@ -52,7 +46,5 @@ const useStyles = createStyleHook(colors =>
     },
     ordinal: { fontFamily: fonts.semibold, color: colors.onPrimaryContainer },
     line: { flexGrow: 1, width: 2, backgroundColor: colors.outlineVariant },
-    start: { marginTop: space.xs },
-    end: { marginBottom: space.xs },
   }),
 );

@@ -1,13 +1,21 @@
 import { useContext, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import type { BlockNode } from '../../documents/types';
 import { createStyleHook, space } from '../../theme';
 import { ColumnWidthContext } from '../inline/ColumnWidthContext';
 import { useLayoutScale } from '../inline/useTextStyle';
 import { getInnerPassage } from '../rows/findRow';
+import { useRenderEnvironment } from '../rows/RenderContext';
 import type { RowOfType } from '../rows/types';
 import CellContent from './CellContent';
-import { CELL_PADDING, getCellWidths, getColumnWidths } from './columnWidths';
+import {
+  CELL_PADDING,
+  getCellWidths,
+  getColumnWidths,
+  sumWidths,
+} from './columnWidths';
+import { isRowRightToLeft } from './isRowRightToLeft';
 import PassageView from './PassageView';
 import SyncedScrollView from './SyncedScrollView';
 import { useBoxEdges } from './useBoxEdges';
@@ -31,6 +39,11 @@ export default function TableBlock({ row }: TableBlockProps) {
   const columnWidths = useMemo(
     () => getColumnWidths(row.node, availableWidth, layoutScale),
     [row, availableWidth, layoutScale],
+  );
+  const overflowWidth = sumWidths(columnWidths) - availableWidth;
+  const hasHiddenColumns = useStore(
+    useRenderEnvironment().rowStore.getState().scrollOffsets,
+    offsets => (offsets[chunk.blockKey] ?? 0) < overflowWidth - CELL_PADDING,
   );
 
   function renderCells(tableRow: BlockNode) {
@@ -75,6 +88,9 @@ export default function TableBlock({ row }: TableBlockProps) {
             </PassageView>
           ))}
       </SyncedScrollView>
+      {hasHiddenColumns && !isRowRightToLeft(row) && (
+        <View style={styles.edgeShadow} />
+      )}
     </View>
   );
 }
@@ -82,6 +98,15 @@ export default function TableBlock({ row }: TableBlockProps) {
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     table: { overflow: 'hidden' },
+    edgeShadow: {
+      position: 'absolute',
+      top: -space.xl,
+      bottom: -space.xl,
+      right: -space.sm,
+      width: space.sm,
+      boxShadow: `0 0 14px 0 ${colors.outline}`,
+      pointerEvents: 'none',
+    },
     row: { flexDirection: 'row' },
     dividedRow: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
     headerRow: { backgroundColor: colors.surfaceVariant },

@@ -10,7 +10,7 @@ import { CODE_CHUNK_SIZE } from '../rows/writeLeaves';
 const MAX_VISIBLE_LENGTH = 1000;
 // A comment or string keeps its colour across the chunks of one window.
 const WINDOW_LINE_COUNT = 4 * CODE_CHUNK_SIZE;
-const TAB_REPLACEMENT = '    ';
+const TAB_REPLACEMENT = '  ';
 
 const diffSigns = { added: '+', removed: '-', highlighted: ' ' };
 

@@ -6,67 +6,80 @@ export const CELL_PADDING = 12;
 // Widths come from the text of the first rows, so that all chunks agree without
 // a measuring pass. The sizes below are in dp at 100% text.
 const SAMPLE_ROW_COUNT = 40;
-const CHARACTER_WIDTH = 7.9;
+const CHARACTER_WIDTH = 7.6;
 const MIN_TEXT_WIDTH = 24;
 /** A longer word is broken. */
-const MAX_WORD_WIDTH = 240;
+const MAX_WORD_WIDTH = 190;
 /** Prose that is narrower than this is hard to read, so the table scrolls instead. */
 const MIN_PROSE_WIDTH = 120;
-const MAX_PROSE_WIDTH = 240;
+const MAX_PROSE_WIDTH = 300;
+/** In a table that scrolls, the few cells above this percentile wrap. */
+const TYPICAL_PERCENTILE = 0.75;
 const MAX_MEASURED_LENGTH = 200;
 
+const wideLetterPattern = /[A-Zmw@%\u0400-\u04ff]/g;
 const fullWidthPattern = /[\u2e80-\ud7af\uff00-\uffef]/g;
 
-interface ColumnExtent {
+interface CellExtent {
   wordWidth: number;
   lineWidth: number;
+}
+
+interface ColumnExtent extends CellExtent {
+  typicalWidth: number;
 }
 
 function getColumnSpan(cell: BlockNode): number {
   return cell.type === 'tableCell' ? cell.columnSpan : 1;
 }
 
-function measureLongest(texts: string[]): number {
-  return Math.max(...texts.map(text => text.length)) * CHARACTER_WIDTH;
+function estimateWidth(text: string): number {
+  const wideLetterCount = text.match(wideLetterPattern)?.length ?? 0;
+  return (text.length + (wideLetterCount + 1) / 2) * CHARACTER_WIDTH;
 }
 
-function measureCell(cell: BlockNode): ColumnExtent {
+function measureLongest(texts: string[]): number {
+  return Math.max(...texts.map(estimateWidth));
+}
+
+function measureCell(cell: BlockNode): CellExtent {
   // A full-width character is about two wide, and a line can break after it.
   const text = getDescendantText(cell)
     .slice(0, MAX_MEASURED_LENGTH)
     .replace(fullWidthPattern, 'x ');
+  const span = getColumnSpan(cell);
   return {
-    wordWidth: Math.min(MAX_WORD_WIDTH, measureLongest(text.split(/\s/))),
-    lineWidth: measureLongest(text.split('\n')),
+    wordWidth:
+      Math.min(MAX_WORD_WIDTH, measureLongest(text.split(/\s/))) / span,
+    lineWidth: measureLongest(text.split('\n')) / span,
+  };
+}
+
+function measureColumn(cells: CellExtent[]): ColumnExtent {
+  const lineWidths = cells.map(cell => cell.lineWidth).sort((a, b) => a - b);
+  const typicalIndex = Math.floor(lineWidths.length * TYPICAL_PERCENTILE);
+  return {
+    wordWidth: Math.max(MIN_TEXT_WIDTH, ...cells.map(cell => cell.wordWidth)),
+    lineWidth: Math.max(...lineWidths),
+    typicalWidth: lineWidths[typicalIndex] ?? 0,
   };
 }
 
 function measureColumns(table: TableNode): ColumnExtent[] {
-  const columns: ColumnExtent[] = [];
+  const cellsByColumn: CellExtent[][] = [];
   for (const row of table.children.slice(0, SAMPLE_ROW_COUNT)) {
     let index = 0;
     for (const cell of row.children) {
-      const span = getColumnSpan(cell);
-      const { wordWidth, lineWidth } = measureCell(cell);
-      for (const endIndex = index + span; index < endIndex; index++) {
-        const column = columns[index];
-        columns[index] = {
-          wordWidth: Math.max(
-            column?.wordWidth ?? MIN_TEXT_WIDTH,
-            wordWidth / span,
-          ),
-          lineWidth: Math.max(
-            column?.lineWidth ?? MIN_TEXT_WIDTH,
-            lineWidth / span,
-          ),
-        };
+      const extent = measureCell(cell);
+      for (const end = index + getColumnSpan(cell); index < end; index++) {
+        (cellsByColumn[index] ??= []).push(extent);
       }
     }
   }
-  return columns;
+  return cellsByColumn.map(measureColumn);
 }
 
-function sumWidths(widths: number[]): number {
+export function sumWidths(widths: number[]): number {
   return widths.reduce((sum, width) => sum + width, 0);
 }
 
@@ -80,19 +93,23 @@ export function getColumnWidths(
   layoutScale: number,
 ): number[] {
   const columns = measureColumns(table);
-  const limitWidths = (proseWidth: number) =>
+  const mapWidths = (getTextWidth: (column: ColumnExtent) => number) =>
     columns.map(
-      ({ wordWidth, lineWidth }) =>
-        Math.max(wordWidth, Math.min(lineWidth, proseWidth)) * layoutScale +
+      column =>
+        Math.max(column.wordWidth, getTextWidth(column)) * layoutScale +
         2 * CELL_PADDING,
     );
-  const minWidths = limitWidths(MIN_PROSE_WIDTH);
-  const freeWidth = availableWidth - sumWidths(minWidths);
-  if (freeWidth < 0) {
-    return limitWidths(MAX_PROSE_WIDTH).map(Math.ceil);
+  const minWidths = mapWidths(({ typicalWidth }) =>
+    Math.min(typicalWidth, MIN_PROSE_WIDTH),
+  );
+  if (sumWidths(minWidths) > availableWidth) {
+    // No column is wider than the view, so a cell can be read without scrolling.
+    return mapWidths(({ typicalWidth }) =>
+      Math.min(typicalWidth, MAX_PROSE_WIDTH),
+    ).map(width => Math.ceil(Math.min(width, availableWidth)));
   }
   // The free width goes to the columns that wrap. When none does, to all.
-  const fullWidths = limitWidths(Infinity);
+  const fullWidths = mapWidths(({ lineWidth }) => lineWidth);
   const isWrapping = sumWidths(fullWidths) > availableWidth;
   const baseWidths = isWrapping ? minWidths : fullWidths;
   const weights = fullWidths.map(

@@ -1,5 +1,4 @@
 import type { LanguageFn } from 'highlight.js';
-import bash from 'highlight.js/lib/languages/bash';
 import c from 'highlight.js/lib/languages/c';
 import clojure from 'highlight.js/lib/languages/clojure';
 import cmake from 'highlight.js/lib/languages/cmake';
@@ -29,7 +28,6 @@ import latex from 'highlight.js/lib/languages/latex';
 import less from 'highlight.js/lib/languages/less';
 import lua from 'highlight.js/lib/languages/lua';
 import makefile from 'highlight.js/lib/languages/makefile';
-import markdown from 'highlight.js/lib/languages/markdown';
 import nginx from 'highlight.js/lib/languages/nginx';
 import nix from 'highlight.js/lib/languages/nix';
 import objectivec from 'highlight.js/lib/languages/objectivec';
@@ -50,6 +48,8 @@ import swift from 'highlight.js/lib/languages/swift';
 import typescript from 'highlight.js/lib/languages/typescript';
 import xml from 'highlight.js/lib/languages/xml';
 import yaml from 'highlight.js/lib/languages/yaml';
+import { createBashGrammar } from './createBashGrammar';
+import { createMarkdownGrammar } from './createMarkdownGrammar';
 
 interface Language {
   /** A function, so that Metro's inline requires load the grammar on first use. */
@@ -61,7 +61,7 @@ interface Language {
 
 export const languages: Record<string, Language> = {
   bash: {
-    loadGrammar: () => bash,
+    loadGrammar: () => createBashGrammar,
     aliases: ['sh', 'zsh', 'fish', 'npm', 'package-install', 'env', 'dotenv'],
   },
   c: { loadGrammar: () => c, aliases: ['h'] },
@@ -110,9 +110,9 @@ export const languages: Record<string, Language> = {
   lua: { loadGrammar: () => lua },
   makefile: { loadGrammar: () => makefile, aliases: ['make'] },
   markdown: {
-    loadGrammar: () => markdown,
+    loadGrammar: () => createMarkdownGrammar,
     aliases: ['md', 'mdx', 'markdoc', 'mdoc'],
-    embeds: ['xml'],
+    embeds: ['xml', 'yaml'],
   },
   nginx: { loadGrammar: () => nginx },
   nix: { loadGrammar: () => nix },

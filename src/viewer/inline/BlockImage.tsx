@@ -1,8 +1,11 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
 import type { ImageNode } from '../../documents/types';
-import { createStyleHook, space } from '../../theme';
+import { createStyleHook, layout, radius, space } from '../../theme';
 import { ColumnWidthContext } from './ColumnWidthContext';
+import DocumentText from './DocumentText';
 import ImageView from './ImageView';
 import Notice from './Notice';
 import { useImage } from './useImage';
@@ -10,12 +13,18 @@ import { useImage } from './useImage';
 interface BlockImageProps {
   node: ImageNode;
   href: string | null;
+  /** One of several linked images in a row, which are usually badges. */
+  isBadge?: boolean;
 }
 
 const DEFAULT_ASPECT_RATIO = 16 / 9;
 
 /** An image on a line of its own, at its declared or natural size within the column. */
-export default function BlockImage({ node, href }: BlockImageProps) {
+export default function BlockImage({
+  node,
+  href,
+  isBadge = false,
+}: BlockImageProps) {
   const styles = useStyles();
   const columnWidth = useContext(ColumnWidthContext);
   const state = useImage(node);
@@ -30,6 +39,9 @@ export default function BlockImage({ node, href }: BlockImageProps) {
     case 'hidden':
       return null;
     case 'loading': {
+      if (isBadge) {
+        return <View style={[styles.placeholder, styles.badge]} />;
+      }
       const aspectRatio =
         node.width && node.height
           ? node.width / node.height
@@ -38,7 +50,19 @@ export default function BlockImage({ node, href }: BlockImageProps) {
       return <View style={[styles.placeholder, { width, aspectRatio }]} />;
     }
     case 'notice':
-      return (
+      return isBadge && state.onPress ? (
+        <Touchable
+          aria-label={state.message}
+          accessibilityHint={label}
+          onPress={state.onPress}
+          style={styles.badgeButton}
+        >
+          <Icon name="cloudDownload" color="primary" size={16} />
+          <DocumentText variant="label" style={styles.badgeLabel}>
+            {label}
+          </DocumentText>
+        </Touchable>
+      ) : (
         <Notice
           icon="imageOff"
           caption={[node.alt, state.location].filter(Boolean).join(' · ')}
@@ -58,6 +82,18 @@ export default function BlockImage({ node, href }: BlockImageProps) {
 
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
+    badge: { width: 80, height: 20 },
+    badgeButton: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm,
+      minHeight: layout.touchTarget,
+      paddingHorizontal: space.md,
+      borderRadius: radius.chip,
+      backgroundColor: colors.codeBackground,
+    },
+    badgeLabel: { flexShrink: 1 },
     placeholder: {
       borderRadius: space.sm,
       backgroundColor: colors.codeBackground,

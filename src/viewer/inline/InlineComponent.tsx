@@ -33,6 +33,16 @@ export default function InlineComponent({
   const model = getComponentModel(node);
   const smallSize = { fontSize: base.fontSize * SMALL_SIZE_RATIO };
 
+  /** A block component within a line of text has no frame, but keeps its title. */
+  function renderTitled(title: string | null) {
+    return (
+      <>
+        {title && <Text style={styles.title}>{title} </Text>}
+        {children}
+      </>
+    );
+  }
+
   switch (model.kind) {
     case 'icon':
       return <InlineIcon name={model.name} base={base} />;
@@ -50,7 +60,7 @@ export default function InlineComponent({
       const { color, fill } = getBadgeColors(model.tone);
       const tint = { color: colors[color], backgroundColor: colors[fill] };
       return (
-        <Text style={[styles.badge, smallSize, tint]}>
+        <Text style={[styles.title, smallSize, tint]}>
           {PADDING + model.label + PADDING}
         </Text>
       );
@@ -86,6 +96,18 @@ export default function InlineComponent({
           {children}
         </>
       );
+    case 'card':
+      return model.href === null ? (
+        renderTitled(model.title)
+      ) : (
+        <InlineLink href={model.href}>{renderTitled(model.title)}</InlineLink>
+      );
+    case 'accordion':
+    case 'callout':
+    case 'section':
+      return renderTitled(model.title);
+    case 'field':
+      return renderTitled(model.name);
     default:
       return children;
   }
@@ -93,7 +115,7 @@ export default function InlineComponent({
 
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
-    badge: { fontFamily: fonts.semibold, fontStyle: 'normal' },
+    title: { fontFamily: fonts.semibold, fontStyle: 'normal' },
     tooltip: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
     placeholder: {
       fontFamily: fonts.medium,

@@ -97,7 +97,11 @@ export default function InlineText({
         ) : (
           <View key={index} style={[styles.images, { justifyContent }]}>
             {run.images.map(image => (
-              <BlockImage key={image.node.key} {...image} />
+              <BlockImage
+                key={image.node.key}
+                {...image}
+                isBadge={run.images.length > 1 && image.href !== null}
+              />
             ))}
           </View>
         ),

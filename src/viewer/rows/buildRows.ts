@@ -27,13 +27,25 @@ function createRootScope(document: DocumentTree, blockIndex: number): Scope {
   };
 }
 
+function hasOwnTitle({
+  children,
+  headings,
+  frontMatter,
+}: DocumentTree): boolean {
+  const [heading] = headings;
+  return (
+    heading?.level === 1 &&
+    (heading.startLine <= (children[0]?.endLine ?? 0) ||
+      heading.content === frontMatter.title)
+  );
+}
+
 /** Writes the title and description, unless the page starts with its own title. */
 function writeFrontMatter(writer: RowWriter, document: DocumentTree) {
   const { title, description } = document.frontMatter;
-  const [firstBlock] = document.children;
   if (
     (typeof title !== 'string' && typeof title !== 'number') ||
-    (firstBlock?.type === 'heading' && firstBlock.level === 1)
+    hasOwnTitle(document)
   ) {
     return;
   }

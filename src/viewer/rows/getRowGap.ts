@@ -26,12 +26,15 @@ function getSiblingFrameGap({ type }: Frame): number | undefined {
 }
 
 function getGapBelowTitle(previousRow: Row, content: RowContent) {
-  const isStepTitle =
-    previousRow.type === 'heading' && previousRow.variant === 'title';
-  if (isStepTitle || titleRowTypes.has(previousRow.type)) {
+  const isTitleText =
+    'variant' in previousRow && previousRow.variant === 'title';
+  if (isTitleText || titleRowTypes.has(previousRow.type)) {
     return content.type === 'paragraph' ? space.xs : space.sm;
   }
-  return previousRow.type === 'heading' ? space.md : undefined;
+  if (previousRow.type === 'heading') {
+    return content.type === 'heading' ? space.lg : space.md;
+  }
+  return undefined;
 }
 
 /** Returns the space between `previousRow` and a row with `content` in `frames`. */

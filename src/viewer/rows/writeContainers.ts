@@ -1,8 +1,10 @@
 import type {
   StepsModel,
+  Tab,
   TabsModel,
   Tone,
 } from '../../documents/components/models';
+import { parseFenceInfo } from '../../documents/dialects/code/parseFenceInfo';
 import type { BlockNode } from '../../documents/types';
 import { getSelectedTabIndex, isBlockOpen } from './choices';
 import { createMarkdownSource } from './inlineSources';
@@ -65,6 +67,15 @@ export function writeDisclosure(
   }
 }
 
+function isUntitledFence({ blocks }: Tab): boolean {
+  const [block] = blocks;
+  return (
+    blocks.length === 1 &&
+    block?.type === 'code' &&
+    parseFenceInfo(block.info).title === null
+  );
+}
+
 export function writeTabs(
   writer: RowWriter,
   { key, startLine, endLine }: BlockNode,
@@ -78,7 +89,8 @@ export function writeTabs(
   const blocks = model.tabs[selectedIndex]?.blocks ?? [];
   const previousEndLine = model.tabs[selectedIndex - 1]?.endLine ?? 0;
   const [firstBlock] = blocks;
-  if (model.isCodeGroup && firstBlock?.type === 'code') {
+  const isCodeGroup = model.isCodeGroup || model.tabs.every(isUntitledFence);
+  if (isCodeGroup && firstBlock?.type === 'code') {
     writeCode(writer, firstBlock, tabScope, tabs);
   } else {
     const barSpan = { key, startLine, endLine: startLine };
