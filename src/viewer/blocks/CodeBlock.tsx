@@ -51,7 +51,7 @@ export default function CodeBlock({ row }: CodeBlockProps) {
               variant={model.title ? 'label' : 'caption'}
               style={styles.title}
             >
-              {model.title ?? model.language}
+              {model.title ?? (model.language || 'text')}
             </DocumentText>
           )}
           <View style={!tabs && styles.compactButton}>

@@ -58,8 +58,7 @@ export default function Notice({
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     notice: {
-      flexGrow: 1,
-      flexShrink: 1,
+      width: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.md,
@@ -69,6 +68,6 @@ const useStyles = createStyleHook(colors =>
       borderColor: colors.outlineVariant,
       backgroundColor: colors.codeBackground,
     },
-    text: { flexShrink: 1 },
+    text: { flex: 1 },
   }),
 );

@@ -12,7 +12,14 @@ export interface ScaledTextStyle extends TextStyle {
 
 // Large text grows less, as in the platforms' own font scaling, so that a word
 // of a title still fits a narrow column.
-const MAX_LINEARLY_SCALED_SIZE = 18;
+const MAX_LINEARLY_SCALED_SIZE = 16;
+const GROWTH_REDUCTION_RATIO = 0.4;
+
+function scaleFontSize(fontSize: number, textScale: number): number {
+  const excess = Math.max(0, fontSize - MAX_LINEARLY_SCALED_SIZE);
+  const growth = fontSize - excess * (1 + GROWTH_REDUCTION_RATIO);
+  return fontSize + (textScale - 1) * growth;
+}
 
 export function useTextStyle(
   variant: TextVariant,
@@ -21,8 +28,7 @@ export function useTextStyle(
   const { colors } = useTheme();
   const { textScale } = useRenderEnvironment();
   const { fontSize, lineHeight, fontFamily, color } = textVariants[variant];
-  const scaledSize =
-    fontSize + (textScale - 1) * Math.min(fontSize, MAX_LINEARLY_SCALED_SIZE);
+  const scaledSize = scaleFontSize(fontSize, textScale);
   const isMono = fontFamily === fonts.mono || fontFamily === fonts.monoSemibold;
   return {
     fontSize: scaledSize,

@@ -14,7 +14,7 @@ const titleRowTypes = new Set<Row['type']>([
 function getSiblingFrameGap({ type }: Frame): number | undefined {
   switch (type) {
     case 'listItem':
-      return LIST_ITEM_GAP;
+      return space.md;
     case 'step':
     case 'footnote':
       return 0;
@@ -37,6 +37,10 @@ function getGapBelowTitle(previousRow: Row, content: RowContent) {
   return undefined;
 }
 
+function isListText({ type, frames }: Row): boolean {
+  return type === 'paragraph' && frames[frames.length - 1]?.type === 'listItem';
+}
+
 /** Returns the space between `previousRow` and a row with `content` in `frames`. */
 export function getRowGap(
   previousRow: Row | undefined,
@@ -53,14 +57,11 @@ export function getRowGap(
   const openedFrame = frames[sharedCount];
   const closedFrame = previousRow.frames[sharedCount];
   const defaultGap = sharedCount > 0 ? space.md : space.lg;
+  if (openedFrame?.type === 'listItem' && isListText(previousRow)) {
+    return LIST_ITEM_GAP;
+  }
   if (openedFrame && openedFrame.type === closedFrame?.type) {
     return getSiblingFrameGap(openedFrame) ?? defaultGap;
-  }
-  if (
-    openedFrame?.type === 'listItem' &&
-    frames[sharedCount - 1]?.type === 'listItem'
-  ) {
-    return LIST_ITEM_GAP;
   }
   const titleGap = closedFrame
     ? undefined
