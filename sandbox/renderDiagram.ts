@@ -18,18 +18,26 @@ const LOCKED_CONFIG_KEYS = [
   'fontFamily',
 ];
 
-function createAccentVariables({ accents, isDark }: DiagramTheme) {
+/** The slots beyond the app's accents keep Mermaid's own light colours. */
+const SCALE_SLOT_COUNT = 12;
+
+function createAccentVariables({ accents, solidText }: DiagramTheme) {
   // The first series of a chart is usually its bars, and the others are lines.
   const plotColors = accents.map((accent, index) =>
     index === 0 ? accent.solid : accent.line,
   );
   return {
     borderColorArray: accents.map(accent => accent.solid),
-    // With these, a dark timeline would have light labels on solid areas.
-    ...(!isDark && { bkgColorArray: accents.map(accent => accent.fill) }),
+    bkgColorArray: accents.map(accent => accent.fill),
     xyChart: { plotColorPalette: plotColors.join() },
     ...Object.fromEntries(
       accents.map((accent, index) => [`cScale${index}`, accent.solid]),
+    ),
+    ...Object.fromEntries(
+      Array.from({ length: SCALE_SLOT_COUNT }, (_, index) => [
+        `cScaleLabel${index}`,
+        solidText,
+      ]),
     ),
   };
 }

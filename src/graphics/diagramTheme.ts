@@ -27,8 +27,8 @@ export function createDiagramTheme({ isDark, colors }: Theme): DiagramTheme {
     accents: ACCENT_ROLES.map(([line, fill]) => ({
       line: colors[line],
       fill: colors[fill],
-      // Mermaid writes dark labels on solid areas in both themes.
       solid: darkPalette[line],
     })),
+    solidText: darkPalette.background,
   };
 }

@@ -23,6 +23,8 @@ export interface DiagramTheme {
   noteBorder: string;
   /** The colours that tell participants, branches and series apart. */
   accents: { line: string; fill: string; solid: string }[];
+  /** The labels on `solid` areas, which are light in both themes. */
+  solidText: string;
 }
 
 export type RenderRequest =
