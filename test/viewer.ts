@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import type { FileContents } from './MemoryFolderAccess';
-import { openDocument, openFolder } from './renderApp';
+import { getLibrary, openDocument, openFolder, waitForSync } from './renderApp';
 
 /** Picks a folder with `files`, and opens the first of them in the Viewer. */
 export async function openViewer(files: FileContents) {
@@ -21,11 +22,25 @@ export function findSourceLine(line: number) {
   return screen.findByLabelText(new RegExp(`^Line ${line}:`));
 }
 
-export function createLines(count: number, getLine: (line: number) => string) {
-  return Array.from({ length: count }, (_, index) => getLine(index + 1)).join('\n');
+export async function pressLink(name: string) {
+  await fireEvent.press(await screen.findByRole('link', { name }));
 }
 
-/** Section N has its heading on line 4N - 3 and "Body N" on line 4N - 1. */
-export function createSections(count: number) {
-  return createLines(count, number => `## Section ${number}\n\nBody ${number}\n`);
+/** Rescans behind the Viewer, as returning from another app does. */
+export async function rescanInBackground(folderId: string) {
+  await act(() => getLibrary().folderSync.rescan(folderId));
+  await waitForSync();
+}
+
+/** Call it before rendering. Returns a function that presses Android's Back. */
+export function installBackButton() {
+  const handlers = new Set<() => unknown>();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, handler) => {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    });
+  return () =>
+    act(() => void [...handlers].reverse().some(handler => handler()));
 }

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
+import { useLatestCallback } from '../useLatestCallback';
 import { getMaxScrollOffset, type RowTarget } from './alignRow';
 import { getTopPosition } from './getTopPosition';
 import { useRowAlignment } from './useRowAlignment';
@@ -61,35 +62,30 @@ export default function WindowedList<Row extends { key: string }>({
     [startIndex, endIndex, hasFooter, getRow],
   );
 
-  function reportProgress() {
-    const list = listRef.current;
-    if (list !== null) {
-      const windowProgress =
-        list.getAbsoluteLastScrollOffset() / (getMaxScrollOffset(list) || 1);
-      const rowIndex = startIndex + windowProgress * (endIndex - startIndex);
-      onProgressChange(Math.max(0, Math.min(1, rowIndex / (rowCount || 1))));
-    }
-  }
-
   const alignment = useRowAlignment({
     listRef,
     target,
     startIndex,
     onFarTarget,
-    onAligned: reportProgress,
+    onAligned: () => reportPosition(),
   });
 
-  function handleScroll() {
-    if (listRef.current === null || alignment.isAligning()) {
+  const reportPosition = useLatestCallback(() => {
+    const list = listRef.current;
+    if (list === null) {
       return;
     }
-    const { index, fraction } = getTopPosition(listRef.current);
-    const item = items[index];
-    if (item !== undefined && item !== FOOTER_ITEM) {
-      onTopRowChange(item, fraction);
+    const windowProgress =
+      list.getAbsoluteLastScrollOffset() / (getMaxScrollOffset(list) || 1);
+    const rowIndex = startIndex + windowProgress * (endIndex - startIndex);
+    onProgressChange(Math.max(0, Math.min(1, rowIndex / rowCount)));
+
+    const { index, fraction } = getTopPosition(list);
+    const row = getRow(startIndex + index);
+    if (row && alignment.hasUserScrolled(list)) {
+      onTopRowChange(row, fraction);
     }
-    reportProgress();
-  }
+  });
 
   const renderItem = useCallback(
     ({ item }: { item: Item<Row> }) =>
@@ -113,7 +109,7 @@ export default function WindowedList<Row extends { key: string }>({
       initialScrollIndex={initialRowIndex - startIndex || undefined}
       initialScrollIndexParams={{ viewOffset: -topInset }}
       onLoad={alignment.handleLoad}
-      onScroll={handleScroll}
+      onScroll={reportPosition}
       onScrollBeginDrag={alignment.cancelAlignment}
       onStartReached={extendStart}
       onStartReachedThreshold={4}

@@ -18,20 +18,35 @@ export function getMaxScrollOffset<Item>(list: FlashListRef<Item>): number {
   return Math.max(0, contentHeight - list.getWindowSize().height);
 }
 
+function getRowOffset<Item>(
+  list: FlashListRef<Item>,
+  rowIndex: number,
+): number {
+  return list.getFirstItemOffset() + (list.getLayout(rowIndex)?.y ?? 0);
+}
+
 /**
- * Returns the `viewOffset` for `target`, clamped to the scrollable range.
+ * Returns the scroll offset for `target`, clamped to the scrollable range.
  * Unclamped, FlashList would mount the rows of an offset that the scroll view
  * never reaches, and leave the top of a short document blank.
  */
-function getViewOffset<Item>(
+function getTargetOffset<Item>(
   list: FlashListRef<Item>,
   { rowIndex, rowFraction, topInset }: RowTarget,
 ): number {
-  const { y = 0, height = 0 } = list.getLayout(rowIndex) ?? {};
-  const rowOffset = list.getFirstItemOffset() + y;
-  const scrollOffset = rowOffset + height * rowFraction - topInset;
-  const clampedOffset = Math.min(scrollOffset, getMaxScrollOffset(list));
-  return Math.max(0, clampedOffset) - rowOffset;
+  const rowHeight = list.getLayout(rowIndex)?.height ?? 0;
+  const offset =
+    getRowOffset(list, rowIndex) + rowHeight * rowFraction - topInset;
+  return Math.max(0, Math.min(offset, getMaxScrollOffset(list)));
+}
+
+export function isAtTarget<Item>(
+  list: FlashListRef<Item>,
+  target: RowTarget,
+): boolean {
+  const distance =
+    getTargetOffset(list, target) - list.getAbsoluteLastScrollOffset();
+  return Math.abs(distance) <= 1;
 }
 
 /** Scrolls to `target`, whose `rowIndex` is an index into the list's `data`. */
@@ -41,15 +56,17 @@ export async function alignRow<Item>(
   isCancelled: () => boolean,
 ): Promise<void> {
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
-    const viewOffset = getViewOffset(list, target);
-    await list.scrollToIndex({ index: target.rowIndex, viewOffset });
-    if (isCancelled()) {
-      return;
-    }
-    const { y = 0 } = list.getLayout(target.rowIndex) ?? {};
-    const expectedOffset =
-      list.getFirstItemOffset() + y + getViewOffset(list, target);
-    if (Math.abs(expectedOffset - list.getAbsoluteLastScrollOffset()) <= 1) {
+    const targetOffset = getTargetOffset(list, target);
+    await list.scrollToIndex({
+      index: target.rowIndex,
+      viewOffset: targetOffset - getRowOffset(list, target.rowIndex),
+    });
+    if (
+      isCancelled() ||
+      isAtTarget(list, target) ||
+      // The target has not moved, so the user has scrolled away from it.
+      getTargetOffset(list, target) === targetOffset
+    ) {
       return;
     }
   }

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { useLatestCallback } from '../useLatestCallback';
-import { alignRow, type RowTarget } from './alignRow';
+import { alignRow, isAtTarget, type RowTarget } from './alignRow';
 
 /** Up to this distance from the visible rows, scrolling mounts fewer rows than a new list. */
 const NEAR_ROW_COUNT = 8;
@@ -27,6 +27,8 @@ export function useRowAlignment<Item>({
   const hasLayoutRef = useRef(false);
   /** Non-null while scroll events come from an alignment, not from the user. */
   const activeTargetRef = useRef<RowTarget | null>(target);
+
+  const leftTargetRef = useRef<RowTarget | null>(null);
 
   const alignTarget = useLatestCallback(async () => {
     const list = listRef.current;
@@ -60,9 +62,21 @@ export function useRowAlignment<Item>({
 
   useLayoutEffect(() => void alignTarget(), [target, alignTarget]);
 
+  /** False while the list is on its way to the target, and while it stays there. */
+  function hasUserScrolled(list: FlashListRef<Item>): boolean {
+    const rowIndex = target.rowIndex - startIndex;
+    if (
+      activeTargetRef.current === null &&
+      !isAtTarget(list, { ...target, rowIndex })
+    ) {
+      leftTargetRef.current = target;
+    }
+    return leftTargetRef.current === target;
+  }
+
   return {
     initialTarget,
-    isAligning: () => activeTargetRef.current !== null,
+    hasUserScrolled,
     cancelAlignment: () => {
       activeTargetRef.current = null;
     },

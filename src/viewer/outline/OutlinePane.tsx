@@ -14,7 +14,9 @@ interface OutlinePaneProps {
 /** The outline beside the document. It follows the current heading. */
 export default function OutlinePane({ source }: OutlinePaneProps) {
   const listRef = useRef<FlatList<OutlineHeading>>(null);
-  const { listProps, currentIndex } = useOutlineList(source);
+  const { listProps, currentIndex } = useOutlineList(source, {
+    isCompact: true,
+  });
   const { paddingBottom } = useListPadding();
   const headingCount = listProps.data.length;
 

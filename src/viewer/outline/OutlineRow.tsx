@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import { getVisibleText } from '../../documents/getVisibleText';
 import type { HeadingNode } from '../../documents/types';
-import { createStyleHook, radius, space } from '../../theme';
+import { createStyleHook, fonts, radius, space } from '../../theme';
 
 const MAX_DEPTH = 3;
 
@@ -13,6 +13,8 @@ interface OutlineRowProps {
   depth: number;
   height: number;
   isCurrent: boolean;
+  /** The quieter style of the pane beside the document. */
+  isCompact: boolean;
   onPress: () => void;
 }
 
@@ -21,12 +23,13 @@ export default function OutlineRow({
   depth,
   height,
   isCurrent,
+  isCompact,
   onPress,
 }: OutlineRowProps) {
   const styles = useStyles();
   const text = getVisibleText(node).trim() || 'Untitled section';
   const paddingStart = space.md + Math.min(depth, MAX_DEPTH) * space.md;
-  const color = depth === 0 ? 'onSurface' : 'onSurfaceVariant';
+  const color = depth === 0 && !isCompact ? 'onSurface' : 'onSurfaceVariant';
   return (
     <Touchable
       aria-label={text}
@@ -35,12 +38,13 @@ export default function OutlineRow({
       style={[
         styles.row,
         { height, paddingStart },
-        isCurrent && styles.current,
+        isCurrent && !isCompact && styles.current,
       ]}
     >
       <AppText
-        variant={isCurrent ? 'bodyStrong' : 'body'}
-        color={isCurrent ? 'onPrimaryContainer' : color}
+        variant={isCompact ? 'caption' : 'body'}
+        color={isCurrent ? 'primary' : color}
+        style={isCurrent && styles.currentText}
         numberOfLines={2}
       >
         {text}
@@ -56,6 +60,7 @@ const useStyles = createStyleHook(colors =>
       paddingEnd: space.md,
       borderRadius: radius.block,
     },
+    currentText: { fontFamily: fonts.semibold },
     current: { backgroundColor: colors.primaryContainer },
   }),
 );

@@ -17,10 +17,9 @@ interface OutlineSheetProps {
 export default function OutlineSheet({ source, onClose }: OutlineSheetProps) {
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { listProps, currentIndex, rowHeight } = useOutlineList(
-    source,
-    onClose,
-  );
+  const { listProps, currentIndex, rowHeight } = useOutlineList(source, {
+    onJump: onClose,
+  });
   // FlatList leaves the rows above an index that it cannot scroll to blank.
   const maxIndex = listProps.data.length - Math.ceil(height / rowHeight);
   const [initialIndex] = useState(

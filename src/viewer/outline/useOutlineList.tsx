@@ -17,10 +17,15 @@ export interface OutlineSource {
   positionStore: PositionStore;
 }
 
+interface OutlineListOptions {
+  isCompact?: boolean;
+  onJump?: () => void;
+}
+
 /** Returns the current heading, and the list props that the outline's sheet and pane share. */
 export function useOutlineList(
   { session, positionStore }: OutlineSource,
-  onJump?: () => void,
+  { isCompact = false, onJump }: OutlineListOptions,
 ) {
   const isComplete = useStore(session.status, status => status.isComplete);
   const partials = useStore(session.status, status => status.partials);
@@ -60,6 +65,7 @@ export function useOutlineList(
         depth={item.node.level - topLevel}
         height={rowHeight}
         isCurrent={index === currentIndex}
+        isCompact={isCompact}
         onPress={() => {
           jumpTo(positionStore, item.position);
           onJump?.();
