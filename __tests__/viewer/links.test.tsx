@@ -46,6 +46,14 @@ test.each([
     },
   ],
   [
+    "in another document's partial",
+    {
+      'a.md': '[go](b.mdx#первый-запуск)',
+      'b.mdx': "import Setup from './_setup.mdx'\n\n<Setup />",
+      '_setup.mdx': `${SECTIONS}\n## Первый запуск`,
+    },
+  ],
+  [
     'in a closed accordion',
     {
       'a.mdx':

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   createSourceIndex,
-  findRowAtLine,
+  findSourcePosition,
   getSourceRow,
 } from '../../src/viewer/source/sourceIndex';
 import {
@@ -40,9 +40,9 @@ test('a long line is never split inside a surrogate pair', () => {
 test('a line is found at its first row, and a line past the end at the last row', () => {
   const index = createSourceIndex(`first\n${'x'.repeat(2500)}\nlast`);
 
-  expect([1, 2, 3, 99].map(line => findRowAtLine(index, line))).toEqual([
-    0, 1, 4, 4,
-  ]);
+  expect(
+    [1, 2, 3, 99].map(line => findSourcePosition(index, { line }).rowIndex),
+  ).toEqual([0, 1, 4, 4]);
 });
 
 test.each([

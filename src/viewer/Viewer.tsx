@@ -53,6 +53,8 @@ export default function Viewer({
     tree,
     currentRelPath: relPath,
     onOpenDocument: openFromTree,
+    shouldFocusField: layout.shouldFocusFileField,
+    onFieldFocused: layout.onFileFieldFocused,
   };
   const treePaneInsets = {
     width: insets.left + TREE_PANE_WIDTH,
@@ -82,11 +84,11 @@ export default function Viewer({
           <View style={[styles.documentPane, documentPaneInsets]}>
             <DocumentPane
               key={relPath}
-              folder={folder}
               navigation={navigation}
               links={links}
               layout={layout}
               noteActions={noteActions}
+              hasSheet={hasSheet}
               preferredMode={preferredMode}
               onModeChange={setPreferredMode}
               onShowOutline={setOutlineSource}

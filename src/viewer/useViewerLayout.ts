@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../theme';
@@ -14,6 +14,7 @@ export function useViewerLayout() {
   const insets = useSafeAreaInsets();
   const [isDrawerRequested, setIsDrawerOpen] = useState(false);
   const [isTreePaneCollapsed, setIsTreePaneCollapsed] = useState(false);
+  const [shouldFocusFileField, setShouldFocusFileField] = useState(false);
 
   const isWide = width >= layout.treePaneBreakpoint;
   const hasTreePane = isWide && !isTreePaneCollapsed;
@@ -29,6 +30,12 @@ export function useViewerLayout() {
     }
   }
 
+  function goToFile() {
+    setIsTreePaneCollapsed(false);
+    setIsDrawerOpen(!isWide);
+    setShouldFocusFileField(true);
+  }
+
   return {
     isWide,
     hasTreePane,
@@ -37,5 +44,8 @@ export function useViewerLayout() {
     isDrawerOpen: isDrawerRequested && !isWide,
     setIsDrawerOpen,
     toggleTree,
+    goToFile,
+    shouldFocusFileField,
+    onFileFieldFocused: useCallback(() => setShouldFocusFileField(false), []),
   };
 }

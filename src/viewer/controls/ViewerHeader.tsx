@@ -1,47 +1,91 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Header from '../../components/Header';
+import IconButton from '../../components/IconButton';
 import SegmentedControl from '../../components/SegmentedControl';
 import { space } from '../../theme';
-import type { ViewMode } from '../document/useDocumentView';
+import { getBaseName } from '../../utils/paths';
+import type { DocumentView, ViewMode } from '../document/useDocumentView';
+import type { ViewerLayout } from '../useViewerLayout';
+import ActionButtons, {
+  type ActionName,
+  type ViewerActions,
+} from './ActionButtons';
+import ReadingProgress from './ReadingProgress';
 
 const MODE_SEGMENTS = [
   { value: 'rendered', label: 'Rendered' },
   { value: 'source', label: 'Source' },
 ] as const;
 
+/** From this width, the header also has room for previous and next. */
+const FULL_HEADER_WIDTH = 700;
+
+/** A wide screen has no toolbar, so the header takes its actions. */
+function listHeaderActions(layout: ViewerLayout): ActionName[] {
+  const names: ActionName[] = [];
+  if (!layout.isWide) {
+    return names;
+  }
+  if (layout.documentPaneWidth >= FULL_HEADER_WIDTH) {
+    names.push('openPrevious', 'openNext');
+  }
+  if (!layout.hasOutlinePane) {
+    names.push('showOutline');
+  }
+  return [...names, 'openFind', 'showNotes'];
+}
+
 interface ViewerHeaderProps {
-  title: string;
-  subtitle: string | undefined;
-  /** Null hides the toggle, for a document that has at most one mode. */
-  mode: ViewMode | null;
-  onModeChange: (mode: ViewMode) => void;
-  leading: ReactNode;
-  children: ReactNode;
+  view: DocumentView;
+  folderName: string;
+  layout: ViewerLayout;
+  actions: ViewerActions;
+  onBack: () => void;
 }
 
 export default function ViewerHeader({
-  title,
-  subtitle,
-  mode,
-  onModeChange,
-  leading,
-  children,
+  view,
+  folderName,
+  layout,
+  actions,
+  onBack,
 }: ViewerHeaderProps) {
-  return (
-    <Header title={title} subtitle={subtitle} leading={leading}>
-      {children}
-      {mode && (
-        <View style={styles.toggle}>
-          <SegmentedControl
-            label="View mode"
-            segments={MODE_SEGMENTS}
-            value={mode}
-            onChange={onModeChange}
-          />
-        </View>
+  const title = view.title ?? getBaseName(view.relPath);
+  const leading = (
+    <>
+      {!layout.hasTreePane && (
+        <IconButton icon="back" label="Back" onPress={onBack} />
       )}
-    </Header>
+      {layout.isWide && (
+        <IconButton
+          icon="panel"
+          label={layout.hasTreePane ? 'Hide files' : 'Show files'}
+          onPress={layout.toggleTree}
+        />
+      )}
+    </>
+  );
+  return (
+    <>
+      <Header
+        title={title}
+        subtitle={title === view.relPath ? folderName : view.relPath}
+        leading={leading}
+      >
+        <ActionButtons names={listHeaderActions(layout)} actions={actions} />
+        {!view.error && !view.isSourceOnly && (
+          <View style={styles.toggle}>
+            <SegmentedControl<ViewMode>
+              label="View mode"
+              segments={MODE_SEGMENTS}
+              value={view.mode}
+              onChange={view.setMode}
+            />
+          </View>
+        )}
+      </Header>
+      <ReadingProgress positionStore={view.positionStore} />
+    </>
   );
 }
 

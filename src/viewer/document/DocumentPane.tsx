@@ -1,23 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
-import type { Folder } from '../../database/entities';
-import { space } from '../../theme';
-import { getBaseName } from '../../utils/paths';
-import ActionButtons, {
-  type ActionName,
-  type ViewerActions,
-} from '../controls/ActionButtons';
-import BottomBar from '../controls/BottomBar';
-import ReadingProgress from '../controls/ReadingProgress';
+import { useServices } from '../../context/ServicesContext';
+import { useShortcuts } from '../../shortcuts/useShortcuts';
+import type { ViewerActions } from '../controls/ActionButtons';
 import ViewerHeader from '../controls/ViewerHeader';
+import ViewerToolbar from '../controls/ViewerToolbar';
+import NoteStepper from '../desktop/NoteStepper';
 import FindBar from '../find/FindBar';
 import { useFindInPage } from '../find/useFindInPage';
 import type { FolderLinks } from '../navigation/useFolderLinks';
 import type { ViewerNavigation } from '../navigation/useViewerNavigation';
 import OutlinePane from '../outline/OutlinePane';
 import type { OutlineSource } from '../outline/useOutlineList';
+import ReattachBanner from '../selection/ReattachBanner';
 import SelectionBar from '../selection/SelectionBar';
 import type { NoteActions } from '../selection/useNoteActions';
 import { usePassageActions } from '../selection/usePassageActions';
@@ -26,42 +20,13 @@ import DocumentBody from './DocumentBody';
 import { useDocumentView, type ViewMode } from './useDocumentView';
 import { usePartialTexts } from './usePartialTexts';
 
-const TOOLBAR_ACTIONS: ActionName[] = [
-  'toggleTree',
-  'showOutline',
-  'openFind',
-  'showNotes',
-  'openPrevious',
-  'openNext',
-];
-
-/** From this width, the header also has room for previous and next. */
-const FULL_HEADER_WIDTH = 700;
-
-function listHeaderActions({
-  isWide,
-  hasOutlinePane,
-  documentPaneWidth,
-}: ViewerLayout): ActionName[] {
-  if (!isWide) {
-    return [];
-  }
-  return [
-    ...(documentPaneWidth >= FULL_HEADER_WIDTH
-      ? (['openPrevious', 'openNext'] as const)
-      : []),
-    ...(hasOutlinePane ? [] : (['showOutline'] as const)),
-    'openFind',
-    'showNotes',
-  ];
-}
-
 interface DocumentPaneProps {
-  folder: Folder;
   navigation: ViewerNavigation;
   links: FolderLinks;
   layout: ViewerLayout;
   noteActions: NoteActions;
+  /** True while a sheet covers the pane. It turns the shortcuts off. */
+  hasSheet: boolean;
   preferredMode: ViewMode;
   onModeChange: (mode: ViewMode) => void;
   onShowOutline: (source: OutlineSource) => void;
@@ -69,28 +34,35 @@ interface DocumentPaneProps {
 
 /** One open document with its header and bars. Its `key` must be the document's path. */
 export default function DocumentPane({
-  folder,
   navigation,
   links,
   layout,
   noteActions,
+  hasSheet,
   preferredMode,
   onModeChange,
   onShowOutline,
 }: DocumentPaneProps) {
+  const { desktop } = useServices();
   const { location, openDocument, goBack } = navigation;
-  const view = useDocumentView(folder.id, location, preferredMode);
-  const { relPath, session, positionStore, mode } = view;
+  const { folderEnvironment, previous, next } = links;
+  const { folder } = folderEnvironment;
+  const view = useDocumentView(
+    folder.id,
+    location,
+    preferredMode,
+    onModeChange,
+  );
+  const { session, positionStore, mode } = view;
   const partialTexts = usePartialTexts(folder.id, session, links.lookup);
   const passageActions = usePassageActions(
-    links.folderEnvironment,
+    folderEnvironment,
     view,
     partialTexts,
     noteActions,
   );
   const find = useFindInPage(view, noteActions.marks, location.match);
   const { selection, isReattaching } = noteActions;
-  const { previous, next } = links;
 
   const isReadable = view.isReady && view.error === null;
   const outlineSource =
@@ -104,54 +76,30 @@ export default function DocumentPane({
     openPrevious: previous ? () => openDocument(previous.relPath) : null,
     openNext: next ? () => openDocument(next.relPath) : null,
   };
-  const title = view.title ?? getBaseName(relPath);
-
-  function changeMode(nextMode: ViewMode) {
-    view.clearForcedMode();
-    onModeChange(nextMode);
-  }
+  const shortcuts = {
+    goToFile: layout.goToFile,
+    search: navigation.searchFolder,
+    find: find.openFind,
+    addNote: passageActions.addNote,
+    copyLocation: passageActions.copyLocation,
+    toggleMode: () => view.setMode(mode === 'source' ? 'rendered' : 'source'),
+  };
+  useShortcuts(hasSheet ? {} : shortcuts);
 
   return (
     <View style={styles.fill}>
       <ViewerHeader
-        title={title}
-        subtitle={title === relPath ? folder.name : relPath}
-        mode={view.error || view.isSourceOnly ? null : mode}
-        onModeChange={changeMode}
-        leading={
-          <>
-            {!layout.hasTreePane && (
-              <IconButton icon="back" label="Back" onPress={goBack} />
-            )}
-            {layout.isWide && (
-              <IconButton
-                icon="panel"
-                label={layout.hasTreePane ? 'Hide files' : 'Show files'}
-                onPress={layout.toggleTree}
-              />
-            )}
-          </>
-        }
-      >
-        <ActionButtons names={listHeaderActions(layout)} actions={actions} />
-      </ViewerHeader>
-      <ReadingProgress positionStore={positionStore} />
+        view={view}
+        folderName={folder.name}
+        layout={layout}
+        actions={actions}
+        onBack={goBack}
+      />
       {isReadable && find.query !== null && (
         <FindBar find={find} onSearchFolder={navigation.searchFolder} />
       )}
       {isReattaching && (
-        <Banner
-          icon="link"
-          tone="note"
-          message="Touch and hold the passage that this note belongs to."
-          style={styles.banner}
-        >
-          <Button
-            variant="text"
-            label="Cancel"
-            onPress={noteActions.cancelReattach}
-          />
-        </Banner>
+        <ReattachBanner onCancel={noteActions.cancelReattach} />
       )}
       <View style={styles.columns}>
         <View style={styles.fill}>
@@ -169,23 +117,27 @@ export default function DocumentPane({
         </View>
         {outlinePaneSource && <OutlinePane source={outlinePaneSource} />}
       </View>
+      {desktop && (
+        <NoteStepper
+          folderEnvironment={folderEnvironment}
+          navigation={navigation}
+          positionStore={positionStore}
+          hasShortcuts={!hasSheet}
+          onEdit={note => noteActions.openEditorForNotes([note])}
+        />
+      )}
       {selection.range ? (
         <SelectionBar
           range={selection.range}
-          hint={
-            mode === 'source' ? 'Tap a line to extend' : 'Tap text to extend'
-          }
+          mode={mode}
           confirmLabel={isReattaching ? 'Attach note' : 'Add note'}
           onConfirm={passageActions.addNote}
           onCopy={passageActions.copySelection}
+          onCopyLocation={passageActions.copyLocation}
           onCancel={selection.clearSelection}
         />
       ) : (
-        !layout.isWide && (
-          <BottomBar label="Document">
-            <ActionButtons names={TOOLBAR_ACTIONS} actions={actions} />
-          </BottomBar>
-        )
+        !layout.isWide && <ViewerToolbar actions={actions} />
       )}
     </View>
   );
@@ -194,5 +146,4 @@ export default function DocumentPane({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row' },
-  banner: { margin: space.sm },
 });

@@ -28,6 +28,7 @@ export function useDocumentView(
   folderId: string,
   location: ViewerLocation,
   preferredMode: ViewMode,
+  setPreferredMode: (mode: ViewMode) => void,
 ) {
   const { relPath } = location;
   const showMessage = useSnackbar();
@@ -94,6 +95,7 @@ export function useDocumentView(
   );
 
   return {
+    location,
     relPath,
     text,
     error: textQuery.isFetching ? null : textQuery.error,
@@ -108,6 +110,9 @@ export function useDocumentView(
     /** Null in Rendered mode. */
     sourceIndex,
     positionStore,
-    clearForcedMode: () => setIsSourceForced(false),
+    setMode: (nextMode: ViewMode) => {
+      setIsSourceForced(false);
+      setPreferredMode(nextMode);
+    },
   };
 }

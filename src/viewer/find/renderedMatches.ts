@@ -19,9 +19,14 @@ import type { ParseSession } from '../document/ParseSession';
 import { createPosition } from '../position/positionStore';
 import { MAX_MATCH_COUNT, type PageMatch } from './types';
 
+/** A shorter paragraph fits on the screen, so it is shown from its start. */
+const LONG_PARAGRAPH_LENGTH = 200;
+
 interface BlockMatch {
   line: number;
   index: number;
+  /** How far into a paragraph the match is, from 0 to 1. */
+  fraction?: number;
 }
 
 /** Returns the texts that a component draws from its props. */
@@ -57,7 +62,8 @@ function findProseMatches(
   block: ParagraphNode | HeadingNode,
   matcher: Matcher,
 ): BlockMatch[] {
-  const matches = matcher.findMatches(getVisibleText(block));
+  const text = getVisibleText(block);
+  const matches = matcher.findMatches(text);
   const { content, origin, startLine, endLine } = block;
   // Visible text has no line breaks, so each source line is also searched alone.
   const matchLines =
@@ -70,7 +76,8 @@ function findProseMatches(
               .findMatches(getInlineText(parseInlineContent(source, origin)))
               .map(() => startLine + lineIndex),
           );
-  return matches.map((_, index) => ({
+  return matches.map(({ start }, index) => ({
+    fraction: text.length > LONG_PARAGRAPH_LENGTH ? start / text.length : 0,
     line: Math.min(matchLines[index] ?? endLine, endLine),
     index,
   }));
@@ -129,9 +136,12 @@ export async function findRenderedMatches(
   const yieldIfDue = createTimeSlicer();
   const matches: PageMatch[] = [];
   for (const { block, hostLine } of iterateBlocks(children, partials)) {
-    for (const { line, index } of findBlockMatches(block, matcher)) {
+    for (const { line, index, fraction } of findBlockMatches(block, matcher)) {
       const source = { relPath: block.origin.relPath, line };
       const position = createPosition(origin.relPath, hostLine, source);
+      if (fraction !== undefined) {
+        position.block = { key: block.key, fraction };
+      }
       matches.push({ position, index });
     }
     await yieldIfDue();

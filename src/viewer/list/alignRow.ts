@@ -34,6 +34,9 @@ function getTargetOffset<Item>(
   list: FlashListRef<Item>,
   { rowIndex, rowFraction, topInset }: RowTarget,
 ): number {
+  if (rowIndex === 0 && rowFraction === 0) {
+    return 0;
+  }
   const rowHeight = list.getLayout(rowIndex)?.height ?? 0;
   const offset =
     getRowOffset(list, rowIndex) + rowHeight * rowFraction - topInset;

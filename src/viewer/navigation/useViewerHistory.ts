@@ -9,6 +9,8 @@ export interface ViewerLocation extends Pick<
 > {
   /** The position of the link that Back returns to. */
   position?: DocumentPosition;
+  /** The note that the user stepped to with the keyboard. */
+  noteId?: string;
 }
 
 const MAX_ENTRY_COUNT = 100;
@@ -60,6 +62,7 @@ export function useViewerHistory(routeLocation: ViewerLocation) {
     canPop: backStack.length > 0,
     pushLocation,
     popLocation,
+    resetHistory,
     openDocument,
   };
 }

@@ -1,5 +1,6 @@
 import { useBackHandler } from '../../components/useBackHandler';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Note } from '../../notes/types';
 import { useLatestCallback } from '../useLatestCallback';
 import { useViewerHistory } from './useViewerHistory';
 
@@ -23,9 +24,11 @@ export function useViewerNavigation({
     location: history.location,
     pushLocation: history.pushLocation,
     openDocument: useLatestCallback(history.openDocument),
+    openNote: ({ id, relPath, startLine }: Note) =>
+      history.resetHistory({ relPath, line: startLine, noteId: id }),
     goBack,
     showNotes: () => navigation.navigate('Notes', { folderId }, { pop: true }),
-    searchFolder: (query: string) =>
+    searchFolder: (query?: string) =>
       navigation.navigate('Search', { folderId, query }, { pop: true }),
   };
 }

@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+import type { TextInputInstance } from 'react-native';
 import Header from '../../components/Header';
 import type { Folder } from '../../database/entities';
 import type { FolderTree } from '../../folders/useFolderTree';
@@ -9,6 +11,9 @@ interface FilesPanelProps {
   tree: FolderTree;
   currentRelPath: string;
   onOpenDocument: (relPath: string) => void;
+  /** Focuses "Go to file", then calls `onFieldFocused`. */
+  shouldFocusField: boolean;
+  onFieldFocused: () => void;
   onBack?: () => void;
 }
 
@@ -16,9 +21,19 @@ interface FilesPanelProps {
 export default function FilesPanel({
   folder,
   tree,
+  shouldFocusField,
+  onFieldFocused,
   onBack,
   ...treeProps
 }: FilesPanelProps) {
+  const inputRef = useRef<TextInputInstance>(null);
+  useEffect(() => {
+    if (shouldFocusField) {
+      inputRef.current?.focus();
+      onFieldFocused();
+    }
+  }, [shouldFocusField, onFieldFocused]);
+
   return (
     <>
       <Header
@@ -26,7 +41,12 @@ export default function FilesPanel({
         subtitle={formatCount(tree.documents.length, 'file')}
         onBack={onBack}
       />
-      <TreePanel folderId={folder.id} tree={tree} {...treeProps} />
+      <TreePanel
+        folderId={folder.id}
+        tree={tree}
+        inputRef={inputRef}
+        {...treeProps}
+      />
     </>
   );
 }

@@ -7,6 +7,8 @@ export interface DocumentPosition {
   partial?: { relPath: string; line: number };
   /** The offset in the source, which selects a part of a very long line. */
   offset?: number;
+  /** A point in a paragraph, which can be taller than the screen. `fraction` runs from 0 to 1. */
+  block?: { key: string; fraction: number };
   /** Shows a few lines above the position, instead of putting it at the top. */
   hasContext?: boolean;
 }

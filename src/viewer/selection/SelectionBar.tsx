@@ -3,29 +3,35 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { useBackHandler } from '../../components/useBackHandler';
+import { useServices } from '../../context/ServicesContext';
 import { formatLineRange } from '../../notes/lineRange';
 import type { LineRange } from '../../notes/types';
 import { fonts, space } from '../../theme';
 import BottomBar from '../controls/BottomBar';
+import type { ViewMode } from '../document/useDocumentView';
 
 interface SelectionBarProps {
   range: LineRange;
-  hint: string;
+  mode: ViewMode;
   confirmLabel: string;
   onConfirm: () => void;
   onCopy: () => void;
+  onCopyLocation: () => void;
   /** Must be stable, because Android's Back calls it too. */
   onCancel: () => void;
 }
 
 export default function SelectionBar({
   range,
-  hint,
+  mode,
   confirmLabel,
   onConfirm,
   onCopy,
+  onCopyLocation,
   onCancel,
 }: SelectionBarProps) {
+  const { desktop } = useServices();
+  const hint = `${desktop ? 'Click' : 'Tap'} ${mode === 'source' ? 'a line' : 'text'} to extend`;
   useBackHandler(true, onCancel);
   return (
     <BottomBar label="Selection">
@@ -41,6 +47,13 @@ export default function SelectionBar({
         </View>
       </View>
       <View style={styles.actions}>
+        {desktop && (
+          <Button
+            variant="text"
+            label="Copy path and line"
+            onPress={onCopyLocation}
+          />
+        )}
         <IconButton icon="copy" label="Copy selection" onPress={onCopy} />
         <Button
           label={confirmLabel}
@@ -64,6 +77,9 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: '100%',
     marginStart: 'auto',
     paddingEnd: space.sm,
   },

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useCopyText } from '../../context/useCopyText';
 import { getPassageRange } from '../../notes/editor/passageWords';
+import { formatEditorLocation } from '../../notes/lineRange';
 import type { Passage } from '../../notes/types';
 import { useUnresolvedNotes } from '../../notes/useNotes';
 import type { DocumentView } from '../document/useDocumentView';
@@ -12,7 +13,7 @@ import type { NoteActions } from './useNoteActions';
 /** Marks the notes of the open document and its partials, and acts on the selection. */
 export function usePassageActions(
   { folder, documents }: FolderEnvironment,
-  { relPath, text }: DocumentView,
+  { location, relPath, text, positionStore }: DocumentView,
   partialTexts: ReadonlyMap<string, string>,
   noteActions: NoteActions,
 ) {
@@ -74,5 +75,15 @@ export function usePassageActions(
     }
   }
 
-  return { controls, addNote, copySelection };
+  /** Copies "path:line" of the selection, or else of the current note or the reading position. */
+  function copyLocation() {
+    const { position } = positionStore.getState();
+    const pinned = range ?? notes.find(({ id }) => id === location.noteId);
+    const source = pinned
+      ? { relPath: pinned.relPath, line: pinned.startLine }
+      : (position.partial ?? { relPath, line: position.line });
+    copyText(formatEditorLocation(source.relPath, source.line));
+  }
+
+  return { controls, addNote, copySelection, copyLocation };
 }

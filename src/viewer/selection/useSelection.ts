@@ -1,10 +1,15 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useServices } from '../../context/ServicesContext';
 import type { MarkStore, Passage } from '../rows/marks';
 import { useLatestCallback } from '../useLatestCallback';
 
-/** A long press sets the anchor. A tap selects from the anchor to the tapped passage. */
+/**
+ * A long press sets the anchor, and so does a click on a computer. A tap then
+ * selects from the anchor to the tapped passage.
+ */
 export function useSelection(marks: MarkStore) {
+  const { desktop } = useServices();
   const range = useStore(marks, state => state.selection);
   const [anchor, setAnchor] = useState<Passage | null>(null);
 
@@ -16,11 +21,21 @@ export function useSelection(marks: MarkStore) {
 
   const extendSelection = useLatestCallback((passage: Passage) => {
     if (range === null || anchor === null) {
+      if (desktop) {
+        startSelection(passage);
+      }
       return;
     }
     // A note belongs to one file, so a selection cannot cross into a partial.
     if (passage.relPath !== anchor.relPath) {
       startSelection(passage);
+      return;
+    }
+    if (
+      range.startLine === passage.startLine &&
+      range.endLine === passage.endLine
+    ) {
+      marks.setState({ selection: null });
       return;
     }
     marks.setState({

@@ -6,8 +6,7 @@ import DocumentList from '../list/DocumentList';
 import type { DocumentPosition } from '../position/positionStore';
 import { useRowTarget } from '../position/useRowTarget';
 import {
-  findRowAtLine,
-  findRowAtOffset,
+  findSourcePosition,
   getSourceRow,
   type SourceIndex,
   type SourceRow,
@@ -42,13 +41,7 @@ export default function SourceView({
     Math.ceil(Math.max(2, String(lastLine).length) * digitWidth) + 1;
 
   const findRow = useCallback(
-    ({ line, offset }: DocumentPosition) => ({
-      rowIndex:
-        offset === undefined
-          ? findRowAtLine(sourceIndex, line)
-          : findRowAtOffset(sourceIndex, offset),
-      rowFraction: 0,
-    }),
+    (position: DocumentPosition) => findSourcePosition(sourceIndex, position),
     [sourceIndex],
   );
   const target = useRowTarget(positionStore, findRow, layoutKey);

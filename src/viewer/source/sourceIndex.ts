@@ -1,6 +1,8 @@
 import { findLineEnd } from '../../search/matcher';
 import { isInsideSurrogatePair } from '../../search/wordBoundary';
 import { findFirstIndex } from '../findFirstIndex';
+import type { DocumentPosition } from '../position/positionStore';
+import type { RowPosition } from '../position/useRowTarget';
 
 /** A longer line becomes several rows, because native text layout is not virtualised. */
 const MAX_ROW_LENGTH = 1000;
@@ -72,15 +74,23 @@ export function getSourceRow(
   };
 }
 
-/** Returns the first row of `line`, or the last row when `line` is past the end. */
-export function findRowAtLine({ rowLines }: SourceIndex, line: number): number {
-  const rowIndex = findFirstIndex(rowLines, rowLine => rowLine >= line);
-  return Math.max(0, Math.min(rowIndex, rowLines.length - 1));
-}
-
-export function findRowAtOffset(
-  { rowOffsets }: SourceIndex,
-  offset: number,
-): number {
-  return findFirstIndex(rowOffsets, rowOffset => rowOffset > offset) - 1;
+/** Returns the row of `offset` if given, or else the first row of `line`. A line past the end gives the last row. */
+export function findSourcePosition(
+  { text, rowOffsets, rowLines }: SourceIndex,
+  { line, offset }: DocumentPosition,
+): RowPosition {
+  if (offset === undefined) {
+    const rowIndex = findFirstIndex(rowLines, rowLine => rowLine >= line);
+    return {
+      rowIndex: Math.min(rowIndex, rowLines.length - 1),
+      rowFraction: 0,
+    };
+  }
+  const rowIndex = findFirstIndex(rowOffsets, start => start > offset) - 1;
+  const start = rowOffsets[rowIndex] ?? 0;
+  const end = rowOffsets[rowIndex + 1] ?? text.length;
+  return {
+    rowIndex,
+    rowFraction: Math.min(1, (offset - start) / (end - start)),
+  };
 }
