@@ -115,6 +115,20 @@ describe('Markdown blocks', () => {
     ]);
   });
 
+  it.each([
+    ['::: warning\n::: tip\nA\n:::\nB', 'paragraph 5-5 B'],
+    [':::: warning\n::: tip\nA\n:::\nB', '  paragraph 5-5 B'],
+  ])(
+    'closes the containers of %j whose marker is not longer',
+    (text, expected) => {
+      expect(describeBlocks(text).at(-1)).toBe(expected);
+    },
+  );
+
+  it('shows a run of spaces as one space', () => {
+    expect(describeBlocks('a    b `c  d`')).toEqual(['paragraph 1-1 a b c  d']);
+  });
+
   it('starts keys with the given prefix', () => {
     const { children } = parseDocument('a', {
       relPath: 'a.md',

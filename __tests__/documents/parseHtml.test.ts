@@ -52,6 +52,18 @@ describe.each(['md', 'mdx'] as const)('HTML in .%s', kind => {
     expect(describeInline(source, kind)).toBe('text');
   });
 
+  it.each([
+    ['guide.md', { href: 'guide.md' }],
+    ['javascript:alert(1)', {}],
+  ])('checks the URL %s of a link around blocks', (url, attributes) => {
+    const [node] = parseText(
+      `<a href="${url}">\n<div>Text</div>\n</a>`,
+      kind,
+    ).children;
+
+    expect(node).toHaveProperty('attributes', attributes);
+  });
+
   it('maps phrasing elements to inline nodes', () => {
     expect(
       describeInline(

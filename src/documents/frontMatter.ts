@@ -21,19 +21,14 @@ export function findFrontMatter(text: string): FrontMatterBlock | null {
   if (!opening) {
     return null;
   }
-  const closingPattern = /\n(?:---|\.\.\.)[ \t]*(?:\n|$)/y;
-  let index = opening.length - 1;
-  while (index >= 0) {
-    closingPattern.lastIndex = index;
-    if (closingPattern.test(text)) {
-      const yaml = text.slice(opening.length, index + 1);
-      return isMapping(yaml)
-        ? { yaml, length: closingPattern.lastIndex }
-        : null;
-    }
-    index = text.indexOf('\n', index + 1);
+  const closingPattern = /\n(?:---|\.\.\.)[ \t]*(?:\n|$)/g;
+  closingPattern.lastIndex = opening.length - 1;
+  const closing = closingPattern.exec(text);
+  if (!closing) {
+    return null;
   }
-  return null;
+  const yaml = text.slice(opening.length, closing.index + 1);
+  return isMapping(yaml) ? { yaml, length: closingPattern.lastIndex } : null;
 }
 
 /** Tells front matter from prose between two thematic breaks. */

@@ -51,10 +51,7 @@ function readLiteral(
             return [];
           }
           const { key, value } = property;
-          const name =
-            key.type === 'Identifier'
-              ? key.name
-              : readLiteral(key as Expression);
+          const name = key.type === 'Identifier' ? key.name : readLiteral(key);
           return typeof name === 'string' || typeof name === 'number'
             ? [[name, readLiteral(value)] as const]
             : [];

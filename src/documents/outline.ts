@@ -20,7 +20,7 @@ function foldId(id: string): string {
   return id
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[\s!-/:-@[-`{-~\u0300-\u036f]/g, '');
+    .replace(/[\s!-/:-@[-`{-~]|[\u0300-\u036f]/g, '');
 }
 
 /** Returns the line of the anchor `fragment`, which has no `#`, or null. */
@@ -34,11 +34,11 @@ export function findAnchorLine(
     return exactLine;
   }
   const foldedId = foldId(id);
-  const matches = [...anchorLines].filter(
+  const match = [...anchorLines].find(
     ([candidate]) => foldId(candidate) === foldedId,
   );
-  if (foldedId !== '' && matches[0]) {
-    return matches[0][1];
+  if (match && foldedId !== '') {
+    return match[1];
   }
   // HTML defines both of these as the top of the page.
   return id === '' || foldedId === 'top' ? 1 : null;

@@ -131,6 +131,7 @@ export interface FootnoteNode extends BlockBase<'footnote'> {
 /**
  * A standard HTML container with no Markdown equivalent: `details`, `summary`,
  * `dl`, `dt`, `dd`, `figure`, `figcaption`, `center`, `div`, `p` and so on.
+ * An `a` around blocks has an allowed URL in `attributes.href`, or none.
  */
 export interface HtmlNode extends BlockBase<'html'> {
   name: string;

@@ -3,6 +3,7 @@ import type { DocumentKind } from '../../database/entities';
 import { getTagCategory, isVoidTag, normalizeTagName } from '../html/tagNames';
 import type { Prop } from '../types';
 import { BoundedSearch } from './BoundedSearch';
+import { hasOnlyComments } from './scanJavaScript';
 import type { Tag } from './tokens';
 
 export type Markup = { start: number; end: number } & (
@@ -22,10 +23,6 @@ const SPACE_PATTERN = /[ \t]*(?:\n[ \t]*)?/y;
 const TAG_END_PATTERN = /\/?[ \t]*>/y;
 const DECLARATION_PATTERN = /<!doctype[^<>]*>|<\?xml[^<>]*\?>/iy;
 const ENTITY_PATTERN = /&#?\w+;/g;
-
-function isCommentOnly(source: string): boolean {
-  return source.replace(/\/\*[^]*?\*\/|\/\/.*/g, '').trim() === '';
-}
 
 /** Finds the extent of tags, comments and MDX expressions in one text. */
 export class MarkupScanner {
@@ -51,7 +48,7 @@ export class MarkupScanner {
     if (end < 0) {
       return null;
     }
-    const isHidden = isCommentOnly(this.text.slice(start + 1, end - 1));
+    const isHidden = hasOnlyComments(this.text.slice(start + 1, end - 1));
     return { type: isHidden ? 'hidden' : 'expression', start, end };
   }
 

@@ -106,3 +106,17 @@ export function findBracketEnd(
   }
   return -1;
 }
+
+/** Whether `source` consists of comments and whitespace. */
+export function hasOnlyComments(source: string): boolean {
+  let index = 0;
+  while (index >= 0 && index < source.length) {
+    const isComment =
+      source.startsWith('/*', index) || source.startsWith('//', index);
+    if (!isComment && source.charAt(index).trim() !== '') {
+      return false;
+    }
+    index = skipLexeme(source, index, source.length);
+  }
+  return true;
+}

@@ -1,4 +1,5 @@
 import { getTagCategory } from '../html/tagNames';
+import { getPropValue } from '../props';
 import { isProseTag } from '../syntax/pairTags';
 import type { Tag } from '../syntax/tokens';
 import type { BlockNode, ParagraphNode } from '../types';
@@ -28,6 +29,13 @@ const IMPLIED_END_TAGS = new Map([
 
 /** A call with many more arguments overflows the stack. */
 const MAX_ARGUMENT_COUNT = 4_096;
+
+/** Returns NaN unless a dialect rule has recorded the length of its marker. */
+function getMarkerLength(tag: Tag): number {
+  return tag.source === undefined
+    ? Number(getPropValue(tag, 'markerLength'))
+    : NaN;
+}
 
 /** Nests flat opening and closing tags. An unmatched tag damages only itself. */
 export class TagNester {
@@ -99,6 +107,7 @@ export class TagNester {
           this.stack.extend(endLine);
         } else {
           this.closeFrames(index, endLine);
+          this.closeEnclosingContainers(tag, endLine);
         }
         return;
       }
@@ -106,6 +115,17 @@ export class TagNester {
     }
     if (getTagCategory(tag.name) === 'component') {
       this.appendAsText(tag, startLine, endLine);
+    }
+  }
+
+  /** One `:::` also closes the directly enclosing containers whose marker is no longer. */
+  private closeEnclosingContainers(closingTag: Tag, endLine: number) {
+    const { stack } = this;
+    while (
+      stack.top?.tag?.name === closingTag.name &&
+      getMarkerLength(stack.top.tag) <= getMarkerLength(closingTag)
+    ) {
+      this.closeFrames(stack.frames.length - 1, endLine);
     }
   }
 

@@ -1,6 +1,7 @@
 import type { Token } from 'markdown-it';
 import { sanitizeAttributes } from '../html/sanitize';
 import { getTagCategory } from '../html/tagNames';
+import { isAllowedUrl } from '../links/urls';
 import type { Tag } from '../syntax/tokens';
 import type { AlertKind, Alignment, BlockNode, HtmlAttributes } from '../types';
 import type { BlockFields } from './BlockStack';
@@ -92,9 +93,19 @@ export function createTagNode(
   parent: BlockNode | null,
 ): BlockNode {
   const { name, props, source } = tag;
-  return getTagCategory(name) === 'component'
-    ? { type: 'component', ...fields, name, props, isJsx: source !== undefined }
-    : createHtmlNode(name, sanitizeAttributes(tag), fields, parent);
+  if (getTagCategory(name) === 'component') {
+    return {
+      type: 'component',
+      ...fields,
+      name,
+      props,
+      isJsx: source !== undefined,
+    };
+  }
+  const attributes = sanitizeAttributes(tag);
+  const hasBlockedUrl =
+    attributes.href !== undefined && !isAllowedUrl(attributes.href);
+  return createHtmlNode(name, hasBlockedUrl ? {} : attributes, fields, parent);
 }
 
 /** Removes the marker that `pattern` matches from the start of an inline token. */
