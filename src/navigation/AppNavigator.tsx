@@ -15,8 +15,8 @@ import type { RouteParams } from './routes';
 const Stack = createNativeStackNavigator<RouteParams>();
 
 /**
- * Screens use `getComponent`, so that Metro's inline requires evaluate each
- * screen's modules when it first opens and not at launch.
+ * Screens use `getComponent`, so that lazy imports (babel.config.js) evaluate
+ * each screen's modules when it first opens and not at launch.
  */
 export default function AppNavigator() {
   const { colors, isDark } = useTheme();
