@@ -15,6 +15,8 @@ const MAX_BATCH_COUNT = 16;
 const MAX_BATCH_BYTES = 256 * 1024;
 /** Titles reach the tree at this interval, because each refresh rebuilds it. */
 const TREE_REFRESH_INTERVAL_MS = 3000;
+/** After this many writes, merging the index makes queries measurably faster. */
+const OPTIMIZE_DOCUMENT_COUNT = 500;
 
 interface ReadResult {
   document: DocumentFile;
@@ -206,5 +208,11 @@ export async function indexFolder(
     }
   } finally {
     await refreshTree();
+  }
+  if (
+    pendingDocuments.length >= OPTIMIZE_DOCUMENT_COUNT &&
+    !run.signal.aborted
+  ) {
+    await tryIndexOperation(run, resources.searchIndex.optimizeIndex());
   }
 }
