@@ -19,3 +19,12 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/*
+ * A covered screen keeps its layout, as on the phone. React Navigation sets
+ * `display: none`, under which a list measures zero and loses its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
