@@ -5,19 +5,23 @@ import { getLibrary, openFolder, pressButton } from './renderApp';
 
 export const guide = `# Pump guide\n${createLines(20, 'Step')}`;
 
-/** Opens a folder of two documents and stores `notes`. Ends in the Folder Browser. */
-export async function openFolderWithNotes(
-  ...notes: Parameters<typeof addNote>[2][]
-) {
-  const context = await openFolder({ 'guide.md': guide, 'api/keys.md': guide });
+type NoteFields = Parameters<typeof addNote>[2];
+
+/** Stores notes in the running app, without its editor. */
+export async function storeNotes(folderId: string, notes: NoteFields[]) {
+  const library = getLibrary();
   await act(async () => {
     for (const note of notes) {
-      await addNote(getLibrary(), context.folderId, note);
+      await addNote(library, folderId, note);
     }
-    await getLibrary().queryClient.invalidateQueries({
-      queryKey: queryKeys.notes,
-    });
+    await library.queryClient.invalidateQueries({ queryKey: queryKeys.notes });
   });
+}
+
+/** Opens a folder of two documents and stores `notes`. Ends in the Folder Browser. */
+export async function openFolderWithNotes(...notes: NoteFields[]) {
+  const context = await openFolder({ 'guide.md': guide, 'api/keys.md': guide });
+  await storeNotes(context.folderId, notes);
   return context;
 }
 
