@@ -101,7 +101,7 @@ export function insertNotes(
   );
 }
 
-export interface NoteChanges {
+interface NoteChanges {
   body: string;
   resolvedAt: number | null;
   /** Present when the user re-attaches the note. */

@@ -1,8 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLibrary } from '../context/LibraryContext';
 import { queryKeys } from '../context/queryClient';
-import { getDocumentNotes, getFolderNotes } from '../database/notes';
+import { useSnackbar } from '../context/SnackbarContext';
+import {
+  getDocumentNotes,
+  getFolderNotes,
+  updateNote,
+} from '../database/notes';
 import type { Library } from '../folders/openLibrary';
+import { toggleResolvedAt } from './noteState';
 import type { Note } from './types';
 
 export const SAVE_FAILURE_MESSAGE =
@@ -49,4 +55,17 @@ export function useNotesMutation<Result, Argument = void>(
     onSuccess: () =>
       library.queryClient.invalidateQueries({ queryKey: queryKeys.notes }),
   });
+}
+
+/** Returns the function that resolves a note, or reopens a resolved one. */
+export function useToggleResolved(): (note: Note) => void {
+  const showMessage = useSnackbar();
+  const { mutate } = useNotesMutation(({ database }, note: Note) =>
+    updateNote(database, note.id, {
+      body: note.body,
+      resolvedAt: toggleResolvedAt(note),
+    }),
+  );
+  return note =>
+    mutate(note, { onError: () => showMessage(SAVE_FAILURE_MESSAGE) });
 }

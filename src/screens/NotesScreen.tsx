@@ -8,8 +8,6 @@ import Header from '../components/Header';
 import IconButton from '../components/IconButton';
 import LoadingState from '../components/LoadingState';
 import Screen from '../components/Screen';
-import { useSnackbar } from '../context/SnackbarContext';
-import { updateNote } from '../database/notes';
 import { useFolderFiles } from '../folders/useFolderFiles';
 import { useFolder, useRepickFolder } from '../folders/useFolders';
 import type { ScreenProps } from '../navigation/routes';
@@ -18,13 +16,8 @@ import NoteList from '../notes/list/NoteList';
 import ReattachFilePicker from '../notes/list/ReattachFilePicker';
 import { useImportReport } from '../notes/list/useImportReport';
 import NotesLoadState from '../notes/NotesLoadState';
-import { toggleResolvedAt } from '../notes/noteState';
 import type { Note, NoteEditorRequest } from '../notes/types';
-import {
-  SAVE_FAILURE_MESSAGE,
-  useFolderNotes,
-  useNotesMutation,
-} from '../notes/useNotes';
+import { useFolderNotes, useToggleResolved } from '../notes/useNotes';
 import { useShortcuts } from '../shortcuts/useShortcuts';
 import { space } from '../theme';
 import { formatCount } from '../utils/formatCount';
@@ -38,14 +31,8 @@ export default function NotesScreen({
   const notesQuery = useFolderNotes(folderId);
   const filesQuery = useFolderFiles(folderId);
   const repickFolder = useRepickFolder(folderId);
-  const showMessage = useSnackbar();
   const { isImporting, startImport } = useImportReport(folderId);
-  const resolution = useNotesMutation(({ database }, note: Note) =>
-    updateNote(database, note.id, {
-      body: note.body,
-      resolvedAt: toggleResolvedAt(note),
-    }),
-  );
+  const toggleResolved = useToggleResolved();
   const [request, setRequest] = useState<NoteEditorRequest | null>(null);
   const [noteWithoutFile, setNoteWithoutFile] = useState<Note | null>(null);
   const closeFilePicker = useCallback(() => setNoteWithoutFile(null), []);
@@ -83,12 +70,6 @@ export default function NotesScreen({
         reattachNoteId: note.id,
       });
     }
-  }
-
-  function toggleResolved(note: Note) {
-    resolution.mutate(note, {
-      onError: () => showMessage(SAVE_FAILURE_MESSAGE),
-    });
   }
 
   const onReattach = isAccessLost ? undefined : reattachNote;

@@ -155,7 +155,7 @@ function disambiguate(
     : undefined;
 }
 
-export interface ReanchorResult {
+interface ReanchorResult {
   status: NoteStatus;
   anchor: Anchor;
 }

@@ -8,7 +8,7 @@ const MAX_WORD_COUNT = 300;
 const WORD = /[\u3001-\u30FF\u4E00-\u9FFF]|[^\s\u3001-\u30FF\u4E00-\u9FFF]+/g;
 
 /** Part of a document, as both lines and offsets. */
-export interface TextRange extends Span, LineRange {}
+interface TextRange extends Span, LineRange {}
 
 /** Indexes of words, inclusive. `last` is null until the second tap. */
 export interface WordSelection {

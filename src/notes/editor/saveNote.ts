@@ -8,7 +8,7 @@ import { normalizeBody } from '../noteBody';
 import { recheckFileNotes } from '../recheckNotes';
 import type { Note, NoteLocation, Passage } from '../types';
 
-export interface NoteDraft {
+interface NoteDraft {
   folderId: string;
   /** Absent for a new note. */
   note?: Note;

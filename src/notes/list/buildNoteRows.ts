@@ -2,7 +2,7 @@ import type { DocumentFile } from '../../database/entities';
 import { groupNotesByPath } from '../noteState';
 import type { Note } from '../types';
 
-export type NoteRow = { key: string } & (
+type NoteRow = { key: string } & (
   | { type: 'file'; relPath: string; title: string | null; isMissing: boolean }
   | { type: 'note'; note: Note }
 );

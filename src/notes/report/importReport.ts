@@ -61,7 +61,7 @@ function getNoteKeys(notes: NewNote[]): Promise<string[]> {
   });
 }
 
-export interface ImportTarget {
+interface ImportTarget {
   database: SqlDatabase;
   folderId: string;
   /** The paths of the folder's documents. */
@@ -69,7 +69,7 @@ export interface ImportTarget {
   hashText: Services['hashText'];
 }
 
-export interface ImportResult {
+interface ImportResult {
   entryCount: number;
   addedCount: number;
 }
