@@ -1,7 +1,8 @@
 import type { StateBlock } from 'markdown-it';
+import { getLineText } from '../../syntax/environment';
 import { closeElement, openElement } from '../../syntax/tokens';
 import type { Prop } from '../../types';
-import { getIndent, getLineText } from './lines';
+import { getIndent } from './lines';
 
 const BODY_INDENT = 4;
 
