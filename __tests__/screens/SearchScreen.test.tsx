@@ -51,6 +51,17 @@ function deferRead(services, relPath) {
 }
 
 describe('results', () => {
+  it('opens guide.md at line 40 (acceptance check 7)', async () => {
+    await openFolder({ 'guide.md': `${'Text\n\n'.repeat(19)}\nNow deploy.` });
+    await search('deploy');
+
+    await pressButton('guide.md, line 40: Now deploy.');
+
+    expect(await screen.findByTestId('current-match')).toHaveTextContent(
+      'deploy',
+    );
+  });
+
   it('lists the matching lines by file, in tree order', async () => {
     await openFolder(FILES);
 
