@@ -1,8 +1,15 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './e2e/chromium';
+import { DESKTOP_PORT, PREVIEW_PORT } from './e2e/ports';
 
-const port = Number(process.env.E2E_PORT ?? 4173);
-const viteOptions = '--config dev/vite.config.mts';
+function serveBuild(entryName: string, port: number) {
+  const options = `--config ${entryName}/vite.config.mts`;
+  return {
+    command: `vite build ${options} && vite preview ${options} --port ${port} --strictPort`,
+    port,
+    timeout: 300_000,
+  };
+}
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,13 +19,12 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    baseURL: `http://127.0.0.1:${port}`,
+    baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     launchOptions: getLaunchOptions(),
   },
-  webServer: {
-    command: `vite build ${viteOptions} && vite preview ${viteOptions} --port ${port} --strictPort`,
-    port,
-    timeout: 300_000,
-  },
+  webServer: [
+    serveBuild('dev', PREVIEW_PORT),
+    serveBuild('desktop', DESKTOP_PORT),
+  ],
 });

@@ -53,3 +53,12 @@ export async function rescanFolder(page: Page) {
   await getButton(page, 'Rescan').click();
   await waitForSync(page);
 }
+
+/** Adds a note to the passage that shows `text`, in the Viewer. */
+export async function addNote(page: Page, text: string, body: string) {
+  await page.getByText(text).click({ delay: 700 });
+  await getButton(page, 'Add note').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill(body);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
