@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import pageUrl from '../assets/generated/sandbox.html?url';
 import type { SandboxHostProps } from '../src/services/sandbox';
 
@@ -9,8 +9,17 @@ import type { SandboxHostProps } from '../src/services/sandbox';
 export default function IframeSandboxHost({
   onMessage,
   onConnect,
+  onTerminate,
 }: SandboxHostProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  const [pageHtml, setPageHtml] = useState<string>();
+
+  // A sandboxed frame bypasses the service worker, so offline it cannot load the URL itself.
+  useEffect(() => {
+    fetch(pageUrl)
+      .then(response => response.text())
+      .then(setPageHtml, onTerminate);
+  }, [onTerminate]);
 
   useEffect(() => {
     function handleMessage({ source, data }: MessageEvent<unknown>) {
@@ -28,7 +37,7 @@ export default function IframeSandboxHost({
   return (
     <iframe
       ref={frameRef}
-      src={pageUrl}
+      srcDoc={pageHtml}
       sandbox="allow-scripts"
       title="Diagram and formula renderer"
       tabIndex={-1}

@@ -76,7 +76,10 @@ export function createBrowserConfig(
       outDir: path.join(PROJECT_DIRECTORY, 'dist', name),
       emptyOutDir: true,
       chunkSizeWarningLimit: 5000,
-      rolldownOptions: { moduleTypes: JSX_IN_JS },
+      rolldownOptions: {
+        moduleTypes: JSX_IN_JS,
+        checks: { pluginTimings: false },
+      },
     },
     server: {
       host: '127.0.0.1',

@@ -1,7 +1,6 @@
 import { mergeConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { createBrowserConfig } from '../browser/viteConfig.mts';
-import { lightPalette } from '../src/theme/colors.ts';
 
 export default mergeConfig(createBrowserConfig('desktop', false), {
   plugins: [
@@ -10,8 +9,8 @@ export default mergeConfig(createBrowserConfig('desktop', false), {
         name: 'Pilcrow',
         short_name: 'Pilcrow',
         description: 'Read and review folders of Markdown and MDX, offline.',
-        theme_color: lightPalette.primary,
-        background_color: lightPalette.background,
+        theme_color: '#2B5F91',
+        background_color: '#F1F3F7',
         icons: [
           { src: 'icon.png', sizes: '512x512', type: 'image/png' },
           {
