@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { createStyleHook, radius, space } from '../theme';
 import AppText from './AppText';
+import Overlay from './Overlay';
 
 interface DialogProps {
   title: string;
@@ -20,16 +20,8 @@ export default function Dialog({
   children,
 }: DialogProps) {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onDismiss}
-    >
+    <Overlay onDismiss={onDismiss}>
       <View style={styles.container}>
         <Pressable
           accessible={false}
@@ -52,7 +44,7 @@ export default function Dialog({
           <View style={styles.actions}>{actions}</View>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

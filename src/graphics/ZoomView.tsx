@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Header from '../components/Header';
 import IconButton from '../components/IconButton';
+import Overlay from '../components/Overlay';
 import { createStyleHook } from '../theme';
 import type { ZoomContent } from './GraphicsContext';
 import type { Size } from './limitScale';
@@ -19,7 +19,6 @@ interface ZoomViewProps {
 export default function ZoomView({ content, onClose }: ZoomViewProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const [size, setSize] = useState<Size | null>(null);
   const safeAreaPadding = {
     paddingTop: insets.top,
@@ -28,14 +27,7 @@ export default function ZoomView({ content, onClose }: ZoomViewProps) {
     paddingLeft: insets.left,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <Overlay onDismiss={onClose}>
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView
         onAccessibilityEscape={onClose}
@@ -58,7 +50,7 @@ export default function ZoomView({ content, onClose }: ZoomViewProps) {
           )}
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 
