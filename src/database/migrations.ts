@@ -1,5 +1,4 @@
 import type { SqlDatabase } from '../services/sql';
-import { NOTES_SCHEMA } from './notesSchema';
 
 /**
  * `MIGRATIONS[n]` upgrades schema version n to n + 1. A released migration never
@@ -52,7 +51,33 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       id INTEGER PRIMARY KEY CHECK (id = 1),
       json TEXT NOT NULL
     )`,
-    ...NOTES_SCHEMA,
+    // `fileId` is not a foreign key: a note outlives the row of its document.
+    `CREATE TABLE notes (
+      id TEXT PRIMARY KEY NOT NULL,
+      folderId TEXT NOT NULL REFERENCES folders (id) ON DELETE CASCADE,
+      fileId TEXT,
+      relPath TEXT NOT NULL,
+      startLine INTEGER NOT NULL,
+      endLine INTEGER NOT NULL,
+      quote TEXT NOT NULL,
+      quoteSuffix TEXT,
+      passageLength INTEGER NOT NULL,
+      contextBefore TEXT NOT NULL,
+      contextAfter TEXT NOT NULL,
+      initialMatchCount INTEGER NOT NULL,
+      uniqueContext TEXT NOT NULL,
+      positionFromStart TEXT,
+      positionFromEnd TEXT,
+      status TEXT NOT NULL CHECK (status IN ('open', 'stale')),
+      anchoredHash TEXT,
+      checkedHash TEXT,
+      locationVersion INTEGER NOT NULL DEFAULT 0,
+      body TEXT NOT NULL,
+      resolvedAt INTEGER,
+      createdAt INTEGER NOT NULL,
+      updatedAt INTEGER NOT NULL
+    )`,
+    'CREATE INDEX notesByPath ON notes (folderId, relPath, startLine)',
   ],
 ];
 
