@@ -139,6 +139,13 @@ describe('expressions', () => {
     );
   });
 
+  it('still has indented code after a lone tag in Markdown', () => {
+    expect(describeBlocks('<T> is a type.\n\n    a', 'md')).toEqual([
+      'paragraph 1-1 <T> is a type.',
+      'code 3-3 a',
+    ]);
+  });
+
   it('has indented code in Markdown only', () => {
     expect([
       describeBlocks('    a', 'md'),

@@ -1,7 +1,6 @@
 import type { MarkdownIt, Token } from 'markdown-it';
 import { MAX_MARKUP_LENGTH } from '../limits';
-import { trackTag } from '../syntax/environment';
-import { getTag } from '../syntax/tokens';
+import { findOpenTagNames } from '../syntax/openTags';
 import type { Definitions, Origin } from '../types';
 import {
   createPrefixLines,
@@ -51,7 +50,7 @@ function skipLines(text: string, start: number, lineCount: number): number {
  */
 export class Slicer {
   private prefixLines: string[] = [];
-  private readonly openTagNames: string[] = [];
+  private openTagNames: readonly string[] = [];
 
   constructor(
     private readonly markdown: MarkdownIt,
@@ -103,16 +102,12 @@ export class Slicer {
   /** Parses a few lines after `cut` to confirm that its prefix reopens its containers. */
   private canResume(window: Window, cut: Cut): boolean {
     const lines = window.lines.slice(cut.line, cut.line + LOOKAHEAD_LINE_COUNT);
-    const openTagNames = [...this.openTagNames];
-    trackTags(
-      openTagNames,
-      window.tokens.slice(findResumeCut(window)?.tokenIndex, cut.tokenIndex),
-    );
     const probe = tokenizeWindow(this.markdown, this.origin, {
       prefixLines: createPrefixLines(window, cut),
       text: `${lines.join('\n')}\n`,
       followingText: '',
-      openTagNames,
+      openTagNames:
+        findOpenTagNames(window.tokens, cut.tokenIndex) ?? this.openTagNames,
     });
     const probeCut = findResumeCut(probe);
     return (
@@ -126,20 +121,12 @@ export class Slicer {
     const tokens = takeTokens(window, findResumeCut(window), cut);
     const lineOffset = this.line - resumeLine;
     const lineCount = (cut?.line ?? window.lines.length) - resumeLine;
-    trackTags(this.openTagNames, tokens);
+    this.openTagNames =
+      findOpenTagNames(tokens, tokens.length) ?? this.openTagNames;
     this.index = skipLines(this.text, this.index, lineCount);
     this.line += lineCount;
     this.prefixLines = cut ? createPrefixLines(window, cut) : [];
     return { tokens, lineOffset, lineCount: this.line, links: references };
-  }
-}
-
-function trackTags(openTagNames: string[], tokens: readonly Token[]) {
-  for (const token of tokens) {
-    // Only tags of the source count, as in the rules.
-    if (token.type === 'tag' && getTag(token).source !== undefined) {
-      trackTag(openTagNames, getTag(token));
-    }
   }
 }
 

@@ -71,7 +71,7 @@ export function tokenizeWindow(
     origin,
     scanner: new MarkupScanner(source + followingText, origin.kind, markdown),
     resumeLine: prefixLines.length,
-    openTagNames: [...openTagNames],
+    openTagNames,
     undecidedLine: Infinity,
     tableCellBudget: MAX_PADDING_CELL_COUNT,
   };

@@ -1,8 +1,7 @@
 import type { Env, StateBlock } from 'markdown-it';
-import { MAX_MARKUP_LENGTH, MAX_NESTING_DEPTH } from '../limits';
+import { MAX_MARKUP_LENGTH } from '../limits';
 import type { Origin } from '../types';
 import type { MarkupScanner } from './MarkupScanner';
-import type { Tag } from './tokens';
 
 /** The state of the block pass over one window of lines. */
 export interface BlockEnvironment extends Env {
@@ -12,7 +11,7 @@ export interface BlockEnvironment extends Env {
   /** The lines before this one only reopen the enclosing containers. */
   resumeLine: number;
   /** The names of the flat tags that are open, outermost first. */
-  openTagNames: string[];
+  openTagNames: readonly string[];
   /** The first line with markup that ends after the window. */
   undecidedLine: number;
 }
@@ -24,15 +23,6 @@ export function getOrigin(env: Env): Origin {
 
 export function getBlockEnvironment(state: StateBlock): BlockEnvironment {
   return state.env as BlockEnvironment;
-}
-
-/** Updates `openTagNames` for a tag that follows them. */
-export function trackTag(openTagNames: string[], { kind, name }: Tag): void {
-  if (kind === 'open' && openTagNames.length < MAX_NESTING_DEPTH) {
-    openTagNames.push(name);
-  } else if (kind === 'close' && openTagNames.includes(name)) {
-    openTagNames.length = openTagNames.lastIndexOf(name);
-  }
 }
 
 /** Indentation means nothing in MDX, nor inside a tag in Markdown. */

@@ -7,9 +7,8 @@ import {
   getLineText,
   getRelativeIndent,
   hasIndentedCode,
-  trackTag,
 } from '../environment';
-import { getTag } from '../tokens';
+import { trackTag } from '../openTags';
 import { isBlockHtml, scanLeadingMarkup, skipScript } from './leadingMarkup';
 
 // Replaces markdown-it's `paragraph` and `lheading` rules. Unlike them, it
@@ -47,7 +46,7 @@ export function pushContent(
   );
   for (const token of tokens) {
     if (token.type === 'tag' && startLine >= resumeLine) {
-      trackTag(openTagNames, getTag(token));
+      trackTag(state, token, startLine);
     }
   }
   state.line = endLine;
