@@ -4,15 +4,12 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { useBackHandler } from '../../components/useBackHandler';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { updateNote } from '../../database/notes';
-import { toggleResolvedAt } from '../../notes/noteState';
 import NoteSummary from '../../notes/NoteSummary';
 import type { Note } from '../../notes/types';
 import {
   NO_NOTES,
   useFolderNotes,
-  SAVE_FAILURE_MESSAGE,
-  useNotesMutation,
+  useToggleResolved,
 } from '../../notes/useNotes';
 import { useShortcuts } from '../../shortcuts/useShortcuts';
 import { createStyleHook, space } from '../../theme';
@@ -40,12 +37,7 @@ export default function NoteStepper({
   const styles = useStyles();
   const showMessage = useSnackbar();
   const notes = useFolderNotes(folder.id).data ?? NO_NOTES;
-  const resolution = useNotesMutation(({ database }, note: Note) =>
-    updateNote(database, note.id, {
-      body: note.body,
-      resolvedAt: toggleResolvedAt(note),
-    }),
-  );
+  const toggleResolved = useToggleResolved();
   const [closedLocation, setClosedLocation] = useState<typeof location>();
   const note =
     location === closedLocation
@@ -70,11 +62,7 @@ export default function NoteStepper({
   const commands = {
     nextNote: () => openAdjacentNote(1),
     previousNote: () => openAdjacentNote(-1),
-    resolveNote: () =>
-      note &&
-      resolution.mutate(note, {
-        onError: () => showMessage(SAVE_FAILURE_MESSAGE),
-      }),
+    resolveNote: () => note && toggleResolved(note),
   };
   useShortcuts(hasShortcuts ? commands : {});
 

@@ -48,11 +48,15 @@ export default function WindowedList<Row extends { key: string }>({
   onFarTarget,
 }: WindowedListProps<Row>) {
   const listRef = useRef<FlashListRef<Item<Row>>>(null);
-  const { startIndex, endIndex, extendStart, extendEnd } = useRowWindow(
-    target.rowIndex,
-    rowCount,
-  );
-  const hasFooter = footer !== null && endIndex === rowCount;
+  const {
+    startIndex,
+    endIndex,
+    isAtEnd,
+    extendStart,
+    extendEnd,
+    onFirstLayout,
+  } = useRowWindow(target.rowIndex, rowCount);
+  const hasFooter = footer !== null && isAtEnd;
   const items = useMemo(
     () =>
       Array.from(
@@ -108,6 +112,7 @@ export default function WindowedList<Row extends { key: string }>({
       renderItem={renderItem}
       initialScrollIndex={initialRowIndex - startIndex || undefined}
       initialScrollIndexParams={{ viewOffset: -topInset }}
+      onCommitLayoutEffect={onFirstLayout}
       onLoad={alignment.handleLoad}
       onScroll={reportPosition}
       onScrollBeginDrag={alignment.cancelAlignment}

@@ -23,10 +23,19 @@ export function useRowWindow(initialRowIndex: number, rowCount: number) {
     [],
   );
 
+  // While FlashList lays out `initialScrollIndex`, it moves the items up to
+  // that index and leaves later ones at their estimated offsets. With tall rows
+  // these overlap, and it mounts the wrong ones. So the later rows are added
+  // after the first layout, which is still before the first paint.
+  const [hasLaterRows, setHasLaterRows] = useState(initialRowIndex === 0);
+  const currentEndIndex = hasLaterRows ? endIndex : initialRowIndex + 1;
+
   return {
     startIndex: Math.min(startIndex, rowCount),
-    endIndex: Math.min(endIndex, rowCount),
+    endIndex: Math.min(currentEndIndex, rowCount),
+    isAtEnd: hasLaterRows && endIndex >= rowCount,
     extendStart: startIndex > 0 ? extendStart : undefined,
-    extendEnd: endIndex < rowCount ? extendEnd : undefined,
+    extendEnd: hasLaterRows && endIndex < rowCount ? extendEnd : undefined,
+    onFirstLayout: hasLaterRows ? undefined : () => setHasLaterRows(true),
   };
 }
