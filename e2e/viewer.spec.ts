@@ -245,3 +245,13 @@ test('a swipe from the edge opens the drawer, and a swipe back closes it', async
 
   await expect(currentFile).toBeHidden();
 });
+
+test('the outline opens at the current heading', async ({ page }) => {
+  await openText(page, `[far](#section-150)\n\n${createSections(200)}`);
+  await page.getByRole('link', { name: 'far' }).click();
+  await expectAtTop(page, getHeading(page, 'Section 150'));
+
+  await getButton(page, 'Outline').click();
+
+  await expect(getButton(page, 'Section 150')).toBeInViewport();
+});

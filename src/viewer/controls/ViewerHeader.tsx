@@ -50,7 +50,9 @@ export default function ViewerHeader({
   actions,
   onBack,
 }: ViewerHeaderProps) {
-  const title = view.title ?? getBaseName(view.relPath);
+  // While the text loads, a blank keeps the file name from flashing before the title.
+  const title =
+    view.title ?? (view.error ? getBaseName(view.relPath) : '\u00A0');
   const leading = (
     <>
       {!layout.hasTreePane && (

@@ -129,7 +129,6 @@ export default function DocumentPane({
       {selection.range ? (
         <SelectionBar
           range={selection.range}
-          mode={mode}
           confirmLabel={isReattaching ? 'Attach note' : 'Add note'}
           onConfirm={passageActions.addNote}
           onCopy={passageActions.copySelection}

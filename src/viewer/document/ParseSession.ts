@@ -13,6 +13,9 @@ import {
 /** The rows that follow a position must exist too, or it cannot scroll to the top. */
 const LOOKAHEAD_LINE_COUNT = 100;
 
+/** Leaves the rest of a frame for building and rendering the rows. */
+const TASK_BUDGET_MS = 8;
+
 interface ParseStatus {
   parsedLineCount: number;
   isComplete: boolean;
@@ -22,7 +25,7 @@ interface ParseStatus {
 
 let sessionCount = 0;
 
-/** The parse of one version of a document's text, one slice a task. */
+/** The parse of one version of a document's text, in short tasks. */
 export class ParseSession {
   readonly id = ++sessionCount;
   readonly document: DocumentTree;
@@ -42,11 +45,18 @@ export class ParseSession {
 
   /** Parses the first slice synchronously. A later call resumes after an abort. */
   async parseSlices(signal: AbortSignal): Promise<void> {
+    // The first task parses one slice only, so that the first screen shows at once.
+    let deadline = 0;
     while (!this.document.isComplete && !signal.aborted) {
-      updateRows(this.rowStore, this.parser.parseNextSlice());
+      let changedLine = Infinity;
+      do {
+        changedLine = Math.min(changedLine, this.parser.parseNextSlice());
+      } while (!this.document.isComplete && Date.now() < deadline);
+      updateRows(this.rowStore, changedLine);
       const { parsedLineCount, isComplete } = this.document;
       this.status.setState({ parsedLineCount, isComplete });
       await yieldToEventLoop();
+      deadline = Date.now() + TASK_BUDGET_MS;
     }
   }
 

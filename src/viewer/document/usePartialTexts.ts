@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useLibrary } from '../../context/LibraryContext';
 import { queryKeys } from '../../context/queryClient';
 import type { LinkLookup } from '../../documents/links';
@@ -24,7 +24,6 @@ async function readPartials(
     recordDocumentText(library, folderId, relPath, text).catch(() => undefined);
     return text;
   }
-  await session.waitUntil(() => session.document.isComplete);
   const partials = await loadPartials(session.document, { lookup, readText });
   return { partials, texts };
 }
@@ -36,9 +35,17 @@ export function usePartialTexts(
   lookup: LinkLookup,
 ): ReadonlyMap<string, string> {
   const library = useLibrary();
+  const [parsedSession, setParsedSession] = useState<ParseSession>();
+  useEffect(() => {
+    void session
+      ?.waitUntil(() => session.document.isComplete)
+      .then(() => setParsedSession(session));
+  }, [session]);
+
   const { data } = useQuery({
     queryKey: [...queryKeys.fileContents(folderId), { session: session?.id }],
     queryFn: () => session && readPartials(library, folderId, session, lookup),
+    enabled: session === parsedSession,
     structuralSharing: false,
   });
 

@@ -1,5 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View, type TextInputInstance } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  View,
+  type TextInputInstance,
+} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
@@ -25,6 +30,12 @@ function formatStatus({ query, result }: FindInPage): string {
   return length === 0
     ? 'No matches'
     : `${formatNumber(result.currentIndex + 1)} of ${total}`;
+}
+
+/** The keyboard could cover a match near the end of the document. */
+function stepWithoutKeyboard(showMatch: () => void): void {
+  Keyboard.dismiss();
+  showMatch();
 }
 
 export default function FindBar({ find, onSearchFolder }: FindBarProps) {
@@ -78,13 +89,13 @@ export default function FindBar({ find, onSearchFolder }: FindBarProps) {
           icon="chevronUp"
           label="Previous match"
           disabled={!hasMatches}
-          onPress={find.showPreviousMatch}
+          onPress={() => stepWithoutKeyboard(find.showPreviousMatch)}
         />
         <IconButton
           icon="chevronDown"
           label="Next match"
           disabled={!hasMatches}
-          onPress={find.showNextMatch}
+          onPress={() => stepWithoutKeyboard(find.showNextMatch)}
         />
       </View>
     </View>

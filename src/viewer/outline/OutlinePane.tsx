@@ -18,17 +18,16 @@ export default function OutlinePane({ source }: OutlinePaneProps) {
     isCompact: true,
   });
   const { paddingBottom } = useListPadding();
-  const headingCount = listProps.data.length;
 
   useEffect(() => {
-    if (currentIndex < headingCount) {
+    if (currentIndex > 0) {
       listRef.current?.scrollToIndex({
         index: currentIndex,
         viewPosition: 0.5,
         animated: false,
       });
     }
-  }, [currentIndex, headingCount]);
+  }, [currentIndex]);
 
   return (
     <View role="navigation" aria-label="Outline" style={styles.pane}>

@@ -1,13 +1,16 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import {
+  BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
-import { space } from '../../theme';
+import { createStyleHook, space } from '../../theme';
 import { useOutlineList, type OutlineSource } from './useOutlineList';
-
-/** The number of headings that show above the current one. */
-const CONTEXT_ROW_COUNT = 3;
 
 interface OutlineSheetProps {
   source: OutlineSource;
@@ -15,26 +18,57 @@ interface OutlineSheetProps {
 }
 
 export default function OutlineSheet({ source, onClose }: OutlineSheetProps) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const { listProps, currentIndex, rowHeight } = useOutlineList(source, {
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+  const isMotionReduced = useReducedMotion();
+  // The sheet holds its list at the top until it has slid in.
+  const [isOpen, setIsOpen] = useState(false);
+  const { listProps, currentIndex } = useOutlineList(source, {
     onJump: onClose,
   });
-  // FlatList leaves the rows above an index that it cannot scroll to blank.
-  const maxIndex = listProps.data.length - Math.ceil(height / rowHeight);
-  const [initialIndex] = useState(
-    Math.max(0, Math.min(currentIndex - CONTEXT_ROW_COUNT, maxIndex)),
-  );
+
+  useEffect(() => {
+    if (isOpen && currentIndex > 0) {
+      listRef.current?.scrollToIndex({
+        index: currentIndex,
+        viewPosition: 0.4,
+        animated: !isMotionReduced,
+      });
+    }
+  }, [isOpen, currentIndex, isMotionReduced]);
+
   return (
-    <Sheet label="Outline" onClose={onClose}>
+    <Sheet label="Outline" onOpen={() => setIsOpen(true)} onClose={onClose}>
       <BottomSheetFlatList
+        ref={listRef}
         {...listProps}
-        initialScrollIndex={initialIndex}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              On this page
+            </AppText>
+            <Button variant="text" label="Done" onPress={onClose} />
+          </View>
+        }
+        stickyHeaderIndices={[0]}
         contentContainerStyle={{
-          paddingHorizontal: space.md,
+          paddingHorizontal: space.sm,
           paddingBottom: bottom + space.lg,
         }}
       />
     </Sheet>
   );
 }
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingStart: space.md,
+      backgroundColor: colors.surface,
+    },
+    title: { flex: 1 },
+  }),
+);

@@ -57,7 +57,7 @@ export function useOutlineList(
       length: rowHeight,
       offset: rowHeight * index,
     }),
-    windowSize: 3,
+    windowSize: 5,
     initialNumToRender: 20,
     renderItem: ({ item, index }: { item: OutlineHeading; index: number }) => (
       <OutlineRow
@@ -78,5 +78,5 @@ export function useOutlineList(
       </AppText>
     ),
   };
-  return { listProps, currentIndex, rowHeight };
+  return { listProps, currentIndex };
 }

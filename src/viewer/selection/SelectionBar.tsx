@@ -8,11 +8,9 @@ import { formatLineRange } from '../../notes/lineRange';
 import type { LineRange } from '../../notes/types';
 import { fonts, space } from '../../theme';
 import BottomBar from '../controls/BottomBar';
-import type { ViewMode } from '../document/useDocumentView';
 
 interface SelectionBarProps {
   range: LineRange;
-  mode: ViewMode;
   confirmLabel: string;
   onConfirm: () => void;
   onCopy: () => void;
@@ -23,7 +21,6 @@ interface SelectionBarProps {
 
 export default function SelectionBar({
   range,
-  mode,
   confirmLabel,
   onConfirm,
   onCopy,
@@ -31,7 +28,6 @@ export default function SelectionBar({
   onCancel,
 }: SelectionBarProps) {
   const { desktop } = useServices();
-  const hint = `${desktop ? 'Click' : 'Tap'} ${mode === 'source' ? 'a line' : 'text'} to extend`;
   useBackHandler(true, onCancel);
   return (
     <BottomBar label="Selection">
@@ -42,7 +38,7 @@ export default function SelectionBar({
             {formatLineRange(range)}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {hint}
+            {desktop ? 'Click to extend' : 'Tap to extend'}
           </AppText>
         </View>
       </View>
