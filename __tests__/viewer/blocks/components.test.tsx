@@ -102,6 +102,11 @@ describe('styled components', () => {
     expect(screen.getByRole('img', { name: 'check icon' })).toBeOnTheScreen();
   });
 
+  test('a block component within a line keeps its title', async () => {
+    await renderDocument('See <Card title="Pumps">all sizes</Card> here');
+    expect(screen.getByText('See Pumps all sizes here')).toBeOnTheScreen();
+  });
+
   test('a tooltip shows its tip on a tap', async () => {
     await renderDocument('The <Tooltip tip="Pressure">head</Tooltip> drops');
     await fireEvent.press(screen.getByText('head'));

@@ -195,6 +195,12 @@ describe('code', () => {
     expect(screen.getByText('+')).toBeOnTheScreen();
   });
 
+  test('a Mermaid example shows its source and its diagram', async () => {
+    await renderDocument('```mermaid-example\nflowchart LR\n```');
+    expect(screen.getByText('flowchart LR')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Diagram/ })).toBeTruthy();
+  });
+
   test('a huge line is cut, and says where the rest is', async () => {
     await renderDocument(`\`\`\`js\n${'x'.repeat(300_000)}\n\`\`\``);
     expect(screen.getByText(/^x{1000} .*continues in Source/)).toBeTruthy();
@@ -217,6 +223,25 @@ describe('HTML', () => {
     expect(screen.queryByText('Hidden')).toBeNull();
     await fireEvent.press(screen.getByRole('button', { name: 'More' }));
     expect(screen.getByText('Hidden')).toBeOnTheScreen();
+  });
+
+  test('a link around blocks can be followed', async () => {
+    const { onLinkPress } = await renderDocument(
+      '<a href="./pumps">\n\n## Pumps\n\n</a>',
+    );
+    await fireEvent.press(screen.getByRole('link', { name: 'Open' }));
+    expect(onLinkPress).toHaveBeenCalledWith('./pumps', expect.anything());
+  });
+
+  test('the items of a card grid are boxes without rules', async () => {
+    const { rowStore } = await renderDocument(
+      '<div class="grid cards" markdown>\n\n- **Pumps**\n\n  ---\n\n  All sizes\n\n</div>',
+      { relPath: 'page.md' },
+    );
+    const frameTypes = rowStore
+      .getState()
+      .rows.map(row => row.frames.map(frame => frame.type));
+    expect(frameTypes).toEqual([['box'], ['box']]);
   });
 
   test('a definition list shows its terms in bold', async () => {

@@ -11,6 +11,21 @@ test('tokens have roles', () => {
   ]);
 });
 
+test('a shell command and its options have roles', () => {
+  const [tokens] = highlightLines(['npm install --save pump'], 'sh');
+  expect(tokens.map(token => token.role)).toEqual([
+    'name',
+    null,
+    'keyword',
+    null,
+  ]);
+});
+
+test('front matter in Markdown is YAML, not a heading', () => {
+  const [, tokens] = highlightLines(['---', 'title: Pumps', '---'], 'md');
+  expect(tokens[0]).toEqual({ text: 'title:', role: 'name' });
+});
+
 test('a comment keeps its role across lines', () => {
   const [, secondLine] = highlightLines(['/* a', 'b */'], 'TypeScript');
   expect(secondLine).toEqual([{ text: 'b */', role: 'comment' }]);

@@ -1,10 +1,17 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isOverlapping, type NoteMark, type Passage } from '../rows/marks';
+import type { Passage } from '../rows/marks';
 import { useMarks, useRenderEnvironment } from '../rows/RenderContext';
 import type { Row } from '../rows/types';
 import { MarkerContext, type ViewHandle } from './MarkerContext';
+import {
+  groupMarkers,
+  isAfterRow,
+  startsInRow,
+  type PassageOffset,
+} from './markerLayout';
 import NoteMarker from './NoteMarker';
 
 interface MarginMarkersProps {
@@ -13,50 +20,32 @@ interface MarginMarkersProps {
   children: ReactNode;
 }
 
-interface PassageOffset {
-  passage: Passage;
-  top: number;
-}
-
-function hasMarker({ passage, markerStartLine }: Row, note: NoteMark): boolean {
-  return (
-    markerStartLine <= note.startLine &&
-    note.startLine <= passage.endLine &&
-    note.relPath === passage.relPath
-  );
-}
-
-/** Groups the notes by the offset of the first passage that each overlaps. */
-function groupByOffset(
-  notes: NoteMark[],
-  offsets: PassageOffset[],
-  defaultTop: number,
-): [top: number, notes: NoteMark[]][] {
-  const notesByTop = new Map<number, NoteMark[]>();
-  for (const note of notes) {
-    const tops = offsets
-      .filter(({ passage }) => isOverlapping(passage, note))
-      .map(offset => offset.top);
-    const top = tops.length > 0 ? Math.min(...tops) : defaultTop;
-    notesByTop.set(top, [...(notesByTop.get(top) ?? []), note]);
-  }
-  return [...notesByTop];
-}
-
 /** A view around a row's content, with the markers of the notes that start in it. */
 export default function MarginMarkers({
   row,
   style,
   children,
 }: MarginMarkersProps) {
-  const { onMarkerPress } = useRenderEnvironment();
+  const { onMarkerPress, rowStore } = useRenderEnvironment();
+  // The path of the open file when this is its last row.
+  const endedPath = useStore(rowStore, ({ document, rows }) =>
+    document.isComplete && rows[rows.length - 1] === row
+      ? document.origin.relPath
+      : null,
+  );
   const containerRef = useRef<ViewHandle>(null);
   const [layout, setLayout] = useState({
     rowKey: row.key,
     offsets: [] as PassageOffset[],
   });
   const notes = useMarks(
-    useShallow(marks => marks.notes.filter(note => hasMarker(row, note))),
+    useShallow(marks =>
+      marks.notes.filter(
+        note =>
+          startsInRow(row, note) ||
+          (note.relPath === endedPath && isAfterRow(row, note)),
+      ),
+    ),
   );
 
   const measurePassage = useCallback(
@@ -85,11 +74,10 @@ export default function MarginMarkers({
   return (
     <View ref={containerRef} collapsable={false} style={style}>
       <MarkerContext value={measurePassage}>{children}</MarkerContext>
-      {groupByOffset(notes, offsets, row.gap).map(([top, group]) => (
+      {groupMarkers(notes, offsets, row.gap).map(group => (
         <NoteMarker
-          key={group[0]?.id}
-          notes={group}
-          top={top}
+          key={group.notes[0]?.id}
+          {...group}
           onPress={onMarkerPress}
         />
       ))}

@@ -1,4 +1,4 @@
-import { useContext, useLayoutEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStyleHook, radius } from '../../theme';
 import type { Passage } from '../rows/marks';
@@ -21,8 +21,8 @@ export default function PassageTint({
   const measurePassage = useContext(MarkerContext);
   const viewRef = useRef<ViewHandle>(null);
   // Runs after each render, because a change above the passage can move it.
-  useLayoutEffect(() => {
-    if (viewRef.current) {
+  useEffect(() => {
+    if (kind === 'note' && viewRef.current) {
       measurePassage?.(passage, viewRef.current);
     }
   });

@@ -33,19 +33,6 @@ export function findRowIndex(
   return Math.max(0, Math.min(index, rows.length - 1));
 }
 
-/** Returns how far down a fence or table `line` is, from 0 to 1. */
-export function getLineFraction(row: Row, line: number): number {
-  const { startLine, endLine } = row.passage;
-  return 'chunk' in row && !row.isInPartial && line > startLine
-    ? (Math.min(line, endLine) - startLine) / (endLine - startLine + 1)
-    : 0;
-}
-
-/** Returns the row's last line in the open file. */
-export function getHostEndLine({ passage, isInPartial }: Row): number {
-  return isInPartial ? passage.hostLine : passage.endLine;
-}
-
 /** Returns the passage of a code line, table row or file tree entry in `row`. */
 export function getInnerPassage(
   { passage, isInPartial }: Row,

@@ -54,6 +54,10 @@ export function getRowGap(
   if ('chunk' in content && !content.chunk.isFirst) {
     return 0;
   }
+  if (content.type === 'link' && !content.model.isButton) {
+    // Its touch target already has space around the text.
+    return 0;
+  }
   const openedFrame = frames[sharedCount];
   const closedFrame = previousRow.frames[sharedCount];
   const defaultGap = sharedCount > 0 ? space.md : space.lg;

@@ -2,17 +2,21 @@ import type { Tone } from '../../documents/components/models';
 import type {
   AlertKind,
   AlertNode,
-  Alignment,
   BlockNode,
-  HtmlNode,
   ListNode,
 } from '../../documents/types';
 import { getHeadingVariant } from '../inline/textVariants';
-import { createMarkdownSource, createPlainSource } from './inlineSources';
+import { createMarkdownSource } from './inlineSources';
 import { addFrame, type RowWriter, type Scope } from './RowWriter';
 import { writeComponent } from './writeComponent';
-import { writeCallout, writeDisclosure } from './writeContainers';
-import { createParagraph, writeCode, writeTable } from './writeLeaves';
+import { writeCallout } from './writeContainers';
+import { writeHtml } from './writeHtml';
+import {
+  createParagraph,
+  writeCode,
+  writeDiagram,
+  writeTable,
+} from './writeLeaves';
 
 const alerts: Record<AlertKind, { tone: Tone; title: string }> = {
   note: { tone: 'note', title: 'Note' },
@@ -21,8 +25,6 @@ const alerts: Record<AlertKind, { tone: Tone; title: string }> = {
   warning: { tone: 'warning', title: 'Warning' },
   caution: { tone: 'danger', title: 'Caution' },
 };
-
-const alignments: readonly Alignment[] = ['left', 'center', 'right'];
 
 /** Writes an empty row for a container without content, to show its marker. */
 function writeMarkedBody(writer: RowWriter, node: BlockNode, scope: Scope) {
@@ -54,42 +56,6 @@ function writeAlert(writer: RowWriter, node: AlertNode, scope: Scope) {
   writeCallout(writer, node, { tone, title: source }, scope);
 }
 
-function writeDetails(writer: RowWriter, node: HtmlNode, scope: Scope) {
-  const [firstChild, ...otherChildren] = node.children;
-  const isSummary =
-    firstChild?.type === 'html' && firstChild.name === 'summary';
-  const [titleBlock, ...summaryBlocks] = isSummary ? firstChild.children : [];
-  const hasTitle =
-    titleBlock?.type === 'paragraph' || titleBlock?.type === 'heading';
-  const disclosure = {
-    title: hasTitle ? titleBlock : createPlainSource('Details'),
-    blocks: hasTitle ? [...summaryBlocks, ...otherChildren] : node.children,
-  };
-  writeDisclosure(writer, node, disclosure, scope);
-}
-
-function getHtmlScope(
-  { key, name, attributes }: HtmlNode,
-  scope: Scope,
-): Scope {
-  switch (name) {
-    case 'dt':
-      return { ...scope, variant: 'title' };
-    case 'dd':
-      return addFrame(scope, key, { type: 'indent' });
-    case 'figcaption':
-    case 'caption':
-      return { ...scope, variant: 'caption', alignment: 'center' };
-    case 'figure':
-    case 'center':
-      return { ...scope, alignment: 'center' };
-    default: {
-      const alignment = alignments.find(value => value === attributes.align);
-      return alignment ? { ...scope, alignment } : scope;
-    }
-  }
-}
-
 export function writeBlock(
   writer: RowWriter,
   node: BlockNode,
@@ -112,7 +78,7 @@ export function writeBlock(
     case 'math':
       return writer.writeRow({ type: 'math', node }, node, scope);
     case 'diagram':
-      return writer.writeRow({ type: 'diagram', node }, node, scope);
+      return writeDiagram(writer, node, scope);
     case 'thematicBreak':
       return writer.writeRow({ type: 'divider' }, node, scope);
     case 'list':
@@ -131,9 +97,7 @@ export function writeBlock(
       return writeMarkedBody(writer, node, footnoteScope);
     }
     case 'html':
-      return node.name === 'details'
-        ? writeDetails(writer, node, scope)
-        : writer.writeBlocks(node.children, getHtmlScope(node, scope));
+      return writeHtml(writer, node, scope);
     case 'listItem':
     case 'tableRow':
     case 'tableCell':

@@ -1,6 +1,11 @@
 import type { FileTreeEntry } from '../../documents/components/models';
 import { getCodeModel } from '../../documents/dialects/code/getCodeModel';
-import type { BlockNode, CodeNode, TableNode } from '../../documents/types';
+import type {
+  BlockNode,
+  CodeNode,
+  DiagramNode,
+  TableNode,
+} from '../../documents/types';
 import type { TextVariant } from '../inline/textVariants';
 import type { RowSpan, RowWriter, Scope } from './RowWriter';
 import type { Chunk, InlineSource, RowContent, TabGroup } from './types';
@@ -55,6 +60,29 @@ export function writeCode(
     createContent: chunk => ({ type: 'code', node, chunk, tabs }),
   };
   writeChunks(writer, block, scope);
+}
+
+/** A `mermaid-example` fence shows its source above the diagram. */
+export function writeDiagram(
+  writer: RowWriter,
+  node: DiagramNode,
+  scope: Scope,
+): void {
+  const { key, info, content, startLine, endLine } = node;
+  if (!info.startsWith('mermaid-example')) {
+    writer.writeRow({ type: 'diagram', node }, node, scope);
+    return;
+  }
+  const source: CodeNode = {
+    ...node,
+    type: 'code',
+    info: 'mermaid',
+    lines: content.trimEnd().split('\n'),
+    contentStartLine: startLine + 1,
+  };
+  writeCode(writer, source, scope);
+  const span = { key: `${key}:diagram`, startLine: endLine, endLine };
+  writer.writeRow({ type: 'diagram', node }, span, scope);
 }
 
 export function writeTable(writer: RowWriter, node: TableNode, scope: Scope) {
