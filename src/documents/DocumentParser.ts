@@ -10,7 +10,7 @@ const FIRST_SLICE_LENGTH = 2_000;
 const MAX_SLICE_LENGTH = 8_000;
 
 /** The work of a slice follows its tokens, so dense text gets shorter slices. */
-const TARGET_TOKEN_COUNT = 1_000;
+const TARGET_TOKEN_COUNT = 600;
 
 /** Parses normalised text into `document`, one slice at a time. */
 export class DocumentParser {
