@@ -23,6 +23,8 @@ export const SCHEMA_STATEMENTS = [
     USING fts5(text, ${CONTENTLESS}, tokenize='trigram case_sensitive 1')`,
   // FTS5 builds a skip list only for a list of chunks that spans several pages.
   "INSERT INTO trigrams (trigrams, rank) VALUES ('pgsz', 480)",
+  // Fewer merges while indexing: a large run ends with `mergeSegments` anyway.
+  "INSERT INTO trigrams (trigrams, rank) VALUES ('automerge', 12)",
   'CREATE VIRTUAL TABLE trigram_terms USING fts5vocab(trigrams, row)',
   `CREATE VIRTUAL TABLE words
     USING fts5(text, ${CONTENTLESS}, tokenize='ascii tokenchars _')`,
