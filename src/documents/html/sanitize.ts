@@ -10,7 +10,7 @@ const ALLOWED_ATTRIBUTES: Record<string, string[]> = {
   a: ['href', 'title'],
   audio: ['src'],
   details: ['open'],
-  div: ['align'],
+  div: ['align', 'class'],
   img: ['src', 'alt', 'title', 'width', 'height', 'class'],
   ol: ['start'],
   p: ['align'],
