@@ -7,6 +7,8 @@ export const CELL_PADDING = 12;
 // a measuring pass. The sizes below are in dp at 100% text.
 const SAMPLE_ROW_COUNT = 40;
 const CHARACTER_WIDTH = 7.6;
+/** Added once to a text and for each wide letter, and twice for the widest. */
+const EXTRA_WIDTH_RATIO = 0.4;
 const MIN_TEXT_WIDTH = 24;
 /** A longer word is broken. */
 const MAX_WORD_WIDTH = 190;
@@ -18,6 +20,7 @@ const TYPICAL_PERCENTILE = 0.75;
 const MAX_MEASURED_LENGTH = 200;
 
 const wideLetterPattern = /[A-Zmw@%\u0400-\u04ff]/g;
+const widestLetterPattern = /[MWm@%ЖМШЩЮжшщю]/g;
 const fullWidthPattern = /[\u2e80-\ud7af\uff00-\uffef]/g;
 
 interface CellExtent {
@@ -35,7 +38,10 @@ function getColumnSpan(cell: BlockNode): number {
 
 function estimateWidth(text: string): number {
   const wideLetterCount = text.match(wideLetterPattern)?.length ?? 0;
-  return (text.length + (wideLetterCount + 1) / 2) * CHARACTER_WIDTH;
+  const widestLetterCount = text.match(widestLetterPattern)?.length ?? 0;
+  const extraLength =
+    (wideLetterCount + widestLetterCount + 1) * EXTRA_WIDTH_RATIO;
+  return (text.length + extraLength) * CHARACTER_WIDTH;
 }
 
 function measureLongest(texts: string[]): number {

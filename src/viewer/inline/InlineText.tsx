@@ -67,7 +67,7 @@ export default function InlineText({
     const formulaSources = listLeaves(textNodes).flatMap(leaf =>
       leaf.type === 'inlineMath' ? leaf.content : [],
     );
-    const isReversed = isRightToLeft(getInlineText(textNodes));
+    const isReversed = isRightToLeft(textNodes);
     const textProps: TextProps = {
       ...accessibilityProps,
       role: isHeading ? 'heading' : undefined,
