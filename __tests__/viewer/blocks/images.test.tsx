@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { renderDocument } from '../../../test/renderDocument';
 
-// React Native's mock of Image.getSize reports 320 x 240.
 const files = { 'rig.png': '', 'night.png': '', 'flow.svg': '<svg />' };
 const remoteImage = '![Usage](https://cdn.example.com/usage.png)';
 
@@ -18,7 +17,11 @@ async function pressLoadButton() {
 }
 
 beforeEach(() => {
-  jest.spyOn(Image, 'getSize').mockClear();
+  // React Native's own mock replies in a shape that only iOS reads.
+  jest
+    .spyOn(Image, 'getSize')
+    .mockReset()
+    .mockImplementation((_uri, onSuccess) => onSuccess(320, 240));
 });
 
 describe('folder images', () => {
@@ -65,6 +68,12 @@ describe('folder images', () => {
     expect(Image.getSize).not.toHaveBeenCalled();
   });
 
+  test('a bitmap without a size offers a retry', async () => {
+    Image.getSize.mockImplementation((_uri, onSuccess) => onSuccess(0, 0));
+    await renderDocument('![Rig](rig.png)', { files });
+    expect(await screen.findByRole('button', { name: /Retry/ })).toBeTruthy();
+  });
+
   test('an invalid SVG file offers a retry', async () => {
     await renderDocument('![Flow](flow.svg)', {
       files: { 'flow.svg': 'invalid' },
@@ -103,6 +112,19 @@ describe('remote images', () => {
     expect((await findBitmap('Usage')).props.source).toEqual({
       uri: 'https://cdn.example.com/usage.png',
     });
+  });
+
+  test('an SVG badge, which is no bitmap, loads as a vector', async () => {
+    Image.getSize.mockImplementation((_uri, _onSuccess, onError) =>
+      onError(new Error('Unknown format')),
+    );
+    const headers = { 'content-type': 'image/svg+xml' };
+    jest
+      .spyOn(global, 'fetch')
+      .mockResolvedValueOnce(new Response('<svg />', { headers }));
+    await renderDocument(remoteImage);
+    await pressLoadButton();
+    expect(await screen.findByRole('button', { name: 'Usage' })).toBeTruthy();
   });
 
   test('the setting loads it without a tap', async () => {

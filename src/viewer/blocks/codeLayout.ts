@@ -14,7 +14,7 @@ const TAB_REPLACEMENT = '  ';
 
 const diffSigns = { added: '+', removed: '-', highlighted: ' ' };
 
-export interface CodeChunkLayout {
+interface CodeChunkLayout {
   lines: (CodeLine & { tokens: CodeToken[]; gutterText: string })[];
   /** The length of the longest line in or near the chunk. */
   columnCount: number;

@@ -19,7 +19,10 @@ function loadBitmap(uri: string): Promise<LoadedImage> {
   return new Promise((resolve, reject) =>
     Image.getSize(
       uri,
-      (width, height) => resolve({ kind: 'bitmap', uri, width, height }),
+      (width, height) =>
+        width > 0 && height > 0
+          ? resolve({ kind: 'bitmap', uri, width, height })
+          : reject(new Error(`Invalid image size ${width} x ${height}`)),
       reject,
     ),
   );

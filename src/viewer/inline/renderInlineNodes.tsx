@@ -18,7 +18,7 @@ import { getCodeStyle, getSpanStyle, SMALL_SIZE_RATIO } from './inlineStyles';
 import type { ScaledTextStyle } from './useTextStyle';
 
 /** What the rules know about the `<Text>` that holds their output. */
-export interface InlineRoot {
+interface InlineRoot {
   base: ScaledTextStyle;
   colors: Palette;
   /** The text of each leaf node, split at the matches. Null without a query. */

@@ -1,11 +1,11 @@
 import type { ImageNode, InlineNode } from '../../documents/types';
 
-export interface LinkedImage {
+interface LinkedImage {
   node: ImageNode;
   href: string | null;
 }
 
-export type InlineRun =
+type InlineRun =
   | { type: 'text'; nodes: InlineNode[] }
   | { type: 'images'; images: LinkedImage[] };
 

@@ -1,7 +1,7 @@
 import { fonts, type ColorRole } from '../../theme';
 
 /** Sizes are at 100% text. */
-export interface TextMetrics {
+interface TextMetrics {
   fontSize: number;
   lineHeight: number;
   fontFamily: string;

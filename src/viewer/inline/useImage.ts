@@ -15,7 +15,7 @@ import { loadImage, type LoadedImage } from './loadImage';
 import { usePassage } from './PassageContext';
 
 /** Why an image does not show, and what the reader can do about it. */
-export interface ImageNotice {
+interface ImageNotice {
   status: 'notice';
   /** The host or the path. */
   location: string;

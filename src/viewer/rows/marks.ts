@@ -18,7 +18,7 @@ export interface NoteMark extends FileRange {
   status: 'open' | 'stale';
 }
 
-export interface MatchMark {
+interface MatchMark {
   matcher: Matcher;
   /** `index` counts the matches in the paragraph, heading or code line at `line`. */
   current: {

@@ -7,7 +7,7 @@ import { createChoices, setSelectedTabIndex } from './choices';
 import type { TabGroup } from './types';
 
 /** The rows of one open document, and the state that outlives a recycled row. */
-export interface RowState extends RowInput {
+interface RowState extends RowInput {
   /** The horizontal offset of each table and fence, by node key. */
   scrollOffsets: StoreApi<Record<string, number>>;
   approvedImageUrls: ReadonlySet<string>;

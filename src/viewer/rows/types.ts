@@ -104,7 +104,7 @@ export type RowContent =
   | { type: 'cardList' }
   | { type: 'divider' };
 
-export interface RowLayout {
+interface RowLayout {
   key: string;
   passage: Passage;
   isInPartial: boolean;
