@@ -59,6 +59,8 @@ export interface ParagraphNode extends BlockBase<'paragraph'> {
 
 export interface HeadingNode extends BlockBase<'heading'> {
   level: number;
+  /** From the `align` attribute of an HTML heading. */
+  alignment: Alignment | null;
   /** Unparsed inline source. Read it with `getInlineNodes`. */
   content: string;
   /** The explicit id, or else the GitHub slug. */

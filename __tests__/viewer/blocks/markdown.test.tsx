@@ -244,6 +244,11 @@ describe('HTML', () => {
     expect(frameTypes).toEqual([['box'], ['box']]);
   });
 
+  test('a heading has the alignment of its attribute', async () => {
+    await renderDocument('<h1 align="center">Pumps</h1>');
+    expect(screen.getByRole('heading')).toHaveStyle({ textAlign: 'center' });
+  });
+
   test('a definition list shows its terms in bold', async () => {
     await renderDocument('<dl><dt>Head</dt><dd>Pressure</dd></dl>');
     expect(screen.getByText('Head')).toHaveStyle({

@@ -4,7 +4,7 @@ import { isProseTag } from '../syntax/pairTags';
 import type { Tag } from '../syntax/tokens';
 import type { BlockNode, ParagraphNode } from '../types';
 import type { BlockStack, Frame } from './BlockStack';
-import { createTagNode } from './containerNodes';
+import { createTagNode, toAlignment } from './containerNodes';
 import type { TargetIndex } from './TargetIndex';
 
 /** Elements that add no node; their children go to their parent. */
@@ -169,10 +169,10 @@ export class TagNester {
     const endLine =
       otherChildren.length > 0 ? firstChild.endLine : node.endLine;
     const fields = this.stack.createFields(node.startLine, endLine);
-    return [
-      this.targets.addHeading(firstChild.content, Number(node.name[1]), fields),
-      ...otherChildren,
-    ];
+    const level = Number(node.name[1]);
+    const heading = this.targets.addHeading(firstChild.content, level, fields);
+    heading.alignment = toAlignment(node.attributes.align);
+    return [heading, ...otherChildren];
   }
 
   /** Makes a tag that was never closed text, and its children its siblings. */

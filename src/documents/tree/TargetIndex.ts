@@ -27,6 +27,7 @@ export class TargetIndex {
       type: 'heading',
       ...fields,
       level,
+      alignment: null,
       content,
       id:
         id ??

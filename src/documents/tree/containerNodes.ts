@@ -10,7 +10,7 @@ const ALERT_PATTERN = /^\[!(note|tip|important|warning|caution)\](.*)\n?/i;
 const TASK_PATTERN = /^\[([ xX])\](?:[ \t]+|$|(?=\n))/;
 const MAX_COLUMN_SPAN = 100;
 
-function toAlignment(value: string | undefined): Alignment | null {
+export function toAlignment(value: string | undefined): Alignment | null {
   return value === 'left' || value === 'center' || value === 'right'
     ? value
     : null;

@@ -65,7 +65,7 @@ export function writeBlock(
     case 'paragraph':
       return writer.writeRow(createParagraph(node, scope), node, scope);
     case 'heading': {
-      const { alignment } = scope;
+      const alignment = node.alignment ?? scope.alignment;
       const variant =
         scope.variant === 'title' ? 'title' : getHeadingVariant(node.level);
       const content = { source: node, variant, alignment };
