@@ -1,9 +1,9 @@
-import { normalizeText } from '../src/documents/normalizeText';
 import {
   FolderAccessError,
   type FolderAccess,
   type FolderAccessErrorCode,
 } from '../src/services/folderAccess';
+import { normalizeText } from '../src/utils/normalizeText';
 import { MemoryDirectory, type FileContents } from './MemoryFolderAccess';
 
 /** An implementation, with control over the device beneath it. */

@@ -1,5 +1,5 @@
-import { normalizeText } from '../../src/documents/normalizeText';
 import { readDocumentMetadata } from '../../src/documents/readDocumentMetadata';
+import { normalizeText } from '../../src/utils/normalizeText';
 import { describeBlocks, parseText } from '../../test/documentTree';
 
 describe('front matter', () => {

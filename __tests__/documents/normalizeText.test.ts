@@ -1,4 +1,4 @@
-import { normalizeText } from '../../src/documents/normalizeText';
+import { normalizeText } from '../../src/utils/normalizeText';
 
 it('removes a leading byte order mark', () => {
   expect(normalizeText('\uFEFF# Inlet')).toBe('# Inlet');

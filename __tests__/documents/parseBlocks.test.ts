@@ -1,5 +1,5 @@
-import { normalizeText } from '../../src/documents/normalizeText';
 import { parseDocument } from '../../src/documents/parseDocument';
+import { normalizeText } from '../../src/utils/normalizeText';
 import { describeBlocks, listBlocks, parseText } from '../../test/documentTree';
 
 describe('Markdown blocks', () => {

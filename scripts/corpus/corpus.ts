@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { DocumentKind } from '../../src/database/entities';
-import { normalizeText } from '../../src/documents/normalizeText';
+import { normalizeText } from '../../src/utils/normalizeText';
 
 export interface CorpusDocument {
   relPath: string;

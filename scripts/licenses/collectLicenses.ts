@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { normalizeText } from '../../src/documents/normalizeText';
+import { normalizeText } from '../../src/utils/normalizeText';
 import type { LicenseData } from './licenseData';
 import { findShippedPackages, readManifest } from './shippedPackages';
 

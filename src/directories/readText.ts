@@ -1,5 +1,5 @@
-import { normalizeText } from '../documents/normalizeText';
 import { FolderAccessError, type FolderAccess } from '../services/folderAccess';
+import { normalizeText } from '../utils/normalizeText';
 
 export const MEGABYTE = 1024 * 1024;
 /** A larger document opens in Source mode only. */

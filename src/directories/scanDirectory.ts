@@ -5,6 +5,7 @@ import {
   type FolderAccess,
 } from '../services/folderAccess';
 import { isNavigationFile } from '../siteOrder/isNavigationFile';
+import { compareValues } from '../utils/compareValues';
 import { joinPath } from '../utils/paths';
 import { getDocumentKind, isImageFile } from './fileTypes';
 
@@ -62,7 +63,7 @@ function collectEntries(
   // A fixed order makes the count limit keep the same documents in every scan.
   const sortedEntries = entries
     .filter(entry => !isSkipped(entry))
-    .sort((a, b) => (a.name < b.name ? -1 : 1));
+    .sort((a, b) => compareValues(a.name, b.name));
   for (const {
     name,
     type,

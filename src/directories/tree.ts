@@ -1,4 +1,5 @@
 import type { DocumentFile } from '../database/entities';
+import { compareValues } from '../utils/compareValues';
 import { getBaseName, getDirectoryPath } from '../utils/paths';
 import { isIndexDocument } from './fileTypes';
 import { getSortKey } from './sortKey';
@@ -23,13 +24,6 @@ export type TreeNode = DocumentNode | DirectoryNode;
 
 /** The position among its siblings of each relPath that the site orders. */
 export type SiteRanks = ReadonlyMap<string, number>;
-
-function compareValues<Value extends string | number>(
-  a: Value,
-  b: Value,
-): number {
-  return a === b ? 0 : a < b ? -1 : 1;
-}
 
 function sortChildren(directory: DirectoryNode, ranks?: SiteRanks): void {
   directory.children = directory.children

@@ -2,18 +2,11 @@ import { queryKeys } from '../context/queryClient';
 import type { DocumentFile } from '../database/entities';
 import { readDocumentMetadata } from '../documents/readDocumentMetadata';
 import { reanchorDocumentNotes } from '../notes/syncNotes';
+import { countLineBreaks } from '../utils/lines';
 import type { LibraryResources } from './openLibrary';
 
 function countLines(text: string): number {
-  let lineCount = text.endsWith('\n') ? 0 : 1;
-  for (
-    let offset = text.indexOf('\n');
-    offset !== -1;
-    offset = text.indexOf('\n', offset + 1)
-  ) {
-    lineCount += 1;
-  }
-  return lineCount;
+  return countLineBreaks(text) + (text.endsWith('\n') ? 0 : 1);
 }
 
 /** Returns `document` with the fields that its text determines. */

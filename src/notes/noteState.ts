@@ -1,3 +1,4 @@
+import { groupBy } from '../utils/groupBy';
 import type { Note, NoteStatus } from './types';
 
 /** What the user sees as a note's status. Resolving leaves `status` as it is. */
@@ -14,11 +15,5 @@ export function toggleResolvedAt(note: Note): number | null {
 
 /** Keeps the order of `notes`, for the files and within each file. */
 export function groupNotesByPath(notes: Note[]): Map<string, Note[]> {
-  const notesByPath = new Map<string, Note[]>();
-  for (const note of notes) {
-    const fileNotes = notesByPath.get(note.relPath) ?? [];
-    fileNotes.push(note);
-    notesByPath.set(note.relPath, fileNotes);
-  }
-  return notesByPath;
+  return groupBy(notes, note => note.relPath);
 }

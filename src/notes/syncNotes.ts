@@ -5,9 +5,10 @@ import {
   updateNoteLocations,
 } from '../database/notes';
 import type { SqlDatabase } from '../services/sql';
+import { groupBy } from '../utils/groupBy';
+import { mapInSlices } from '../utils/mapInSlices';
 import { reanchor } from './anchoring/reanchor';
 import { buildTextIndex, type TextIndex } from './anchoring/textIndex';
-import { mapInSlices } from './mapInSlices';
 import type { Note } from './types';
 
 function reanchorNote(
@@ -49,20 +50,6 @@ export async function reanchorDocumentNotes(
   return true;
 }
 
-function groupByContentHash(
-  documents: DocumentFile[],
-): Map<string | null, DocumentFile[]> {
-  const groups = new Map<string | null, DocumentFile[]>();
-  for (const document of documents) {
-    if (document.contentHash !== null) {
-      const group = groups.get(document.contentHash) ?? [];
-      group.push(document);
-      groups.set(document.contentHash, group);
-    }
-  }
-  return groups;
-}
-
 /** Returns the updated note, or null when it is already marked as missing. */
 function relocateNote(note: Note, sameContent: DocumentFile[]): Note | null {
   // A file that is older than the note is a copy that was always there.
@@ -90,7 +77,10 @@ export async function reconcileMissingFiles(
   isConfirmedMissing: (relPath: string) => boolean,
 ): Promise<boolean> {
   const relPaths = new Set(documents.map(document => document.relPath));
-  const documentsByHash = groupByContentHash(documents);
+  const documentsByHash = groupBy(
+    documents.filter(document => document.contentHash !== null),
+    document => document.contentHash,
+  );
   const changedNotes = (await getFolderNotes(database, folderId))
     .filter(({ relPath }) => !relPaths.has(relPath))
     .filter(({ relPath }) => isConfirmedMissing(relPath))

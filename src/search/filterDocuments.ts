@@ -1,6 +1,6 @@
 import { getBaseName } from '../utils/paths';
+import { isWordBoundary } from '../utils/wordBoundary';
 import { foldCase } from './foldCase';
-import { isWordBoundary } from './wordBoundary';
 
 export interface FilterableDocument {
   relPath: string;

@@ -1,5 +1,6 @@
+import { findLineEnd } from '../utils/lines';
+import { isWordBoundary } from '../utils/wordBoundary';
 import { foldCase } from './foldCase';
-import { isWordBoundary } from './wordBoundary';
 
 /** A literal query and its options. */
 export interface MatchTarget {
@@ -93,11 +94,6 @@ function collectMatches(findNext: MatchScanner, maxCount: number) {
     match = findNext(match.end);
   }
   return matches;
-}
-
-export function findLineEnd(text: string, offset: number): number {
-  const lineEnd = text.indexOf('\n', offset);
-  return lineEnd < 0 ? text.length : lineEnd;
 }
 
 function collectLines(text: string, findNext: MatchScanner, maxCount: number) {

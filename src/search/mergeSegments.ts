@@ -1,5 +1,5 @@
 import type { SqlDatabase } from '../services/sql';
-import { createTimeSlicer } from './timeSlicer';
+import { createTimeSlicer } from '../utils/timeSlicer';
 
 /** The FTS5 pages that one step writes. Searches run between the steps. */
 const STEP_PAGE_COUNT = 500;

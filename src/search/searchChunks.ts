@@ -1,8 +1,9 @@
 import type { SqlDatabase } from '../services/sql';
+import { groupBy } from '../utils/groupBy';
+import { createTimeSlicer } from '../utils/timeSlicer';
 import { createMatcher, type MatchTarget } from './matcher';
 import { selectCandidates, type Candidate } from './selectCandidates';
 import { createSnippet, type SnippetSegment } from './snippet';
-import { createTimeSlicer } from './timeSlicer';
 
 export interface SearchRequest {
   folderId: string;
@@ -40,15 +41,11 @@ function orderCandidates(
   candidates: Candidate[],
   relPaths: readonly string[],
 ): number[] {
-  const chunkIdsByPath = new Map<string, number[]>();
-  for (const [chunkId, relPath] of candidates) {
-    const chunkIds = chunkIdsByPath.get(relPath) ?? [];
-    chunkIds.push(chunkId);
-    chunkIdsByPath.set(relPath, chunkIds);
-  }
+  const candidatesByPath = groupBy(candidates, ([, relPath]) => relPath);
   return relPaths
-    .filter(relPath => chunkIdsByPath.has(relPath))
-    .flatMap(relPath => chunkIdsByPath.get(relPath) ?? []);
+    .filter(relPath => candidatesByPath.has(relPath))
+    .flatMap(relPath => candidatesByPath.get(relPath) ?? [])
+    .map(([chunkId]) => chunkId);
 }
 
 function readChunks(database: SqlDatabase, chunkIds: number[]) {

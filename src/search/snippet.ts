@@ -1,5 +1,5 @@
+import { isInsideSurrogatePair } from '../utils/surrogatePairs';
 import type { MatchingLine } from './matcher';
-import { isInsideSurrogatePair } from './wordBoundary';
 
 export interface SnippetSegment {
   text: string;

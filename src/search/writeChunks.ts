@@ -1,8 +1,8 @@
 import type { SqlDatabase, SqlStatement } from '../services/sql';
+import { countLineBreaks, findLineEnd } from '../utils/lines';
+import { createTimeSlicer } from '../utils/timeSlicer';
 import { foldCase } from './foldCase';
-import { findLineEnd } from './matcher';
 import { toTrigramText, toWordText } from './schema';
-import { createTimeSlicer } from './timeSlicer';
 
 export interface IndexedDocument {
   relPath: string;
@@ -31,7 +31,7 @@ function* splitIntoChunks(text: string): Generator<Chunk> {
     const end = findLineEnd(text, start + CHUNK_LENGTH);
     const chunkText = text.slice(start, end);
     yield { startLine, text: chunkText, isLast: end === text.length };
-    startLine += chunkText.split('\n').length;
+    startLine += countLineBreaks(chunkText) + 1;
     start = end + 1;
   }
 }

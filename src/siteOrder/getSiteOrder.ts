@@ -1,10 +1,13 @@
 import type { DocumentFile } from '../database/entities';
-import { foldPath } from '../documents/links/linkLookup';
 import { PathIndex } from '../documents/links/PathIndex';
-import { getBaseName, getDirectoryPath } from '../utils/paths';
-import { listAncestorPaths } from '../documents/links/paths';
 import { getPagePath, removePageExtension } from '../documents/links/routes';
-import { normalizeText } from '../documents/normalizeText';
+import { normalizeText } from '../utils/normalizeText';
+import {
+  foldPath,
+  getBaseName,
+  getDirectoryPath,
+  listTreePaths,
+} from '../utils/paths';
 import {
   getCategoryPosition,
   listNavigationPaths,
@@ -23,11 +26,6 @@ function isIndexPage(relPath: string): boolean {
 
 function getEntryKey(path: string): string {
   return foldPath(removePageExtension(path));
-}
-
-/** Lists `path` and the directories above it, without the root. */
-function listTreePaths(path: string): string[] {
-  return [...listAncestorPaths(path).slice(1), path];
 }
 
 /** Ranks the documents and directories that the files name, by first mention. */

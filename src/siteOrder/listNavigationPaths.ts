@@ -1,6 +1,5 @@
-import { getBaseName, getDirectoryPath } from '../utils/paths';
-import { joinPaths } from '../documents/links/paths';
 import { decodeUrlComponent } from '../documents/links/urls';
+import { getBaseName, getDirectoryPath, resolvePath } from '../utils/paths';
 import {
   getProperty,
   listStrings,
@@ -72,7 +71,7 @@ function listEntries({ relPath, text }: NavigationFile): string[] {
 export function listNavigationPaths(file: NavigationFile): string[] {
   const directoryPath = getDirectoryPath(file.relPath);
   return listEntries(file).flatMap(
-    entry => joinPaths(directoryPath, entry) ?? [],
+    entry => resolvePath(directoryPath, entry) ?? [],
   );
 }
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useNoteCounts } from '../folders/useFolders';
-import { getDirectoryPath } from '../utils/paths';
+import { listTreePaths } from '../utils/paths';
 
 /** The unresolved notes of each file, and their sum for each directory. */
 export function useNoteCountsByPath(
@@ -9,18 +9,11 @@ export function useNoteCountsByPath(
   const { data: noteCounts } = useNoteCounts();
   return useMemo(() => {
     const countsByPath = new Map<string, number>();
-    for (const count of noteCounts ?? []) {
-      if (count.folderId === folderId) {
-        for (
-          let path = count.relPath;
-          path !== '';
-          path = getDirectoryPath(path)
-        ) {
-          countsByPath.set(
-            path,
-            (countsByPath.get(path) ?? 0) + count.unresolvedCount,
-          );
-        }
+    const folderCounts =
+      noteCounts?.filter(count => count.folderId === folderId) ?? [];
+    for (const { relPath, unresolvedCount } of folderCounts) {
+      for (const path of listTreePaths(relPath)) {
+        countsByPath.set(path, (countsByPath.get(path) ?? 0) + unresolvedCount);
       }
     }
     return countsByPath;

@@ -1,7 +1,6 @@
 import { getDocumentKind } from '../../directories/fileTypes';
+import { getBaseName, getExtension } from '../../utils/paths';
 import type { LineRange } from '../dialects/code/lineRanges';
-import { getBaseName } from '../../utils/paths';
-import { getExtension } from '../links/paths';
 import { getStringProp } from '../props';
 import type { ComponentNode } from '../types';
 import { formatScalar, getRenderer, readText, readValue } from './readProps';

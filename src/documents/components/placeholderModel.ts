@@ -1,3 +1,4 @@
+import { sliceCodePoints } from '../../utils/surrogatePairs';
 import { getPropSource } from '../props';
 import type { AnyComponentNode, PlaceholderModel } from './models';
 
@@ -5,11 +6,9 @@ const MAX_VALUE_LENGTH = 120;
 
 function truncateValue(source: string): string {
   const value = source.replace(/\s+/g, ' ');
-  if (value.length <= MAX_VALUE_LENGTH) {
-    return value;
-  }
-  const prefix = value.slice(0, MAX_VALUE_LENGTH - 1);
-  return `${prefix.replace(/[\uD800-\uDBFF]$/, '')}…`;
+  return value.length <= MAX_VALUE_LENGTH
+    ? value
+    : `${sliceCodePoints(value, 0, MAX_VALUE_LENGTH - 1)}…`;
 }
 
 export function createPlaceholderModel(

@@ -1,5 +1,8 @@
-import { getDirectoryPath } from '../../utils/paths';
-import { joinPaths, listAncestorPaths } from './paths';
+import {
+  getDirectoryPath,
+  resolvePath,
+  listAncestorPaths,
+} from '../../utils/paths';
 import { getPagePath } from './routes';
 
 /** Bundler aliases for a site's root or its `src` directory. */
@@ -29,7 +32,7 @@ function listDirectCandidates(
     }
   }
   const candidates = directoryPaths.flatMap(
-    directoryPath => joinPaths(directoryPath, sitePath) ?? [],
+    directoryPath => resolvePath(directoryPath, sitePath) ?? [],
   );
   return [...new Set(candidates)];
 }
@@ -58,5 +61,5 @@ export function isOutsideFolder(sourcePath: string, path: string): boolean {
   const directoryPath = path.startsWith('/')
     ? ''
     : getDirectoryPath(sourcePath);
-  return joinPaths(directoryPath, path) === null;
+  return resolvePath(directoryPath, path) === null;
 }

@@ -1,10 +1,14 @@
 import {
+  getBaseName,
+  getDirectoryPath,
+  resolvePath,
+  listAncestorPaths,
+} from '../../utils/paths';
+import {
   listRoutes,
   type LinkableDocument,
   type LinkLookup,
 } from './linkLookup';
-import { getBaseName, getDirectoryPath } from '../../utils/paths';
-import { joinPaths, listAncestorPaths } from './paths';
 import {
   getPagePath,
   getRoute,
@@ -71,7 +75,7 @@ function findInDirectories(
   path: string,
 ): Matches {
   const paths = directoryPaths.flatMap(
-    directoryPath => joinPaths(directoryPath, path) ?? [],
+    directoryPath => resolvePath(directoryPath, path) ?? [],
   );
   return findFirstMatches([findByPath, findByRoute], findMatches =>
     findFirstMatches(paths, fullPath => findMatches(lookup, fullPath)),

@@ -1,7 +1,11 @@
 import type { DocumentFile } from '../../database/entities';
+import {
+  foldPath,
+  getBaseName,
+  getDirectoryPath,
+  resolvePath,
+} from '../../utils/paths';
 import { PathIndex } from './PathIndex';
-import { getBaseName, getDirectoryPath } from '../../utils/paths';
-import { joinPaths } from './paths';
 import { getRoute, removePageExtension } from './routes';
 
 export type LinkableDocument = Pick<DocumentFile, 'relPath' | 'slug'>;
@@ -18,17 +22,12 @@ export interface LinkLookup {
   assetsByPath: PathIndex<string>;
 }
 
-/** Removes the differences of letter case and Unicode normalisation form. */
-export function foldPath(path: string): string {
-  return path.normalize('NFC').toLowerCase();
-}
-
 /** Lists the routes of a document: by its path, and by its slug. */
 export function listRoutes({ relPath, slug }: LinkableDocument): string[] {
   const slugPath =
     slug === null || slug.startsWith('/')
       ? null
-      : joinPaths(getDirectoryPath(relPath), slug);
+      : resolvePath(getDirectoryPath(relPath), slug);
   return (slugPath === null ? [relPath] : [relPath, slugPath]).map(getRoute);
 }
 

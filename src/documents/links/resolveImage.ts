@@ -1,5 +1,6 @@
+import { foldPath } from '../../utils/paths';
 import { isOutsideFolder, listFileCandidates } from './fileCandidates';
-import { foldPath, type LinkLookup } from './linkLookup';
+import type { LinkLookup } from './linkLookup';
 import type { ImageTarget } from './targets';
 import { isEmbeddedImageUrl, parseUrl } from './urls';
 

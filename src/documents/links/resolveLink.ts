@@ -1,7 +1,7 @@
+import { getExtension } from '../../utils/paths';
 import { isOutsideFolder, ROOT_ALIAS_PATTERN } from './fileCandidates';
 import { findDocuments } from './findDocuments';
 import type { LinkLookup } from './linkLookup';
-import { getExtension } from './paths';
 import { removePageExtension } from './routes';
 import type { LinkTarget } from './targets';
 import { parseUrl } from './urls';

@@ -1,4 +1,4 @@
-import { getBaseName, getDirectoryPath } from '../../utils/paths';
+import { foldPath, getBaseName, getDirectoryPath } from '../../utils/paths';
 
 const PAGE_EXTENSION_PATTERN = /\.(mdx?|markdown|html?)$/i;
 
@@ -28,9 +28,7 @@ export function getPagePath(path: string): string {
 
 /** Returns a key that is equal for a file and for the URLs that sites give it. */
 export function getRoute(path: string): string {
-  return getPagePath(path)
-    .normalize('NFC')
-    .toLowerCase()
+  return foldPath(getPagePath(path))
     .split('/')
     .filter(segment => segment !== '' && !HIDDEN_SEGMENT_PATTERN.test(segment))
     .map(segment =>

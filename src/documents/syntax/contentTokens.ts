@@ -1,5 +1,6 @@
 import type { MarkdownIt, Token } from 'markdown-it';
 import type { DocumentKind } from '../../database/entities';
+import { countLineBreaks } from '../../utils/lines';
 import { splitContent } from './splitContent';
 import { setTag } from './tokens';
 
@@ -8,18 +9,6 @@ interface ContentContext {
   markdown: MarkdownIt;
   openTagNames: readonly string[];
   createToken: (type: string) => Token;
-}
-
-function countLineBreaks(text: string): number {
-  let count = 0;
-  for (
-    let index = text.indexOf('\n');
-    index >= 0;
-    index = text.indexOf('\n', index + 1)
-  ) {
-    count++;
-  }
-  return count;
 }
 
 /**

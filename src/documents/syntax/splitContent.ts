@@ -1,5 +1,6 @@
 import type { MarkdownIt } from 'markdown-it';
 import type { DocumentKind } from '../../database/entities';
+import { isInsideSurrogatePair } from '../../utils/surrogatePairs';
 import { getTagCategory } from '../html/tagNames';
 import { MAX_PARAGRAPH_LENGTH } from '../limits';
 import { listMarkup } from './listMarkup';
@@ -39,8 +40,8 @@ function findBreak(content: string, start: number): number {
     );
     return imageEnd < 0 ? content.length : imageEnd + 1;
   }
-  const endsInsideSurrogatePair = /[\ud800-\udbff]/.test(text.slice(-1));
-  return start + text.length - (endsInsideSurrogatePair ? 1 : 0);
+  const end = start + text.length;
+  return isInsideSurrogatePair(content, end) ? end - 1 : end;
 }
 
 /** Appends the range as inline segments of bounded length. */

@@ -1,3 +1,4 @@
+import { countLineBreaks } from '../../utils/lines';
 import { getTagCategory } from '../html/tagNames';
 import { getPropValue } from '../props';
 import { isProseTag } from '../syntax/pairTags';
@@ -188,7 +189,7 @@ export class TagNester {
     if (category === 'block' || (category === 'phrasing' && !isProseTag(tag))) {
       return null;
     }
-    const tagEndLine = node.startLine + tag.source.split('\n').length - 1;
+    const tagEndLine = node.startLine + countLineBreaks(tag.source);
     const paragraph: ParagraphNode = {
       type: 'paragraph',
       ...this.stack.createFields(node.startLine, tagEndLine),

@@ -1,4 +1,4 @@
-import { isInsideSurrogatePair } from '../../search/wordBoundary';
+import { sliceCodePoints } from '../../utils/surrogatePairs';
 import type { Anchor, UniqueContext } from '../types';
 import {
   createSelector,
@@ -26,14 +26,6 @@ export const MAX_SUFFIX_LENGTH = 120;
  * The limit leaves most of the quote and of the suffix for text.
  */
 const MAX_PADDING_LENGTH = 40;
-
-/** Like `slice`, but drops half of a surrogate pair at either end. */
-function sliceCodePoints(text: string, start: number, end: number): string {
-  return text.slice(
-    isInsideSurrogatePair(text, start) ? start + 1 : Math.max(start, 0),
-    isInsideSurrogatePair(text, end) ? end - 1 : end,
-  );
-}
 
 function trimSpan(source: string, { start, end }: Span): Span {
   const text = source.slice(start, end);

@@ -1,4 +1,4 @@
-import { isWordBoundary } from '../../search/wordBoundary';
+import { isWordBoundary } from '../../utils/wordBoundary';
 import type { Anchor } from '../types';
 import { collapseWhitespace, type Span, type TextIndex } from './textIndex';
 

@@ -1,4 +1,5 @@
-import { mapInSlices } from '../mapInSlices';
+import { findFirstIndex } from '../../utils/findFirstIndex';
+import { mapInSlices } from '../../utils/mapInSlices';
 import type { LineRange } from '../types';
 
 /** Character offsets. `end` is exclusive. */
@@ -72,17 +73,7 @@ export async function buildTextIndex(source: string): Promise<TextIndex> {
 
 /** Returns the index of the last of the ascending `offsets` that is at most `offset`. */
 function findFloorIndex(offsets: number[], offset: number): number {
-  let low = 0;
-  let high = offsets.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if ((offsets[middle] ?? 0) <= offset) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
+  return findFirstIndex(offsets, candidate => candidate > offset) - 1;
 }
 
 /** `span` must start and end with a character that is not whitespace. */

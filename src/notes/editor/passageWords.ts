@@ -1,3 +1,4 @@
+import { countLineBreaks, findLineEnd, skipLines } from '../../utils/lines';
 import type { Span } from '../anchoring/textIndex';
 import type { LineRange, Passage } from '../types';
 
@@ -16,19 +17,10 @@ export interface WordSelection {
   last: number | null;
 }
 
-function skipLines(text: string, offset: number, lineCount: number): number {
-  let result = offset;
-  for (let i = 0; i < lineCount && result <= text.length; i += 1) {
-    const lineEnd = text.indexOf('\n', result);
-    result = (lineEnd === -1 ? text.length : lineEnd) + 1;
-  }
-  return result;
-}
-
 export function getPassageRange(passage: Passage): TextRange {
   const { text, startLine, endLine } = passage;
   const start = skipLines(text, 0, startLine - 1);
-  const end = skipLines(text, start, endLine - startLine + 1) - 1;
+  const end = findLineEnd(text, skipLines(text, start, endLine - startLine));
   return { start, end, startLine, endLine };
 }
 
@@ -42,7 +34,7 @@ export function splitIntoWords(text: string, range: TextRange): TextRange[] {
       return [];
     }
     const start = range.start + match.index;
-    line += text.slice(end, start).split('\n').length - 1;
+    line += countLineBreaks(text.slice(end, start));
     end = start + match[0].length;
     words.push({ start, end, startLine: line, endLine: line });
   }

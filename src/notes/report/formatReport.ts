@@ -1,7 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import type { ReportFile } from '../../services';
+import { mapInSlices } from '../../utils/mapInSlices';
 import { formatLineRange } from '../lineRange';
-import { mapInSlices } from '../mapInSlices';
 import type { Note } from '../types';
 import { encodeEdgeWhitespace, escapeLines, escapeName } from './escapeText';
 

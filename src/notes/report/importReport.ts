@@ -5,8 +5,8 @@ import {
 } from '../../database/notes';
 import type { Services } from '../../services';
 import type { SqlDatabase } from '../../services/sql';
+import { mapInSlices } from '../../utils/mapInSlices';
 import { collapseWhitespace } from '../anchoring/textIndex';
-import { mapInSlices } from '../mapInSlices';
 import { normalizeBody } from '../noteBody';
 import { parseReport, type ReportEntry } from './parseReport';
 

@@ -1,6 +1,6 @@
-import { normalizeText } from '../../documents/normalizeText';
+import { mapInSlices } from '../../utils/mapInSlices';
+import { normalizeText } from '../../utils/normalizeText';
 import { MAX_QUOTE_LENGTH, MAX_SUFFIX_LENGTH } from '../anchoring/createAnchor';
-import { mapInSlices } from '../mapInSlices';
 import { isValidBody } from '../noteBody';
 import type { LineRange } from '../types';
 import { unescapeText } from './escapeText';

@@ -1,5 +1,6 @@
 import type { DocumentFile } from '../../database/entities';
 import type { Note } from '../../notes/types';
+import { compareValues } from '../../utils/compareValues';
 
 /** The current note, or else the reading position. */
 export type NoteOrigin = Pick<Note, 'relPath' | 'startLine'> & { id?: string };
@@ -18,14 +19,13 @@ export function findAdjacentNote(
     documents.map(({ relPath }, index) => [relPath, index]),
   );
   const getRank = ({ relPath }: NoteOrigin) => ranks.get(relPath) ?? ranks.size;
-  const compareTexts = (first = '', second = '') =>
-    Number(first > second) - Number(first < second);
+
   const compareNotes = (first: NoteOrigin, second: NoteOrigin) =>
     step *
     (getRank(first) - getRank(second) ||
-      compareTexts(first.relPath, second.relPath) ||
+      compareValues(first.relPath, second.relPath) ||
       first.startLine - second.startLine ||
-      compareTexts(first.id, second.id));
+      compareValues(first.id ?? '', second.id ?? ''));
   const orderedNotes = notes
     .filter(note => note.resolvedAt === null)
     .sort(compareNotes);

@@ -13,7 +13,7 @@ import type {
   ParagraphNode,
 } from '../../documents/types';
 import type { Matcher } from '../../search/matcher';
-import { createTimeSlicer } from '../../search/timeSlicer';
+import { createTimeSlicer } from '../../utils/timeSlicer';
 import { iterateBlocks } from '../document/iterateBlocks';
 import type { ParseSession } from '../document/ParseSession';
 import { createPosition } from '../position/positionStore';

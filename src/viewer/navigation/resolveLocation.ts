@@ -1,6 +1,7 @@
 import { findAnchorLine } from '../../documents/outline';
 import { findBlockPath } from '../../documents/walkBlocks';
 import { createMatcher, type MatchTarget } from '../../search/matcher';
+import { findLineEnd, skipLines } from '../../utils/lines';
 import type { ParseSession } from '../document/ParseSession';
 import { hasRenderedMatch } from '../find/renderedMatches';
 import { listHeadings } from '../outline/listHeadings';
@@ -23,7 +24,8 @@ async function findAnchorPosition(
 }
 
 function isBlankLine(text: string, line: number): boolean {
-  return !text.split('\n', line)[line - 1]?.trim();
+  const start = skipLines(text, 0, line - 1);
+  return text.slice(start, findLineEnd(text, start)).trim() === '';
 }
 
 /** True when Rendered mode does not show `line`, or the `match` on it. */

@@ -1,7 +1,7 @@
 import type { PartialMap } from '../../documents/partials/types';
 import type { DocumentTree, HeadingNode } from '../../documents/types';
+import { findFirstIndex } from '../../utils/findFirstIndex';
 import { iterateBlocks } from '../document/iterateBlocks';
-import { findFirstIndex } from '../findFirstIndex';
 import {
   createPosition,
   type DocumentPosition,

@@ -1,6 +1,6 @@
 import type { PartialMap } from '../../documents/partials/types';
 import type { Alignment, BlockNode } from '../../documents/types';
-import { findFirstIndex } from '../findFirstIndex';
+import { findFirstIndex } from '../../utils/findFirstIndex';
 import type { TextVariant } from '../inline/textVariants';
 import type { Choices } from './choices';
 import { getRowGap } from './getRowGap';

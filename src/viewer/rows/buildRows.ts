@@ -1,5 +1,5 @@
 import type { DocumentTree } from '../../documents/types';
-import { findFirstIndex } from '../findFirstIndex';
+import { findFirstIndex } from '../../utils/findFirstIndex';
 import { createMarkdownSource, createPlainSource } from './inlineSources';
 import { RowWriter, type RowOptions, type Scope } from './RowWriter';
 import type { Row } from './types';

@@ -1,4 +1,4 @@
-import { findFirstIndex } from '../findFirstIndex';
+import { findFirstIndex } from '../../utils/findFirstIndex';
 import type { Passage } from './marks';
 import type { Row } from './types';
 

@@ -1,6 +1,6 @@
-import { findLineEnd } from '../../search/matcher';
-import { isInsideSurrogatePair } from '../../search/wordBoundary';
-import { findFirstIndex } from '../findFirstIndex';
+import { findFirstIndex } from '../../utils/findFirstIndex';
+import { findLineEnd } from '../../utils/lines';
+import { isInsideSurrogatePair } from '../../utils/surrogatePairs';
 import type { DocumentPosition } from '../position/positionStore';
 import type { RowPosition } from '../position/useRowTarget';
 

@@ -1,6 +1,6 @@
 import { findFrontMatter } from '../../documents/frontMatter';
-import { findLineEnd } from '../../search/matcher';
-import { findFirstIndex } from '../findFirstIndex';
+import { findFirstIndex } from '../../utils/findFirstIndex';
+import { findLineEnd } from '../../utils/lines';
 import type { SourceRow } from './sourceIndex';
 
 /** A half-open range of offsets in a language other than Markdown. */

@@ -1,4 +1,4 @@
-import { createTimeSlicer } from '../search/timeSlicer';
+import { createTimeSlicer } from './timeSlicer';
 
 /** Like `items.map`, but yields to the event loop between time slices. */
 export async function mapInSlices<Item, Result>(

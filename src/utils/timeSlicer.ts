@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../utils/yieldToEventLoop';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const TIME_SLICE_MS = 12;
 

@@ -1,3 +1,5 @@
+import { isInsideSurrogatePair } from './surrogatePairs';
+
 const WORD_CHARACTER = /[\p{L}\p{M}\p{N}_]/u;
 
 /** By code point. On Hermes, a table is faster than a regular expression. */
@@ -33,11 +35,6 @@ function getWordClass(codePoint: number | undefined): WordClass {
     return null;
   }
   return HANGUL.test(character) ? 'hangul' : 'other';
-}
-
-/** Whether `offset` is between the two halves of a surrogate pair. */
-export function isInsideSurrogatePair(text: string, offset: number): boolean {
-  return (text.codePointAt(offset - 1) ?? 0) > 0xffff;
 }
 
 /** Whether `offset` is anywhere but between two characters of one word. */
