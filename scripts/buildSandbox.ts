@@ -3,7 +3,7 @@ import { build, type Plugin } from 'esbuild';
 import { createHash } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { SANDBOX_PAGE_PATH } from './sandboxPagePath';
+import { SANDBOX_PAGE_PATH } from './paths';
 
 /** KaTeX lists each font in three formats. Every supported WebView reads WOFF2. */
 const omitFallbackFonts: Plugin = {

@@ -2,17 +2,16 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from './paths';
 
-const projectRoot = path.join(__dirname, '..');
-
-const hermescPathByHost: Partial<Record<NodeJS.Platform, string>> = {
+const HERMESC_PATH_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
 
 function getHermescPath(): string {
-  const relativePath = hermescPathByHost[process.platform];
+  const relativePath = HERMESC_PATH_BY_HOST[process.platform];
   if (!relativePath) {
     throw new Error(`No hermesc for platform "${process.platform}"`);
   }
@@ -21,11 +20,14 @@ function getHermescPath(): string {
 }
 
 function runCommand(executablePath: string, args: string[]): void {
-  execFileSync(executablePath, args, { cwd: projectRoot, stdio: 'inherit' });
+  execFileSync(executablePath, args, {
+    cwd: PROJECT_DIRECTORY,
+    stdio: 'inherit',
+  });
 }
 
 function buildBundle(platform: 'android' | 'ios'): void {
-  const outputDirectory = path.join(projectRoot, 'dist', platform);
+  const outputDirectory = path.join(PROJECT_DIRECTORY, 'dist', platform);
   const sourcePath = path.join(outputDirectory, 'index.bundle.js');
   const bytecodePath = path.join(outputDirectory, 'index.bundle.hbc');
   rmSync(outputDirectory, { recursive: true, force: true });
@@ -33,7 +35,7 @@ function buildBundle(platform: 'android' | 'ios'): void {
 
   // The native builds also leave minification to hermesc.
   runCommand(process.execPath, [
-    path.join(projectRoot, 'node_modules/react-native/cli.js'),
+    path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js'),
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
@@ -53,7 +55,7 @@ function buildBundle(platform: 'android' | 'ios'): void {
 
   const sizeMegabytes = (statSync(bytecodePath).size / 2 ** 20).toFixed(1);
   console.log(
-    `${path.relative(projectRoot, bytecodePath)}: ${sizeMegabytes} MB`,
+    `${path.relative(PROJECT_DIRECTORY, bytecodePath)}: ${sizeMegabytes} MB`,
   );
 }
 

@@ -5,15 +5,15 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from './paths';
 
-const projectRoot = path.join(__dirname, '..');
-const outputDirectory = path.join(projectRoot, 'dist/codegen');
-const specHeaderPath = path.join(
-  outputDirectory,
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist/codegen');
+const SPEC_HEADER_PATH = path.join(
+  OUTPUT_DIRECTORY,
   'build/generated/ios/ReactCodegen/PilcrowFolderAccessSpec/PilcrowFolderAccessSpec.h',
 );
-const implementationPath = path.join(
-  projectRoot,
+const IMPLEMENTATION_PATH = path.join(
+  PROJECT_DIRECTORY,
   'modules/folder-access/ios/PilcrowFolderAccess.mm',
 );
 
@@ -24,37 +24,37 @@ function findSignatures(source: string): string[] {
 }
 
 function readProtocolSignatures(): string[] {
-  const header = readFileSync(specHeaderPath, 'utf8');
+  const header = readFileSync(SPEC_HEADER_PATH, 'utf8');
   const protocol = /@protocol [^]+?@end/.exec(header)?.[0] ?? '';
   const signatures = findSignatures(protocol);
   if (signatures.length === 0) {
-    throw new Error(`${specHeaderPath} declares no protocol method`);
+    throw new Error(`${SPEC_HEADER_PATH} declares no protocol method`);
   }
   return signatures;
 }
 
-rmSync(outputDirectory, { recursive: true, force: true });
+rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 execFileSync(
   process.execPath,
   [
     require.resolve('react-native/scripts/generate-codegen-artifacts'),
-    `--path=${projectRoot}`,
+    `--path=${PROJECT_DIRECTORY}`,
     '--targetPlatform=ios',
-    `--outputPath=${outputDirectory}`,
+    `--outputPath=${OUTPUT_DIRECTORY}`,
   ],
-  { cwd: projectRoot, stdio: ['ignore', 'ignore', 'inherit'] },
+  { cwd: PROJECT_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
 );
 
 const expectedSignatures = readProtocolSignatures();
 const actualSignatures = findSignatures(
-  readFileSync(implementationPath, 'utf8'),
+  readFileSync(IMPLEMENTATION_PATH, 'utf8'),
 );
 const missingSignatures = expectedSignatures.filter(
   signature => !actualSignatures.includes(signature),
 );
 if (missingSignatures.length > 0) {
   throw new Error(
-    `${implementationPath} does not implement:\n${missingSignatures.join('\n')}`,
+    `${IMPLEMENTATION_PATH} does not implement:\n${missingSignatures.join('\n')}`,
   );
 }
 console.log(

@@ -6,9 +6,8 @@ import { PNG } from 'pngjs';
 import { findChromium } from './findChromium';
 import { createAndroidResources } from './icons/androidResources';
 import { createIosResources } from './icons/iosResources';
-import { createMarkSvg, iconColors, type MarkColors } from './icons/mark';
-
-const projectRoot = path.join(__dirname, '..');
+import { createMarkSvg, ICON_COLORS, type MarkColors } from './icons/mark';
+import { PROJECT_DIRECTORY } from './paths';
 
 async function renderMark(
   page: Page,
@@ -29,7 +28,11 @@ async function writeFiles(
   files: Record<string, string | Buffer>,
 ): Promise<void> {
   for (const [relativePath, content] of Object.entries(files)) {
-    const filePath = path.join(projectRoot, outputDirectory, relativePath);
+    const filePath = path.join(
+      PROJECT_DIRECTORY,
+      outputDirectory,
+      relativePath,
+    );
     await mkdir(path.dirname(filePath), { recursive: true });
     await writeFile(filePath, content);
   }
@@ -48,7 +51,7 @@ async function generateIcons(): Promise<void> {
       ),
     );
     await writeFiles('desktop/public', {
-      'icon.png': await renderMark(page, iconColors, 512),
+      'icon.png': await renderMark(page, ICON_COLORS, 512),
     });
   } finally {
     await browser.close();

@@ -3,13 +3,13 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { format } from 'prettier';
 import { collectLicenses } from './licenses/collectLicenses';
+import { PROJECT_DIRECTORY } from './paths';
 
-const projectRoot = path.join(__dirname, '..');
-const outputPath = path.join(projectRoot, 'src/licenses/licenses.json');
+const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/licenses/licenses.json');
 
 async function generateLicenses(): Promise<void> {
-  const json = JSON.stringify(collectLicenses(projectRoot));
-  await writeFile(outputPath, await format(json, { parser: 'json' }));
+  const json = JSON.stringify(collectLicenses(PROJECT_DIRECTORY));
+  await writeFile(OUTPUT_PATH, await format(json, { parser: 'json' }));
 }
 
 void generateLicenses();

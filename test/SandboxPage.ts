@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pathToFileURL } from 'node:url';
-import { SANDBOX_PAGE_PATH } from '../scripts/sandboxPagePath';
+import { SANDBOX_PAGE_PATH } from '../scripts/paths';
 import { parsePageMessage } from '../src/graphics/parsePageMessage';
 import type {
   PageMessage,

@@ -1,9 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import { z } from 'zod';
+import { PROJECT_DIRECTORY } from '../paths';
 import type { CheckResult, Corpus } from './corpus';
 
-const ROOT_DIRECTORY = path.join(__dirname, '..', '..');
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 
 const jestReportSchema = z.object({
@@ -30,10 +30,10 @@ export default function checkRendering(corpus: Corpus): CheckResult {
       '--json',
       '--silent',
       '--selectProjects=ios',
-      `--roots=${path.join(ROOT_DIRECTORY, 'test', 'corpus')}`,
+      `--roots=${path.join(PROJECT_DIRECTORY, 'test', 'corpus')}`,
     ],
     {
-      cwd: ROOT_DIRECTORY,
+      cwd: PROJECT_DIRECTORY,
       env: { ...process.env, CORPUS_DIRECTORY: corpus.directory },
       encoding: 'utf8',
       maxBuffer: MAX_OUTPUT_BYTES,

@@ -1,8 +1,8 @@
 import { darkPalette, lightPalette } from '../../src/theme/colors';
 import {
-  darkMarkColors,
-  iconColors,
-  lightMarkColors,
+  DARK_MARK_COLORS,
+  ICON_COLORS,
+  LIGHT_MARK_COLORS,
   type MarkColors,
 } from './mark';
 
@@ -10,19 +10,19 @@ type RenderMark = (colors: MarkColors, sizePx: number) => Promise<Buffer>;
 type Files = Record<string, string | Buffer>;
 type Appearance = 'light' | 'dark' | 'tinted';
 
-const appIconSizePx = 1024;
-const launchMarkSizePt = 144;
+const APP_ICON_SIZE_PX = 1024;
+const LAUNCH_MARK_SIZE_PT = 144;
 
 /** iOS adds a background to the dark icon, and tints the greyscale one. */
-const appIconVariants: [Appearance, MarkColors][] = [
-  ['light', iconColors],
-  ['dark', darkMarkColors],
+const APP_ICON_VARIANTS: [Appearance, MarkColors][] = [
+  ['light', ICON_COLORS],
+  ['dark', DARK_MARK_COLORS],
   ['tinted', { bowl: 'darkgray', stems: 'white', background: 'black' }],
 ];
 
-const launchMarkVariants: [Appearance, MarkColors][] = [
-  ['light', lightMarkColors],
-  ['dark', darkMarkColors],
+const LAUNCH_MARK_VARIANTS: [Appearance, MarkColors][] = [
+  ['light', LIGHT_MARK_COLORS],
+  ['dark', DARK_MARK_COLORS],
 ];
 
 function getAppearances(value: Appearance) {
@@ -37,18 +37,18 @@ function createContents(entries: object): string {
 async function createAppIconSet(renderMark: RenderMark): Promise<Files> {
   const files: Files = {};
   const images = [];
-  for (const [appearance, colors] of appIconVariants) {
+  for (const [appearance, colors] of APP_ICON_VARIANTS) {
     const filename = `${appearance}.png`;
     files[`AppIcon.appiconset/${filename}`] = await renderMark(
       colors,
-      appIconSizePx,
+      APP_ICON_SIZE_PX,
     );
     images.push({
       appearances: getAppearances(appearance),
       filename,
       idiom: 'universal',
       platform: 'ios',
-      size: `${appIconSizePx}x${appIconSizePx}`,
+      size: `${APP_ICON_SIZE_PX}x${APP_ICON_SIZE_PX}`,
     });
   }
   files['AppIcon.appiconset/Contents.json'] = createContents({ images });
@@ -58,12 +58,12 @@ async function createAppIconSet(renderMark: RenderMark): Promise<Files> {
 async function createLaunchMarkSet(renderMark: RenderMark): Promise<Files> {
   const files: Files = {};
   const images = [];
-  for (const [appearance, colors] of launchMarkVariants) {
+  for (const [appearance, colors] of LAUNCH_MARK_VARIANTS) {
     for (const scale of [2, 3]) {
       const filename = `${appearance}@${scale}x.png`;
       files[`LaunchMark.imageset/${filename}`] = await renderMark(
         colors,
-        launchMarkSizePt * scale,
+        LAUNCH_MARK_SIZE_PT * scale,
       );
       images.push({
         appearances: getAppearances(appearance),

@@ -10,11 +10,11 @@ interface Notice {
   text: string;
 }
 
-const noticeFilePattern =
+const NOTICE_FILE_PATTERN =
   /^(licen[cs]e|copying|notice|third.party)(?!.*\.js$)/i;
 
 /** Code that the native builds download or that a library vendors, so no package.json describes it. */
-const licenseByNativeLibrary = {
+const LICENSE_BY_NATIVE_LIBRARY = {
   AndroidX: 'Apache-2.0',
   BLAKE3: 'CC0-1.0',
   Boost: 'BSL-1.0',
@@ -46,7 +46,7 @@ function createReferenceText(license: string): string {
 function readPackageNotice(packageDirectory: string): Notice {
   const { name, license = 'See text' } = readManifest(packageDirectory);
   const texts = readdirSync(packageDirectory, { withFileTypes: true })
-    .filter(entry => entry.isFile() && noticeFilePattern.test(entry.name))
+    .filter(entry => entry.isFile() && NOTICE_FILE_PATTERN.test(entry.name))
     .map(entry => path.join(packageDirectory, entry.name))
     .sort()
     .map(filePath => readFileSync(filePath, 'utf8'));
@@ -57,8 +57,8 @@ function readPackageNotice(packageDirectory: string): Notice {
   };
 }
 
-function readFontNotices(projectRoot: string): Notice[] {
-  const directory = path.join(projectRoot, 'assets/font-licenses');
+function readFontNotices(projectDirectory: string): Notice[] {
+  const directory = path.join(projectDirectory, 'assets/font-licenses');
   return readdirSync(directory).map(fileName => {
     const text = readFileSync(path.join(directory, fileName), 'utf8');
     const license = /open font license/i.test(text) ? 'OFL-1.1' : 'MIT';
@@ -75,11 +75,11 @@ function splitParagraphs(text: string): string[] {
     .filter(paragraph => paragraph !== '');
 }
 
-export function collectLicenses(projectRoot: string): LicenseData {
+export function collectLicenses(projectDirectory: string): LicenseData {
   const notices = [
-    ...findShippedPackages(projectRoot).map(readPackageNotice),
-    ...readFontNotices(projectRoot),
-    ...Object.entries(licenseByNativeLibrary).map(([name, license]) => ({
+    ...findShippedPackages(projectDirectory).map(readPackageNotice),
+    ...readFontNotices(projectDirectory),
+    ...Object.entries(LICENSE_BY_NATIVE_LIBRARY).map(([name, license]) => ({
       name,
       license,
       text: createReferenceText(license),

@@ -8,7 +8,7 @@ export interface PackageManifest {
 }
 
 /** Dependencies of shipped packages that run only on the build machine or in development. */
-const toolingPackagePatterns = [
+const TOOLING_PACKAGE_PATTERNS = [
   /^@(babel|jridgewell|types)\//,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^(commander|convert-source-map|flow-parser|hermes-compiler)$/,
@@ -16,7 +16,7 @@ const toolingPackagePatterns = [
 ];
 
 /** Babel and Metro add these packages to the bundle. */
-const implicitPackageNames = ['@babel/runtime', '@react-native/js-polyfills'];
+const IMPLICIT_PACKAGE_NAMES = ['@babel/runtime', '@react-native/js-polyfills'];
 
 export function readManifest(packageDirectory: string): PackageManifest {
   const manifestPath = path.join(packageDirectory, 'package.json');
@@ -37,11 +37,11 @@ function findPackageDirectory(name: string, fromDirectory: string): string {
 }
 
 /** Returns the directories of the packages in the app bundle and the sandbox page. */
-export function findShippedPackages(projectRoot: string): string[] {
+export function findShippedPackages(projectDirectory: string): string[] {
   const directories = new Set([
-    projectRoot,
-    ...implicitPackageNames.map(name =>
-      findPackageDirectory(name, projectRoot),
+    projectDirectory,
+    ...IMPLICIT_PACKAGE_NAMES.map(name =>
+      findPackageDirectory(name, projectDirectory),
     ),
   ]);
   // A Set's iterator also visits the members that the loop adds.
@@ -49,11 +49,11 @@ export function findShippedPackages(projectRoot: string): string[] {
     for (const name of Object.keys(
       readManifest(directory).dependencies ?? {},
     )) {
-      if (!toolingPackagePatterns.some(pattern => pattern.test(name))) {
+      if (!TOOLING_PACKAGE_PATTERNS.some(pattern => pattern.test(name))) {
         directories.add(findPackageDirectory(name, directory));
       }
     }
   }
-  directories.delete(projectRoot);
+  directories.delete(projectDirectory);
   return [...directories];
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
-import { toneColors, type Tone } from './tones';
+import { TONE_COLORS, type Tone } from './tones';
 
 interface BadgeProps {
   label: string;
@@ -12,7 +12,7 @@ interface BadgeProps {
 
 export default function Badge({ label, tone, icon }: BadgeProps) {
   const { colors } = useTheme();
-  const { fill, content } = toneColors[tone];
+  const { fill, content } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} color={content} size={13} />}

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, useTheme } from '../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
-import { toneColors, type Tone } from './tones';
+import { TONE_COLORS, type Tone } from './tones';
 
 interface BannerProps {
   icon: IconName;
@@ -23,7 +23,7 @@ export default function Banner({
   children,
 }: BannerProps) {
   const { colors } = useTheme();
-  const { fill, content } = toneColors[tone];
+  const { fill, content } = TONE_COLORS[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
       <View style={styles.content}>

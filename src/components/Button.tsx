@@ -6,7 +6,7 @@ import Touchable from './Touchable';
 
 type ButtonVariant = 'filled' | 'tonal' | 'text' | 'danger' | 'dangerText';
 
-const variantColors: Record<
+const VARIANT_COLORS: Record<
   ButtonVariant,
   { content: ColorRole; fill?: ColorRole }
 > = {
@@ -35,7 +35,7 @@ export default function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { content, fill } = variantColors[variant];
+  const { content, fill } = VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}

@@ -57,7 +57,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useTheme, type ColorRole } from '../theme';
 
-const glyphs = {
+const GLYPHS = {
   back: ArrowLeft,
   book: BookOpen,
   caseSensitive: CaseSensitive,
@@ -116,7 +116,7 @@ const glyphs = {
   zoomOut: ZoomOut,
 } satisfies Record<string, LucideIcon>;
 
-export type IconName = keyof typeof glyphs;
+export type IconName = keyof typeof GLYPHS;
 
 interface IconProps {
   name: IconName;
@@ -131,6 +131,6 @@ export default function Icon({
   size = 22,
 }: IconProps) {
   const { colors } = useTheme();
-  const Glyph = glyphs[name];
+  const Glyph = GLYPHS[name];
   return <Glyph color={colors[color]} size={size} aria-hidden />;
 }

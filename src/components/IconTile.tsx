@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 import Icon, { type IconName } from './Icon';
-import { toneColors, type Tone } from './tones';
+import { TONE_COLORS, type Tone } from './tones';
 
 interface IconTileProps {
   icon: IconName;
@@ -15,7 +15,7 @@ export default function IconTile({
   size = 48,
 }: IconTileProps) {
   const { colors } = useTheme();
-  const { fill, content } = toneColors[tone];
+  const { fill, content } = TONE_COLORS[tone];
   return (
     <View
       style={[

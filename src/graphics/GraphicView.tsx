@@ -35,7 +35,7 @@ interface GraphicViewProps {
   overhang?: number;
 }
 
-const componentsByTag: Record<SvgTag, ElementType> = {
+const COMPONENTS_BY_TAG: Record<SvgTag, ElementType> = {
   circle: Circle,
   clipPath: ClipPath,
   defs: Defs,
@@ -57,7 +57,7 @@ const componentsByTag: Record<SvgTag, ElementType> = {
 
 function createSvgElement(node: SvgNode, index: number): ReactElement {
   return createElement(
-    componentsByTag[node.tag],
+    COMPONENTS_BY_TAG[node.tag],
     { ...node.props, key: index },
     node.text ?? node.children?.map(createSvgElement),
   );

@@ -22,11 +22,11 @@ import { getNativeErrorCode } from './nativeError';
 import { assertReportSize } from './reportSize';
 
 /** The providers of internal storage, SD cards and Downloads, which need no network. */
-const deviceStorageUriPattern =
+const DEVICE_STORAGE_URI_PATTERN =
   /^content:\/\/com\.android\.(externalstorage|providers\.downloads)\.documents\//;
 
 /** A folder at the scan limit has about this many directories with documents. */
-const maxCachedDirectoryCount = 5000;
+const MAX_CACHED_DIRECTORY_COUNT = 5000;
 
 type ChildUris = Map<string, string>;
 
@@ -125,7 +125,7 @@ export class AndroidFolderAccess implements FolderAccess {
     if (!(await hasGrant(bookmark))) {
       return 'ACCESS_LOST';
     }
-    const isDeviceStorage = deviceStorageUriPattern.test(bookmark);
+    const isDeviceStorage = DEVICE_STORAGE_URI_PATTERN.test(bookmark);
     if (!isDeviceStorage && !(await this.fetchIsConnected())) {
       return 'NOT_LOCAL';
     }
@@ -177,7 +177,7 @@ export class AndroidFolderAccess implements FolderAccess {
     cache.delete(directoryKey);
     cache.set(directoryKey, childUris);
     const [oldestKey] = cache.keys();
-    if (cache.size > maxCachedDirectoryCount && oldestKey !== undefined) {
+    if (cache.size > MAX_CACHED_DIRECTORY_COUNT && oldestKey !== undefined) {
       cache.delete(oldestKey);
     }
   }
@@ -207,7 +207,7 @@ function createEntry(file: DocumentFileDetail): DirectoryEntry {
     type: file.type,
     sizeBytes: Math.max(file.size, 0),
     modifiedAt: file.lastModified > 0 ? file.lastModified : null,
-    availability: deviceStorageUriPattern.test(file.documentUri)
+    availability: DEVICE_STORAGE_URI_PATTERN.test(file.documentUri)
       ? 'local'
       : 'unknown',
   };

@@ -22,7 +22,7 @@ import { assertContained } from '../relPath';
 import { getNativeErrorCode } from './nativeError';
 import { assertReportSize } from './reportSize';
 
-const specificErrorCodes: FolderAccessErrorCode[] = [
+const SPECIFIC_ERROR_CODES: FolderAccessErrorCode[] = [
   'ACCESS_LOST',
   'NOT_LOCAL',
   'NOT_FOUND',
@@ -127,7 +127,7 @@ async function callNative<Result>(
     return await operation();
   } catch (cause) {
     const nativeCode = getNativeErrorCode(cause);
-    const code = specificErrorCodes.find(known => known === nativeCode);
+    const code = SPECIFIC_ERROR_CODES.find(known => known === nativeCode);
     throw new FolderAccessError(code ?? 'READ_FAILED', relPath, { cause });
   }
 }

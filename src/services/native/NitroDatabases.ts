@@ -11,7 +11,7 @@ import type {
 } from '../sql';
 
 /** Inside Application Support on iOS, and the app's files directory on Android. */
-const directoryName = 'databases';
+const DIRECTORY_NAME = 'databases';
 
 export class NitroDatabases implements DatabaseProvider {
   private readonly openNames = new Set<DatabaseName>();
@@ -37,13 +37,13 @@ export class NitroDatabases implements DatabaseProvider {
   private async openConnection(
     name: DatabaseName,
   ): Promise<NitroSQLiteConnection> {
-    await this.prepareDirectory?.(directoryName);
+    await this.prepareDirectory?.(DIRECTORY_NAME);
     if (this.openNames.has(name)) {
       throw new Error(`Database "${name}" is already open`);
     }
     const fileName = `${name}.sqlite`;
     closeOrphanedConnection(fileName);
-    const connection = open({ name: fileName, location: directoryName });
+    const connection = open({ name: fileName, location: DIRECTORY_NAME });
     this.openNames.add(name);
     return connection;
   }

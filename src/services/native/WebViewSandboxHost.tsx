@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 import { WebView } from 'react-native-webview';
 import type { SandboxHostProps } from '../sandbox';
-import { sandboxPageUri } from './sandboxPageUri';
+import { SANDBOX_PAGE_URI } from './sandboxPageUri';
 
-const PAGE_SOURCE = { uri: sandboxPageUri };
+const PAGE_SOURCE = { uri: SANDBOX_PAGE_URI };
 
 /** The library opens any URL outside this list in the system browser. */
 const ALL_ORIGINS = ['*'];
 
 function isPageRequest({ url }: { url: string }): boolean {
-  return url.startsWith('file:///') && url.endsWith(sandboxPageUri);
+  return url.startsWith('file:///') && url.endsWith(SANDBOX_PAGE_URI);
 }
 
 export default function WebViewSandboxHost({

@@ -8,14 +8,14 @@ import { shareReport } from './shareReport';
 import WebViewSandboxHost from './WebViewSandboxHost';
 
 const storage = createAsyncStorage('pilcrow');
-const settingsKey = 'settings';
+const SETTINGS_KEY = 'settings';
 
 /** The services that are equal on iOS and Android. */
 export const commonServices = {
   settingsCache: {
-    read: () => storage.getItem(settingsKey),
+    read: () => storage.getItem(SETTINGS_KEY),
     write: serializedSettings =>
-      storage.setItem(settingsKey, serializedSettings),
+      storage.setItem(SETTINGS_KEY, serializedSettings),
   },
   connectivity,
   hashText: text =>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Tone } from '../../documents/components/models';
 import { createStyleHook, radius, space, useTheme } from '../../theme';
-import { toneAppearances } from '../inline/toneAppearances';
+import { TONE_APPEARANCES } from '../inline/toneAppearances';
 import { BOX_PADDING } from './frameLayout';
 import { useBoxEdges } from './useBoxEdges';
 
@@ -15,7 +15,7 @@ interface BoxFrameProps {
 }
 
 /** Extends a control over the padding of the box around it. */
-export const boxControlStyle: ViewStyle = {
+export const BOX_CONTROL_STYLE: ViewStyle = {
   marginHorizontal: 1 - BOX_PADDING,
   marginVertical: -space.md,
   paddingHorizontal: BOX_PADDING - 1,
@@ -34,7 +34,7 @@ export default function BoxFrame({
   const styles = useStyles();
   const { colors } = useTheme();
   const edges = useBoxEdges(isFirst, isLast);
-  const fill = tone && colors[toneAppearances[tone].fill];
+  const fill = tone && colors[TONE_APPEARANCES[tone].fill];
   return (
     <View
       style={[

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import InlineText from '../inline/InlineText';
-import { toneAppearances } from '../inline/toneAppearances';
+import { TONE_APPEARANCES } from '../inline/toneAppearances';
 import type { RowOfType } from '../rows/types';
 import PassageView from './PassageView';
 import ToneIcon from './ToneIcon';
@@ -18,7 +18,7 @@ export default function CalloutTitle({ row }: CalloutTitleProps) {
         <InlineText
           source={row.title}
           variant="compactTitle"
-          color={toneAppearances[row.tone].color}
+          color={TONE_APPEARANCES[row.tone].color}
         />
       </View>
     </PassageView>

@@ -7,7 +7,7 @@ import InlineText from '../inline/InlineText';
 import { usePassageActions } from '../inline/PassageContext';
 import { createImageNode } from '../rows/inlineSources';
 import type { RowOfType } from '../rows/types';
-import { boxControlStyle } from './BoxFrame';
+import { BOX_CONTROL_STYLE } from './BoxFrame';
 import PassageView from './PassageView';
 
 interface CardBlockProps {
@@ -29,7 +29,7 @@ export default function CardBlock({ row }: CardBlockProps) {
           ? undefined
           : { role: 'link', onPress: () => followLink(href) }
       }
-      style={[boxControlStyle, styles.card, hasBody && styles.header]}
+      style={[BOX_CONTROL_STYLE, styles.card, hasBody && styles.header]}
     >
       {imageUrl !== null && (
         <BlockImage node={createImageNode({ url: imageUrl })} href={href} />

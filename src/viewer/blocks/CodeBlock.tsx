@@ -19,7 +19,7 @@ interface CodeBlockProps {
   row: RowOfType<'code'>;
 }
 
-// The advance of every JetBrains Mono glyph, in font sizes.
+/** The advance of every JetBrains Mono glyph, in font sizes. */
 const CHARACTER_WIDTH_RATIO = 0.6;
 
 export default function CodeBlock({ row }: CodeBlockProps) {

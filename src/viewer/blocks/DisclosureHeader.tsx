@@ -3,13 +3,13 @@ import Icon from '../../components/Icon';
 import { getInlineText } from '../../documents/getVisibleText';
 import { layout, space } from '../../theme';
 import InlineText from '../inline/InlineText';
-import { toneAppearances } from '../inline/toneAppearances';
+import { TONE_APPEARANCES } from '../inline/toneAppearances';
 import { readInlineSource } from '../rows/inlineSources';
 import { hasNote } from '../rows/marks';
 import { useMarks, useRenderEnvironment } from '../rows/RenderContext';
 import { setDisclosureOpen } from '../rows/rowStore';
 import type { RowOfType } from '../rows/types';
-import { boxControlStyle } from './BoxFrame';
+import { BOX_CONTROL_STYLE } from './BoxFrame';
 import NoteDot, { appendNoteLabel } from './NoteDot';
 import PassageView from './PassageView';
 import ToneIcon from './ToneIcon';
@@ -24,7 +24,7 @@ export default function DisclosureHeader({ row }: DisclosureHeaderProps) {
   const { nodeKey, title, description, tone, isOpen, range } = row;
   const isHoldingNote = useMarks(marks => !isOpen && hasNote(marks, range));
   const label = getInlineText(readInlineSource(title));
-  const color = tone ? toneAppearances[tone].color : undefined;
+  const color = tone ? TONE_APPEARANCES[tone].color : undefined;
   const hasBody = row.nextSharedCount === row.frames.length;
   return (
     <PassageView
@@ -35,7 +35,7 @@ export default function DisclosureHeader({ row }: DisclosureHeaderProps) {
         'aria-expanded': isOpen,
         onPress: () => setDisclosureOpen(rowStore, nodeKey, !isOpen),
       }}
-      style={[boxControlStyle, styles.header, hasBody && styles.openHeader]}
+      style={[BOX_CONTROL_STYLE, styles.header, hasBody && styles.openHeader]}
     >
       {tone && <ToneIcon tone={tone} />}
       <View style={styles.text}>

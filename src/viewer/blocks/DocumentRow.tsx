@@ -21,7 +21,7 @@ interface DocumentRowProps {
   row: Row;
 }
 
-const rightToLeftStyle: ViewStyle = { direction: 'rtl' };
+const RIGHT_TO_LEFT_STYLE: ViewStyle = { direction: 'rtl' };
 
 function wrapInFrames(content: ReactNode, parts: FramePart[], row: Row) {
   return parts.reduceRight(
@@ -62,7 +62,7 @@ function DocumentRow({ row }: DocumentRowProps) {
     >
       <ColumnWidthContext value={contentWidth}>
         {isRowRightToLeft(row) ? (
-          <View style={rightToLeftStyle}>{content}</View>
+          <View style={RIGHT_TO_LEFT_STYLE}>{content}</View>
         ) : (
           content
         )}

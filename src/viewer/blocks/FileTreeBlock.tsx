@@ -17,7 +17,7 @@ interface FileTreeBlockProps {
 }
 
 const ICON_SIZE = 16;
-const ellipsisPattern = /^(…|\.\.\.)$/;
+const ELLIPSIS_PATTERN = /^(…|\.\.\.)$/;
 
 export default function FileTreeBlock({ row }: FileTreeBlockProps) {
   const styles = useStyles();
@@ -35,7 +35,7 @@ export default function FileTreeBlock({ row }: FileTreeBlockProps) {
         isFlush
         style={[styles.entry, { paddingLeft }]}
       >
-        {!ellipsisPattern.test(name) && (
+        {!ELLIPSIS_PATTERN.test(name) && (
           <Icon
             name={isDirectory ? 'folder' : 'fileText'}
             color={isDirectory ? 'primary' : 'onSurfaceVariant'}

@@ -20,7 +20,7 @@ interface LinkListProps {
   emptyMessage: string;
 }
 
-// The list is one row. The outline and the file tree have every entry.
+/** The list is one row. The outline and the file tree have every entry. */
 const MAX_LINK_COUNT = 60;
 
 /** A list of links that the site generates, from headings or from documents. */

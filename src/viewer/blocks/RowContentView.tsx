@@ -24,7 +24,7 @@ interface RowContentViewProps {
   row: Row;
 }
 
-const includeMessages: Record<PartialFailureReason | 'loading', string> = {
+const INCLUDE_MESSAGES: Record<PartialFailureReason | 'loading', string> = {
   loading: 'Loading the included file…',
   missing: 'Included file not found in this folder',
   outside: 'Included file is outside this folder',
@@ -94,7 +94,7 @@ export default function RowContentView({ row }: RowContentViewProps) {
           <Notice
             icon={row.status === 'loading' ? 'fileText' : 'fileMissing'}
             caption={row.path}
-            message={includeMessages[row.status]}
+            message={INCLUDE_MESSAGES[row.status]}
           />
         </PassageView>
       );

@@ -1,7 +1,7 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Tone } from '../../documents/components/models';
 import { useTheme } from '../../theme';
-import { toneAppearances } from '../inline/toneAppearances';
+import { TONE_APPEARANCES } from '../inline/toneAppearances';
 import { useLayoutScale, useTextStyle } from '../inline/useTextStyle';
 import { getMarkerScale } from './frameLayout';
 
@@ -14,7 +14,7 @@ const ICON_SIZE = 18;
 /** A callout's icon, centred on the first line of its title. */
 export default function ToneIcon({ tone }: ToneIconProps) {
   const { colors } = useTheme();
-  const { Glyph, color } = toneAppearances[tone];
+  const { Glyph, color } = TONE_APPEARANCES[tone];
   const size = ICON_SIZE * getMarkerScale(useLayoutScale());
   const height =
     useTextStyle('compactTitle').lineHeight * PixelRatio.getFontScale();

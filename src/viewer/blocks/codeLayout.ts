@@ -6,13 +6,13 @@ import { highlightLines, type CodeToken } from '../highlight/highlightLines';
 import type { Chunk } from '../rows/types';
 import { CODE_CHUNK_SIZE } from '../rows/writeLeaves';
 
-// A native text view cannot be arbitrarily wide. Copy and Source have the rest.
+/** A native text view cannot be arbitrarily wide. Copy and Source have the rest. */
 const MAX_VISIBLE_LENGTH = 1000;
-// A comment or string keeps its colour across the chunks of one window.
+/** A comment or string keeps its colour across the chunks of one window. */
 const WINDOW_LINE_COUNT = 4 * CODE_CHUNK_SIZE;
 const TAB_REPLACEMENT = '  ';
 
-const diffSigns = { added: '+', removed: '-', highlighted: ' ' };
+const DIFF_SIGNS = { added: '+', removed: '-', highlighted: ' ' };
 
 interface CodeChunkLayout {
   lines: (CodeLine & { tokens: CodeToken[]; gutterText: string })[];
@@ -50,7 +50,7 @@ export function layOutCodeChunk(
       firstLineNumber === null
         ? ''
         : `${String(firstLineNumber + index).padStart(digitCount)}  `;
-    return lineNumber + (hasDiff ? `${mark ? diffSigns[mark] : ' '} ` : '');
+    return lineNumber + (hasDiff ? `${mark ? DIFF_SIGNS[mark] : ' '} ` : '');
   }
 
   return {

@@ -19,9 +19,9 @@ const MAX_PROSE_WIDTH = 300;
 const TYPICAL_PERCENTILE = 0.75;
 const MAX_MEASURED_LENGTH = 200;
 
-const wideLetterPattern = /[A-Zmw@%\u0400-\u04ff]/g;
-const widestLetterPattern = /[MWm@%ЖМШЩЮжшщю]/g;
-const fullWidthPattern = /[\u2e80-\ud7af\uff00-\uffef]/g;
+const WIDE_LETTER_PATTERN = /[A-Zmw@%\u0400-\u04ff]/g;
+const WIDEST_LETTER_PATTERN = /[MWm@%ЖМШЩЮжшщю]/g;
+const FULL_WIDTH_PATTERN = /[\u2e80-\ud7af\uff00-\uffef]/g;
 
 interface CellExtent {
   wordWidth: number;
@@ -37,8 +37,8 @@ function getColumnSpan(cell: BlockNode): number {
 }
 
 function estimateWidth(text: string): number {
-  const wideLetterCount = text.match(wideLetterPattern)?.length ?? 0;
-  const widestLetterCount = text.match(widestLetterPattern)?.length ?? 0;
+  const wideLetterCount = text.match(WIDE_LETTER_PATTERN)?.length ?? 0;
+  const widestLetterCount = text.match(WIDEST_LETTER_PATTERN)?.length ?? 0;
   const extraLength =
     (wideLetterCount + widestLetterCount + 1) * EXTRA_WIDTH_RATIO;
   return (text.length + extraLength) * CHARACTER_WIDTH;
@@ -52,7 +52,7 @@ function measureCell(cell: BlockNode): CellExtent {
   // A full-width character is about two wide, and a line can break after it.
   const text = getDescendantText(cell)
     .slice(0, MAX_MEASURED_LENGTH)
-    .replace(fullWidthPattern, 'x ');
+    .replace(FULL_WIDTH_PATTERN, 'x ');
   const span = getColumnSpan(cell);
   return {
     wordWidth:

@@ -6,7 +6,7 @@ export const MARGIN_END = 20;
 export const BOX_PADDING = 14;
 export const STEP_MARKER_SIZE = 28;
 
-// Deeper frames are left out once the content would be narrower than this share.
+/** Deeper frames are left out once the content would be narrower than this share. */
 const MIN_CONTENT_RATIO = 0.62;
 
 /** The part of a frame that one row draws. */

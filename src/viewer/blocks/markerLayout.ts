@@ -11,7 +11,7 @@ interface MarkerGroup {
   notes: NoteMark[];
 }
 
-// Closer markers would cover each other's touch targets.
+/** Closer markers would cover each other's touch targets. */
 const MIN_MARKER_DISTANCE = 36;
 
 export function startsInRow(row: Row, note: NoteMark): boolean {

@@ -8,9 +8,9 @@ export interface CodeToken {
   role: TokenRole | null;
 }
 
-// Some grammars take quadratic time in the line length, so longer lines stay plain.
+/** Some grammars take quadratic time in the line length, so longer lines stay plain. */
 const MAX_LINE_LENGTH = 500;
-// Bounds the duration of one call.
+/** Bounds the duration of one call. */
 const MAX_TOTAL_LENGTH = 12_000;
 
 let lowlight: ReturnType<typeof createLowlight> | undefined;

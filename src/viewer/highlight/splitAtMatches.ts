@@ -5,7 +5,7 @@ export interface TextSegment {
   match: 'current' | 'other' | null;
 }
 
-// Bounds the number of spans in one very long paragraph or line.
+/** Bounds the number of spans in one very long paragraph or line. */
 const MAX_MATCH_COUNT = 200;
 
 /**

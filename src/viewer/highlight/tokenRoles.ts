@@ -2,7 +2,7 @@ export type TokenRole =
   'keyword' | 'string' | 'number' | 'name' | 'comment' | 'heading' | 'deletion';
 
 /** Maps highlight.js class names. `null` resets to the plain text colour. */
-const rolesByClassName: Record<string, TokenRole | null> = {
+const ROLES_BY_CLASS_NAME: Record<string, TokenRole | null> = {
   'hljs-keyword': 'keyword',
   'hljs-doctag': 'keyword',
   'hljs-meta': 'keyword',
@@ -40,7 +40,7 @@ export function getTokenRole(
   inheritedRole: TokenRole | null,
 ): TokenRole | null {
   const role = Array.isArray(className)
-    ? rolesByClassName[String(className[0])]
+    ? ROLES_BY_CLASS_NAME[String(className[0])]
     : undefined;
   return role === undefined ? inheritedRole : role;
 }

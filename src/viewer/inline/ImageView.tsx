@@ -13,7 +13,7 @@ interface ImageViewProps {
   width: number;
 }
 
-// Rounding the corners of a smaller image, such as a badge, would distort it.
+/** Rounding the corners of a smaller image, such as a badge, would distort it. */
 const MIN_ROUNDED_HEIGHT = 96;
 
 /** A tap follows `href`, or else opens the image on the full screen. */

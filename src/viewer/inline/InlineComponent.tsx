@@ -19,7 +19,7 @@ interface InlineComponentProps {
   children: ReactNode[];
 }
 
-// Nested text ignores padding.
+/** Nested text ignores padding. */
 const PADDING = '\u00a0';
 
 export default function InlineComponent({

@@ -15,7 +15,7 @@ interface InlineImageProps {
   base: ScaledTextStyle;
 }
 
-// The height in font sizes that fits the line height of every text variant.
+/** The height in font sizes that fits the line height of every text variant. */
 const HEIGHT_RATIO = 1.2;
 
 /** An image within a line of text, such as a badge, at the height of that line. */

@@ -27,7 +27,7 @@ interface InlineTextProps {
   isWholePassage?: boolean;
 }
 
-const justifications = {
+const JUSTIFICATIONS = {
   left: 'flex-start',
   center: 'center',
   right: 'flex-end',
@@ -88,7 +88,7 @@ export default function InlineText({
   if (isHeading || !leaves.some(leaf => leaf.type === 'image')) {
     return renderText(nodes);
   }
-  const justifyContent = justifications[alignment ?? 'left'];
+  const justifyContent = JUSTIFICATIONS[alignment ?? 'left'];
   return (
     <View style={styles.runs}>
       {splitAtImages(nodes).map((run, index) =>

@@ -11,7 +11,7 @@ export function usePassage(): Passage {
   return useRequiredContext(PassageContext, 'PassageContext');
 }
 
-const selectActions = [{ name: 'select', label: 'Select passage' }];
+const SELECT_ACTIONS = [{ name: 'select', label: 'Select passage' }];
 
 /** The gestures of a passage, for it and for the controls inside it. */
 export function usePassageActions(passage: Passage) {
@@ -19,7 +19,7 @@ export function usePassageActions(passage: Passage) {
     useRenderEnvironment();
   const selectPassage = () => onPassageLongPress(passage);
   const accessibilityProps = {
-    accessibilityActions: selectActions,
+    accessibilityActions: SELECT_ACTIONS,
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) => {
       if (nativeEvent.actionName === 'select') {
         selectPassage();

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { siteGlyphs } from './siteGlyphs';
+import { SITE_GLYPHS } from './siteGlyphs';
 
 const MAX_WORD_COUNT = 8;
 
@@ -11,7 +11,7 @@ let glyphsByName: Map<string, LucideIcon> | undefined;
  */
 export function findSiteGlyph(name: string): LucideIcon | undefined {
   glyphsByName ??= new Map(
-    siteGlyphs.flatMap(([glyph, names]) =>
+    SITE_GLYPHS.flatMap(([glyph, names]) =>
       names.split(' ').map(glyphName => [glyphName, glyph] as const),
     ),
   );

@@ -6,9 +6,11 @@ import type { ScaledTextStyle } from './useTextStyle';
 const CODE_SIZE_RATIO = 0.875;
 export const SMALL_SIZE_RATIO = 0.8;
 
-// iOS selects the face within a family by `fontStyle`. With that style, Android
-// replaces an asset font by the system font.
-const italicFontStyle = Platform.OS === 'ios' ? 'italic' : 'normal';
+/**
+ * iOS selects the face within a family by `fontStyle`. With that style, Android
+ * replaces an asset font by the system font.
+ */
+const ITALIC_FONT_STYLE = Platform.OS === 'ios' ? 'italic' : 'normal';
 
 /** Returns the one font family for the base face combined with `styleNames`. */
 function getFontFace(
@@ -19,7 +21,7 @@ function getFontFace(
   const isBold = isBaseBold || styleNames.includes('strong');
   if (styleNames.includes('emphasis')) {
     const fontFamily = isBold ? fonts.semiboldItalic : fonts.italic;
-    return { fontFamily, fontStyle: italicFontStyle };
+    return { fontFamily, fontStyle: ITALIC_FONT_STYLE };
   }
   return {
     fontFamily: isBold && !isBaseBold ? fonts.semibold : base.fontFamily,

@@ -4,7 +4,7 @@ import type { InlineNode } from '../../documents/types';
 const RIGHT_TO_LEFT_LETTERS = '\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc';
 const LEFT_TO_RIGHT_LETTERS = 'A-Za-z\u00c0-\u058f\u0904-\u1fff\u3040-\ud7af';
 
-const firstLetterPattern = new RegExp(
+const FIRST_LETTER_PATTERN = new RegExp(
   `([${RIGHT_TO_LEFT_LETTERS}])|[${LEFT_TO_RIGHT_LETTERS}]`,
 );
 
@@ -12,7 +12,7 @@ function findFirstLetter(nodes: readonly InlineNode[]): RegExpExecArray | null {
   for (const node of nodes) {
     const letter =
       node.type === 'text'
-        ? firstLetterPattern.exec(node.content)
+        ? FIRST_LETTER_PATTERN.exec(node.content)
         : findFirstLetter(node.children);
     if (letter) {
       return letter;

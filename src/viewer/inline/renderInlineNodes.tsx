@@ -36,9 +36,9 @@ type InlineRules = {
   ) => ReactNode;
 };
 
-// A longer subscript or superscript stays on the baseline, where it can wrap.
+/** A longer subscript or superscript stays on the baseline, where it can wrap. */
 const MAX_SHIFTED_LENGTH = 12;
-const baselineShifts: Partial<Record<TextStyleName, number>> = {
+const BASELINE_SHIFTS: Partial<Record<TextStyleName, number>> = {
   subscript: 0.25,
   superscript: -0.3,
 };
@@ -82,7 +82,7 @@ function renderStyled(
   const { base, colors } = getRoot(ancestors);
   const styleNames = listStyleNames([node, ...ancestors]);
   const style = getSpanStyle(node.style, base, styleNames, colors);
-  const shift = baselineShifts[node.style];
+  const shift = BASELINE_SHIFTS[node.style];
   if (!shift || getInlineText(node.children).length > MAX_SHIFTED_LENGTH) {
     return (
       <Text key={node.key} style={style}>
@@ -101,7 +101,7 @@ function renderStyled(
   );
 }
 
-const inlineRules: InlineRules = {
+const INLINE_RULES: InlineRules = {
   text: (node, _, ancestors) => renderLeafText(node, ancestors),
   lineBreak: () => '\n',
   inlineCode: renderCode,
@@ -154,7 +154,7 @@ const inlineRules: InlineRules = {
 // The library types its rules for its own tree. It passes ours through unchanged.
 const renderer = new AstRenderer(
   {
-    ...(inlineRules as unknown as RenderRules),
+    ...(INLINE_RULES as unknown as RenderRules),
     root: (_, children) => children,
   },
   {},

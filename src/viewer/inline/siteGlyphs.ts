@@ -150,7 +150,7 @@ import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 
 /** Each glyph with its names in Lucide, Font Awesome, Material, Octicons and Starlight. */
-export const siteGlyphs: [glyph: LucideIcon, names: string][] = [
+export const SITE_GLYPHS: [glyph: LucideIcon, names: string][] = [
   [Activity, 'activity'],
   [Archive, 'archive'],
   [ArrowDown, 'arrow-down down-arrow'],

@@ -9,7 +9,7 @@ type InlineRun =
   | { type: 'text'; nodes: InlineNode[] }
   | { type: 'images'; images: LinkedImage[] };
 
-// An image that declares at most this size is an icon, and stays in its line.
+/** An image that declares at most this size is an icon, and stays in its line. */
 const MAX_ICON_SIZE = 32;
 
 function isBlank(node: InlineNode): boolean {

@@ -17,7 +17,7 @@ function defineVariant(
   return { fontSize, lineHeight, fontFamily, color };
 }
 
-export const textVariants = {
+export const TEXT_VARIANTS = {
   heading1: defineVariant(28, 34, fonts.bold),
   heading2: defineVariant(21, 28, fonts.semibold),
   heading3: defineVariant(18, 26, fonts.semibold),
@@ -42,9 +42,9 @@ export const textVariants = {
   codeTitle: defineVariant(14, 22, fonts.monoSemibold, 'primary'),
 };
 
-export type TextVariant = keyof typeof textVariants;
+export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-const headingVariants: TextVariant[] = [
+const HEADING_VARIANTS: TextVariant[] = [
   'heading1',
   'heading2',
   'heading3',
@@ -53,5 +53,5 @@ const headingVariants: TextVariant[] = [
 ];
 
 export function getHeadingVariant(level: number): TextVariant {
-  return headingVariants[level - 1] ?? 'heading6';
+  return HEADING_VARIANTS[level - 1] ?? 'heading6';
 }

@@ -14,7 +14,7 @@ interface ToneAppearance {
   Glyph: LucideIcon;
 }
 
-export const toneAppearances: Record<Tone, ToneAppearance> = {
+export const TONE_APPEARANCES: Record<Tone, ToneAppearance> = {
   note: { color: 'info', fill: 'infoContainer', Glyph: Info },
   info: { color: 'info', fill: 'infoContainer', Glyph: Info },
   tip: { color: 'success', fill: 'successContainer', Glyph: Lightbulb },
@@ -32,6 +32,6 @@ export function getBadgeColors(
   tone: Tone | null,
 ): Pick<ToneAppearance, 'color' | 'fill'> {
   return tone
-    ? toneAppearances[tone]
+    ? TONE_APPEARANCES[tone]
     : { color: 'onSurfaceVariant', fill: 'surfaceVariant' };
 }

@@ -28,7 +28,7 @@ type ImageState =
   | { status: 'loaded'; image: LoadedImage }
   | ImageNotice;
 
-const failureMessages: Record<ResolutionFailure['type'], string> = {
+const FAILURE_MESSAGES: Record<ResolutionFailure['type'], string> = {
   blocked: 'This kind of image address is not allowed',
   outside: 'Image is outside this folder',
   ambiguous: 'Several images match this path',
@@ -36,7 +36,7 @@ const failureMessages: Record<ResolutionFailure['type'], string> = {
 };
 
 function isFailure(target: ImageTarget): target is ResolutionFailure {
-  return target.type in failureMessages;
+  return target.type in FAILURE_MESSAGES;
 }
 
 function getLocation(target: ImageTarget): string {
@@ -118,6 +118,6 @@ export function useImage(node: ImageNode): ImageState {
     return { ...notice, message: `${cause}. Retry`, onPress };
   }
   return isFailure(target)
-    ? { ...notice, message: failureMessages[target.type] }
+    ? { ...notice, message: FAILURE_MESSAGES[target.type] }
     : { status: 'loading' };
 }

@@ -1,7 +1,7 @@
 import { PixelRatio, type TextStyle } from 'react-native';
 import { fonts, monoFont, useTheme, type ColorRole } from '../../theme';
 import { useRenderEnvironment } from '../rows/RenderContext';
-import { textVariants, type TextVariant } from './textVariants';
+import { TEXT_VARIANTS, type TextVariant } from './textVariants';
 
 export interface ScaledTextStyle extends TextStyle {
   fontSize: number;
@@ -10,8 +10,10 @@ export interface ScaledTextStyle extends TextStyle {
   color: string;
 }
 
-// Large text grows less, as in the platforms' own font scaling, so that a word
-// of a title still fits a narrow column.
+/**
+ * Large text grows less, as in the platforms' own font scaling, so that a word
+ * of a title still fits a narrow column.
+ */
 const MAX_LINEARLY_SCALED_SIZE = 16;
 const GROWTH_REDUCTION_RATIO = 0.4;
 
@@ -27,7 +29,7 @@ export function useTextStyle(
 ): ScaledTextStyle {
   const { colors } = useTheme();
   const { textScale } = useRenderEnvironment();
-  const { fontSize, lineHeight, fontFamily, color } = textVariants[variant];
+  const { fontSize, lineHeight, fontFamily, color } = TEXT_VARIANTS[variant];
   const scaledSize = scaleFontSize(fontSize, textScale);
   const isMono = fontFamily === fonts.mono || fontFamily === fonts.monoSemibold;
   return {

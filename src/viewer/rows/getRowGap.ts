@@ -4,7 +4,7 @@ import type { Frame, Row, RowContent } from './types';
 const LIST_ITEM_GAP = 6;
 const MAJOR_HEADING_GAP = 28;
 
-const titleRowTypes = new Set<Row['type']>([
+const TITLE_ROW_TYPES = new Set<Row['type']>([
   'calloutTitle',
   'disclosure',
   'entry',
@@ -28,7 +28,7 @@ function getSiblingFrameGap({ type }: Frame): number | undefined {
 function getGapBelowTitle(previousRow: Row, content: RowContent) {
   const isTitleText =
     'variant' in previousRow && previousRow.variant === 'title';
-  if (isTitleText || titleRowTypes.has(previousRow.type)) {
+  if (isTitleText || TITLE_ROW_TYPES.has(previousRow.type)) {
     return content.type === 'paragraph' ? space.xs : space.sm;
   }
   if (previousRow.type === 'heading') {

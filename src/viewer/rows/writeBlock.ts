@@ -18,7 +18,7 @@ import {
   writeTable,
 } from './writeLeaves';
 
-const alerts: Record<AlertKind, { tone: Tone; title: string }> = {
+const ALERTS: Record<AlertKind, { tone: Tone; title: string }> = {
   note: { tone: 'note', title: 'Note' },
   tip: { tone: 'tip', title: 'Tip' },
   important: { tone: 'important', title: 'Important' },
@@ -51,7 +51,7 @@ function writeList(writer: RowWriter, list: ListNode, scope: Scope) {
 }
 
 function writeAlert(writer: RowWriter, node: AlertNode, scope: Scope) {
-  const { tone, title } = alerts[node.alertKind];
+  const { tone, title } = ALERTS[node.alertKind];
   const source = createMarkdownSource(node.title ?? title, node.origin);
   writeCallout(writer, node, { tone, title: source }, scope);
 }

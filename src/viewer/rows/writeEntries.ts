@@ -15,7 +15,7 @@ import type { EntryLabel, RowContent } from './types';
 import { writeWithHeader } from './writeContainers';
 import { createLabel, createParagraph, getHeaderSpan } from './writeLeaves';
 
-// Up to this many paragraphs are part of a card's one touch target.
+/** Up to this many paragraphs are part of a card's one touch target. */
 const MAX_CARD_PARAGRAPH_COUNT = 3;
 
 export function writeCard(

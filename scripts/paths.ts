@@ -1,7 +1,9 @@
 import path from 'node:path';
 
+export const PROJECT_DIRECTORY = path.join(__dirname, '..');
+
 /** Gradle and Xcode copy this file into the app. */
 export const SANDBOX_PAGE_PATH = path.join(
-  __dirname,
-  '../assets/generated/sandbox.html',
+  PROJECT_DIRECTORY,
+  'assets/generated/sandbox.html',
 );
