@@ -112,10 +112,11 @@ export default function WindowedList<Row extends { key: string }>({
       renderItem={renderItem}
       initialScrollIndex={initialRowIndex - startIndex || undefined}
       initialScrollIndexParams={{ viewOffset: -topInset }}
-      onCommitLayoutEffect={onFirstLayout}
+      onCommitLayoutEffect={onFirstLayout ?? alignment.handleLayout}
       onLoad={alignment.handleLoad}
       onScroll={reportPosition}
-      onScrollBeginDrag={alignment.cancelAlignment}
+      onTouchStart={alignment.release}
+      onScrollBeginDrag={alignment.release}
       onStartReached={extendStart}
       onStartReachedThreshold={4}
       onEndReached={extendEnd}

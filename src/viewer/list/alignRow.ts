@@ -30,7 +30,7 @@ function getRowOffset<Item>(
  * Unclamped, FlashList would mount the rows of an offset that the scroll view
  * never reaches, and leave the top of a short document blank.
  */
-function getTargetOffset<Item>(
+export function getTargetOffset<Item>(
   list: FlashListRef<Item>,
   { rowIndex, rowFraction, topInset }: RowTarget,
 ): number {

@@ -1,10 +1,30 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import { useLatestCallback } from '../useLatestCallback';
-import { alignRow, isAtTarget, type RowTarget } from './alignRow';
+import {
+  alignRow,
+  getTargetOffset,
+  isAtTarget,
+  type RowTarget,
+} from './alignRow';
 
 /** Up to this distance from the visible rows, scrolling mounts fewer rows than a new list. */
 const NEAR_ROW_COUNT = 8;
+/** Lets FlashList's own offset correction finish first, so that the two do not add up. */
+const REALIGN_DELAY_MS = 80;
+
+type AlignmentState =
+  | { phase: 'aligning' }
+  /** The list follows the target when images or diagrams above it change height. */
+  | { phase: 'pinned'; offset: number }
+  /** The user has taken over. */
+  | { phase: 'released' };
 
 interface RowAlignmentOptions<Item> {
   listRef: RefObject<FlashListRef<Item> | null>;
@@ -15,7 +35,18 @@ interface RowAlignmentOptions<Item> {
   onAligned: () => void;
 }
 
-/** Scrolls the list to each new `target`, once the list has its first layout. */
+function isNearViewport<Item>(
+  list: FlashListRef<Item>,
+  index: number,
+): boolean {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return (
+    index >= Math.max(0, startIndex - NEAR_ROW_COUNT) &&
+    index <= endIndex + NEAR_ROW_COUNT
+  );
+}
+
+/** Scrolls the list to each new `target`, and holds it there until the user scrolls. */
 export function useRowAlignment<Item>({
   listRef,
   target,
@@ -25,64 +56,82 @@ export function useRowAlignment<Item>({
 }: RowAlignmentOptions<Item>) {
   const [initialTarget] = useState(target);
   const hasLayoutRef = useRef(false);
-  /** Non-null while scroll events come from an alignment, not from the user. */
-  const activeTargetRef = useRef<RowTarget | null>(target);
-
-  const leftTargetRef = useRef<RowTarget | null>(null);
+  const stateRef = useRef<AlignmentState>({ phase: 'aligning' });
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const itemTarget = { ...target, rowIndex: target.rowIndex - startIndex };
 
   const alignTarget = useLatestCallback(async () => {
     const list = listRef.current;
     if (list === null || !hasLayoutRef.current) {
       return;
     }
-    const rowIndex = target.rowIndex - startIndex;
-    const visible = list.computeVisibleIndices();
-    const isNear =
-      rowIndex >= Math.max(0, visible.startIndex - NEAR_ROW_COUNT) &&
-      rowIndex <= visible.endIndex + NEAR_ROW_COUNT;
-    if (!isNear && target !== initialTarget) {
+    if (
+      target !== initialTarget &&
+      !isNearViewport(list, itemTarget.rowIndex)
+    ) {
       onFarTarget();
       return;
     }
+    const state: AlignmentState = { phase: 'aligning' };
+    stateRef.current = state;
     const isCancelled = () =>
-      listRef.current === null || activeTargetRef.current !== target;
-    const isAlreadyAtTop =
-      target.rowIndex === 0 &&
-      target.rowFraction === 0 &&
-      target === initialTarget;
-    activeTargetRef.current = target;
-    if (!isAlreadyAtTop) {
-      await alignRow(list, { ...target, rowIndex }, isCancelled);
+      listRef.current === null || stateRef.current !== state;
+    // At the start of the list, there is no scroll to wait for.
+    if (target.rowIndex > 0 || !isAtTarget(list, itemTarget)) {
+      await alignRow(list, itemTarget, isCancelled);
     }
     if (!isCancelled()) {
-      activeTargetRef.current = null;
+      stateRef.current = {
+        phase: 'pinned',
+        offset: getTargetOffset(list, itemTarget),
+      };
       onAligned();
     }
   });
 
-  useLayoutEffect(() => void alignTarget(), [target, alignTarget]);
-
-  /** False while the list is on its way to the target, and while it stays there. */
-  function hasUserScrolled(list: FlashListRef<Item>): boolean {
-    const rowIndex = target.rowIndex - startIndex;
+  const realignIfMoved = useLatestCallback(() => {
+    const list = listRef.current;
+    const state = stateRef.current;
     if (
-      activeTargetRef.current === null &&
-      !isAtTarget(list, { ...target, rowIndex })
+      list &&
+      state.phase === 'pinned' &&
+      state.offset !== getTargetOffset(list, itemTarget)
     ) {
-      leftTargetRef.current = target;
+      void alignTarget();
     }
-    return leftTargetRef.current === target;
+  });
+
+  useLayoutEffect(() => void alignTarget(), [target, alignTarget]);
+  useEffect(() => () => clearTimeout(timerRef.current), []);
+
+  function release() {
+    stateRef.current = { phase: 'released' };
   }
 
   return {
     initialTarget,
-    hasUserScrolled,
-    cancelAlignment: () => {
-      activeTargetRef.current = null;
+    release,
+    /** A scroll away from a target that has not moved is the user's. */
+    hasUserScrolled(list: FlashListRef<Item>): boolean {
+      const state = stateRef.current;
+      if (
+        state.phase === 'pinned' &&
+        state.offset === getTargetOffset(list, itemTarget) &&
+        !isAtTarget(list, itemTarget)
+      ) {
+        release();
+      }
+      return stateRef.current.phase === 'released';
     },
     handleLoad: () => {
       hasLayoutRef.current = true;
       void alignTarget();
+    },
+    handleLayout: () => {
+      if (stateRef.current.phase === 'pinned') {
+        clearTimeout(timerRef.current);
+        timerRef.current = setTimeout(realignIfMoved, REALIGN_DELAY_MS);
+      }
     },
   };
 }

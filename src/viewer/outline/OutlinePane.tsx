@@ -14,7 +14,7 @@ interface OutlinePaneProps {
 /** The outline beside the document. It follows the current heading. */
 export default function OutlinePane({ source }: OutlinePaneProps) {
   const listRef = useRef<FlatList<OutlineHeading>>(null);
-  const { listProps, currentIndex } = useOutlineList(source, {
+  const { listProps, currentIndex, emptyMessage } = useOutlineList(source, {
     isCompact: true,
   });
   const { paddingBottom } = useListPadding();
@@ -34,6 +34,7 @@ export default function OutlinePane({ source }: OutlinePaneProps) {
       <View style={styles.label}>
         <SectionLabel>On this page</SectionLabel>
       </View>
+      {emptyMessage}
       <FlatList
         ref={listRef}
         {...listProps}

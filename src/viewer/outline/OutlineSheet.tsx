@@ -24,7 +24,7 @@ export default function OutlineSheet({ source, onClose }: OutlineSheetProps) {
   const isMotionReduced = useReducedMotion();
   // The sheet holds its list at the top until it has slid in.
   const [isOpen, setIsOpen] = useState(false);
-  const { listProps, currentIndex } = useOutlineList(source, {
+  const { listProps, currentIndex, emptyMessage } = useOutlineList(source, {
     onJump: onClose,
   });
 
@@ -51,6 +51,7 @@ export default function OutlineSheet({ source, onClose }: OutlineSheetProps) {
             <Button variant="text" label="Done" onPress={onClose} />
           </View>
         }
+        ListFooterComponent={emptyMessage || null}
         stickyHeaderIndices={[0]}
         contentContainerStyle={{
           paddingHorizontal: space.sm,

@@ -72,11 +72,11 @@ export function useOutlineList(
         }}
       />
     ),
-    ListEmptyComponent: (
-      <AppText color="onSurfaceVariant" style={{ padding: space.md }}>
-        {isComplete ? 'This page has no headings.' : 'Finding headings…'}
-      </AppText>
-    ),
   };
-  return { listProps, currentIndex };
+  const emptyMessage = headings.length === 0 && (
+    <AppText color="onSurfaceVariant" style={{ padding: space.md }}>
+      {isComplete ? 'This page has no headings.' : 'Finding headings…'}
+    </AppText>
+  );
+  return { listProps, currentIndex, emptyMessage };
 }
