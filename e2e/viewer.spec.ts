@@ -255,3 +255,32 @@ test('the outline opens at the current heading', async ({ page }) => {
 
   await expect(getButton(page, 'Section 150')).toBeInViewport();
 });
+
+test('a jump lands on a tall line among short ones', async ({ page }) => {
+  const tallLine = `gasket ${'word '.repeat(190)}`;
+  await openText(
+    page,
+    joinLines(600, number => (number === 400 ? tallLine : 'short')),
+  );
+  await selectMode(page, 'Source');
+
+  await findInPage(page, 'gasket');
+
+  await expectAtTop(page, getSourceLine(page, 400), 80);
+});
+
+test('an anchor stays on its heading while the diagrams around it render', async ({
+  page,
+}) => {
+  const diagram = '```mermaid\nflowchart TD\nA --> B --> C --> D --> E\n```\n';
+  const sections = joinLines(
+    30,
+    number => `## Section ${number}\n\n${diagram}`,
+  );
+  await openText(page, `[far](#section-20)\n\n${sections}`);
+
+  await page.getByRole('link', { name: 'far' }).click();
+
+  await expect(getButton(page, 'Diagram').first()).toBeAttached();
+  await expectAtTop(page, getHeading(page, 'Section 20'));
+});

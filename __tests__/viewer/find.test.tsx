@@ -94,6 +94,16 @@ test('a phrase matches across markup and a line break', async () => {
   expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
 });
 
+test('the front-matter title and description are counted', async () => {
+  await openViewer({
+    'a.md': '---\ntitle: Pumps\ndescription: Two pumps\n---\nA pump',
+  });
+
+  await findInPage('pump');
+
+  expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
+});
+
 test('a match in a partial is found', async () => {
   await openViewer({
     'a.mdx': "import Part from './_part.mdx'\n\n<Part />",

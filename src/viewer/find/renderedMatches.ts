@@ -17,6 +17,7 @@ import { createTimeSlicer } from '../../utils/timeSlicer';
 import { iterateBlocks } from '../document/iterateBlocks';
 import type { ParseSession } from '../document/ParseSession';
 import { createPosition } from '../position/positionStore';
+import { readInlineSource } from '../rows/inlineSources';
 import { MAX_MATCH_COUNT, type PageMatch } from './types';
 
 /** A shorter paragraph fits on the screen, so it is shown from its start. */
@@ -124,6 +125,22 @@ export function hasRenderedMatch(
   );
 }
 
+/** Searches the title and description that come from the front matter. */
+function findTitleMatches(
+  { rowStore }: ParseSession,
+  matcher: Matcher,
+): PageMatch[] {
+  return rowStore
+    .getState()
+    .rows.slice(0, 2)
+    .flatMap(row =>
+      row.blockIndex === -1 && 'source' in row
+        ? matcher.findMatches(getInlineText(readInlineSource(row.source)))
+        : [],
+    )
+    .map((_, index) => ({ position: { line: 1 }, index }));
+}
+
 /** Searches the visible text in time slices, closed tabs and partials included. */
 export async function findRenderedMatches(
   session: ParseSession,
@@ -134,7 +151,7 @@ export async function findRenderedMatches(
   const { children, origin } = session.document;
   const { partials } = session.status.getState();
   const yieldIfDue = createTimeSlicer();
-  const matches: PageMatch[] = [];
+  const matches = findTitleMatches(session, matcher);
   for (const { block, hostLine } of iterateBlocks(children, partials)) {
     for (const { line, index, fraction } of findBlockMatches(block, matcher)) {
       const source = { relPath: block.origin.relPath, line };

@@ -66,30 +66,35 @@ export default function WindowedList<Row extends { key: string }>({
     [startIndex, endIndex, hasFooter, getRow],
   );
 
+  const reportProgress = useLatestCallback(() => {
+    const list = listRef.current;
+    if (list !== null) {
+      const windowProgress =
+        list.getAbsoluteLastScrollOffset() / (getMaxScrollOffset(list) || 1);
+      const rowIndex = startIndex + windowProgress * (endIndex - startIndex);
+      onProgressChange(Math.max(0, Math.min(1, rowIndex / rowCount)));
+    }
+  });
+
   const alignment = useRowAlignment({
     listRef,
     target,
     startIndex,
     onFarTarget,
-    onAligned: () => reportPosition(),
+    onAligned: reportProgress,
   });
 
-  const reportPosition = useLatestCallback(() => {
+  function handleScroll() {
     const list = listRef.current;
-    if (list === null) {
-      return;
+    reportProgress();
+    if (list !== null && alignment.hasUserScrolled(list)) {
+      const { index, fraction } = getTopPosition(list);
+      const row = getRow(startIndex + index);
+      if (row) {
+        onTopRowChange(row, fraction);
+      }
     }
-    const windowProgress =
-      list.getAbsoluteLastScrollOffset() / (getMaxScrollOffset(list) || 1);
-    const rowIndex = startIndex + windowProgress * (endIndex - startIndex);
-    onProgressChange(Math.max(0, Math.min(1, rowIndex / rowCount)));
-
-    const { index, fraction } = getTopPosition(list);
-    const row = getRow(startIndex + index);
-    if (row && alignment.hasUserScrolled(list)) {
-      onTopRowChange(row, fraction);
-    }
-  });
+  }
 
   const renderItem = useCallback(
     ({ item }: { item: Item<Row> }) =>
@@ -114,7 +119,7 @@ export default function WindowedList<Row extends { key: string }>({
       initialScrollIndexParams={{ viewOffset: -topInset }}
       onCommitLayoutEffect={onFirstLayout ?? alignment.handleLayout}
       onLoad={alignment.handleLoad}
-      onScroll={reportPosition}
+      onScroll={handleScroll}
       onTouchStart={alignment.release}
       onScrollBeginDrag={alignment.release}
       onStartReached={extendStart}

@@ -9,8 +9,10 @@ export interface RowTarget {
   topInset: number;
 }
 
-/** Rows are measured as they mount, which can move the target of an attempt. */
-const MAX_ATTEMPT_COUNT = 4;
+const CHECK_INTERVAL_MS = 50;
+/** Outlasts the 100 ms for which FlashList repeats its own initial scroll. */
+const STABLE_CHECK_COUNT = 3;
+const MAX_CHECK_COUNT = 40;
 
 export function getMaxScrollOffset<Item>(list: FlashListRef<Item>): number {
   const contentHeight =
@@ -18,18 +20,7 @@ export function getMaxScrollOffset<Item>(list: FlashListRef<Item>): number {
   return Math.max(0, contentHeight - list.getWindowSize().height);
 }
 
-function getRowOffset<Item>(
-  list: FlashListRef<Item>,
-  rowIndex: number,
-): number {
-  return list.getFirstItemOffset() + (list.getLayout(rowIndex)?.y ?? 0);
-}
-
-/**
- * Returns the scroll offset for `target`, clamped to the scrollable range.
- * Unclamped, FlashList would mount the rows of an offset that the scroll view
- * never reaches, and leave the top of a short document blank.
- */
+/** Returns the scroll offset for `target`, clamped to the scrollable range. */
 export function getTargetOffset<Item>(
   list: FlashListRef<Item>,
   { rowIndex, rowFraction, topInset }: RowTarget,
@@ -37,9 +28,9 @@ export function getTargetOffset<Item>(
   if (rowIndex === 0 && rowFraction === 0) {
     return 0;
   }
-  const rowHeight = list.getLayout(rowIndex)?.height ?? 0;
+  const { y = 0, height = 0 } = list.getLayout(rowIndex) ?? {};
   const offset =
-    getRowOffset(list, rowIndex) + rowHeight * rowFraction - topInset;
+    list.getFirstItemOffset() + y + height * rowFraction - topInset;
   return Math.max(0, Math.min(offset, getMaxScrollOffset(list)));
 }
 
@@ -52,25 +43,47 @@ export function isAtTarget<Item>(
   return Math.abs(distance) <= 1;
 }
 
-/** Scrolls to `target`, whose `rowIndex` is an index into the list's `data`. */
+/**
+ * A scroll view that is already at `offset` sends no event, so FlashList would
+ * keep the rows of an initial offset that a short document never reaches. Only
+ * `scrollToIndex` updates them without an event.
+ */
+function mountRowsAt<Item>(list: FlashListRef<Item>, offset: number) {
+  return list.scrollToIndex({
+    index: 0,
+    viewOffset: offset - list.getFirstItemOffset(),
+  });
+}
+
+/**
+ * Scrolls to `target`, whose `rowIndex` is an index into the list's `data`,
+ * until measuring the rows around it no longer moves it.
+ *
+ * `scrollToIndex` with the target's own index is not safe: it restarts
+ * synchronously whenever a height estimate changes, and with uneven rows it
+ * exceeds React's limit on nested updates.
+ */
 export async function alignRow<Item>(
   list: FlashListRef<Item>,
   target: RowTarget,
   isCancelled: () => boolean,
 ): Promise<void> {
-  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
-    const targetOffset = getTargetOffset(list, target);
-    await list.scrollToIndex({
-      index: target.rowIndex,
-      viewOffset: targetOffset - getRowOffset(list, target.rowIndex),
-    });
-    if (
-      isCancelled() ||
-      isAtTarget(list, target) ||
-      // The target has not moved, so the user has scrolled away from it.
-      getTargetOffset(list, target) === targetOffset
-    ) {
+  let previousOffset: number | null = null;
+  let stableCount = 0;
+  for (let count = 0; count < MAX_CHECK_COUNT && !isCancelled(); count++) {
+    const offset = getTargetOffset(list, target);
+    stableCount = offset === previousOffset ? stableCount + 1 : 0;
+    previousOffset = offset;
+    const isStable = stableCount === STABLE_CHECK_COUNT;
+    if (!isAtTarget(list, target)) {
+      list.scrollToOffset({ offset, animated: false });
+      if (isStable || offset === 0) {
+        void mountRowsAt(list, offset);
+      }
+    }
+    if (isStable) {
       return;
     }
+    await new Promise<void>(resolve => setTimeout(resolve, CHECK_INTERVAL_MS));
   }
 }

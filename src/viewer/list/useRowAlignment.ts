@@ -14,8 +14,8 @@ import {
   type RowTarget,
 } from './alignRow';
 
-/** Up to this distance from the visible rows, scrolling mounts fewer rows than a new list. */
-const NEAR_ROW_COUNT = 8;
+/** A target this close to the visible rows is already measured, so the list scrolls to it. */
+const NEAR_ROW_COUNT = 1;
 /** Lets FlashList's own offset correction finish first, so that the two do not add up. */
 const REALIGN_DELAY_MS = 80;
 
