@@ -5,12 +5,11 @@ import { SCHEMA_STATEMENTS, SCHEMA_VERSION } from './schema';
 const CORRUPTION_MESSAGE =
   /corrupt|malformed|not a database|no such (table|column)|already exists|vtable constructor|file format/i;
 
-class SchemaVersionError extends Error {}
+class IndexVersionError extends Error {}
 
 function requiresRebuild(error: unknown): boolean {
   return (
-    error instanceof SchemaVersionError ||
-    CORRUPTION_MESSAGE.test(String(error))
+    error instanceof IndexVersionError || CORRUPTION_MESSAGE.test(String(error))
   );
 }
 
@@ -23,7 +22,7 @@ async function initializeSchema(database: SqlDatabase): Promise<void> {
     await database.execute('PRAGMA auto_vacuum = FULL');
     await database.executeBatch(SCHEMA_STATEMENTS.map(sql => ({ sql })));
   } else if (version !== SCHEMA_VERSION) {
-    throw new SchemaVersionError(
+    throw new IndexVersionError(
       `user_version is ${version}, expected ${SCHEMA_VERSION}`,
     );
   }

@@ -1,6 +1,6 @@
 import { getDocumentKind } from '../../directories/fileTypes';
 import { getBaseName, getExtension } from '../../utils/paths';
-import type { LineRange } from '../dialects/code/lineRanges';
+import type { LineNumberRange } from '../dialects/code/lineRanges';
 import { getStringProp } from '../props';
 import type { ComponentNode } from '../types';
 import { formatScalar, getRenderer, readText, readValue } from './readProps';
@@ -10,7 +10,7 @@ export interface IncludeReference {
   path: string;
   /** The region or heading after `#`. */
   sectionName: string | null;
-  lineRange: LineRange | null;
+  lineRange: LineNumberRange | null;
   /** The info string to show the file with as code, or null to render it. */
   codeInfo: string | null;
 }

@@ -13,12 +13,12 @@ import type {
 
 export type AnyComponentNode = ComponentNode | InlineComponentNode;
 
-export type Tone =
+export type CalloutTone =
   'note' | 'info' | 'tip' | 'check' | 'important' | 'warning' | 'danger';
 
 export interface CalloutModel {
   kind: 'callout';
-  tone: Tone;
+  tone: CalloutTone;
   /** The given title, or else the name of the callout's type. */
   title: string;
   isCollapsible: boolean;
@@ -134,7 +134,7 @@ export interface SectionModel {
 export interface BadgeModel {
   kind: 'badge';
   label: string;
-  tone: Tone | null;
+  tone: CalloutTone | null;
 }
 
 export interface IconModel {

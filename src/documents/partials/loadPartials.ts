@@ -1,7 +1,7 @@
 import { getDocumentKind } from '../../directories/fileTypes';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { createGeneratedFields } from '../components/generatedFields';
-import type { LineRange } from '../dialects/code/lineRanges';
+import type { LineNumberRange } from '../dialects/code/lineRanges';
 import { DocumentParser } from '../DocumentParser';
 import type { BlockNode, DocumentTree } from '../types';
 import { listIncludes, type Include } from './listIncludes';
@@ -18,7 +18,7 @@ const MAX_INCLUDED_LENGTH = 2 * 1024 * 1024;
 /** Real partials nest two or three deep. */
 const MAX_INCLUDE_DEPTH = 10;
 
-const WHOLE_FILE: LineRange = { first: 1, last: Infinity };
+const WHOLE_FILE: LineNumberRange = { first: 1, last: Infinity };
 
 interface LoadContext {
   reader: PartialFileReader;

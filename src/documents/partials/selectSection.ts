@@ -1,4 +1,4 @@
-import type { LineRange } from '../dialects/code/lineRanges';
+import type { LineNumberRange } from '../dialects/code/lineRanges';
 import { findAnchorLine } from '../outline';
 import type { BlockNode, DocumentTree } from '../types';
 import { findBlockPath } from '../walkBlocks';
@@ -8,7 +8,10 @@ const REGION_MARKER_PATTERN =
   /#(region|endregion)\b(?: +(\w[\w-]*))?|8<-+ \[(start|end):([\w-]+)\]/;
 
 /** Returns the lines between the markers of the region `name`. */
-export function findRegion(lines: string[], name: string): LineRange | null {
+export function findRegion(
+  lines: string[],
+  name: string,
+): LineNumberRange | null {
   let first: number | null = null;
   for (const [index, line] of lines.entries()) {
     const match = REGION_MARKER_PATTERN.exec(line) ?? [];

@@ -9,7 +9,7 @@ import { getNoteState } from '../noteState';
 import NoteSummary from '../NoteSummary';
 import type { Note } from '../types';
 
-export interface NoteActions {
+export interface NoteItemActions {
   onOpen: (note: Note) => void;
   onEdit: (note: Note) => void;
   onToggleResolved: (note: Note) => void;
@@ -17,7 +17,7 @@ export interface NoteActions {
   onReattach?: (note: Note) => void;
 }
 
-interface NoteItemProps extends NoteActions {
+interface NoteItemProps extends NoteItemActions {
   note: Note;
 }
 

@@ -10,11 +10,11 @@ import { getNoteState, type NoteState } from '../noteState';
 import type { Note } from '../types';
 import { buildNoteRows } from './buildNoteRows';
 import FileHeading from './FileHeading';
-import NoteItem, { type NoteActions } from './NoteItem';
+import NoteItem, { type NoteItemActions } from './NoteItem';
 
 const NOTE_STATES: NoteState[] = ['open', 'stale', 'resolved'];
 
-interface NoteListProps extends NoteActions {
+interface NoteListProps extends NoteItemActions {
   notes: Note[];
   documentsByPath: ReadonlyMap<string, DocumentFile>;
 }

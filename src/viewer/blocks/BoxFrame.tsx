@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { Tone } from '../../documents/components/models';
+import type { CalloutTone } from '../../documents/components/models';
 import { createStyleHook, radius, space, useTheme } from '../../theme';
 import { TONE_APPEARANCES } from '../inline/toneAppearances';
 import { BOX_PADDING } from './frameLayout';
 import { useBoxEdges } from './useBoxEdges';
 
 interface BoxFrameProps {
-  tone: Tone | null;
+  tone: CalloutTone | null;
   isDashed: boolean;
   isFirst: boolean;
   isLast: boolean;

@@ -4,8 +4,8 @@ import { space, useTheme } from '../../theme';
 import BlockImage from '../inline/BlockImage';
 import { findSiteGlyph } from '../inline/findSiteGlyph';
 import InlineText from '../inline/InlineText';
-import { usePassageActions } from '../inline/PassageContext';
-import { createImageNode } from '../rows/inlineSources';
+import { usePassageGestures } from '../inline/PassageContext';
+import { createPropImageNode } from '../rows/inlineSources';
 import type { RowOfType } from '../rows/types';
 import { BOX_CONTROL_STYLE } from './BoxFrame';
 import PassageView from './PassageView';
@@ -17,7 +17,7 @@ interface CardBlockProps {
 export default function CardBlock({ row }: CardBlockProps) {
   const { colors } = useTheme();
   const { passage, title, body, href, icon, imageUrl } = row;
-  const { followLink } = usePassageActions(passage);
+  const { followLink } = usePassageGestures(passage);
   const Glyph = icon === null ? undefined : findSiteGlyph(icon);
   const hasBody = row.nextSharedCount === row.frames.length;
   return (
@@ -32,7 +32,7 @@ export default function CardBlock({ row }: CardBlockProps) {
       style={[BOX_CONTROL_STYLE, styles.card, hasBody && styles.header]}
     >
       {imageUrl !== null && (
-        <BlockImage node={createImageNode({ url: imageUrl })} href={href} />
+        <BlockImage node={createPropImageNode({ url: imageUrl })} href={href} />
       )}
       <View style={styles.summary}>
         {Glyph && <Glyph color={colors.primary} size={22} aria-hidden />}

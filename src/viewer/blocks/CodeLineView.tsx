@@ -3,7 +3,7 @@ import type { LineMark } from '../../documents/dialects/code/parseFenceInfo';
 import { createStyleHook } from '../../theme';
 import CodeTokens from '../highlight/CodeTokens';
 import type { CodeToken } from '../highlight/highlightLines';
-import { usePassageActions } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/PassageContext';
 import { useMatch } from '../inline/useMatch';
 import type { ScaledTextStyle } from '../inline/useTextStyle';
 import type { Passage } from '../rows/marks';
@@ -27,7 +27,7 @@ export default function CodeLineView({
   textStyle,
 }: CodeLineViewProps) {
   const styles = useStyles();
-  const { accessibilityProps } = usePassageActions(passage);
+  const { accessibilityProps } = usePassageGestures(passage);
   const { matcher, currentIndex } = useMatch(passage);
   return (
     <PassageView

@@ -3,7 +3,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { layout, radius, space } from '../../theme';
 import DocumentText from '../inline/DocumentText';
-import { usePassageActions } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/PassageContext';
 import type { Passage } from '../rows/marks';
 
 interface FootnoteReturnProps {
@@ -15,7 +15,7 @@ export default function FootnoteReturn({
   label,
   passage,
 }: FootnoteReturnProps) {
-  const { followLink } = usePassageActions(passage);
+  const { followLink } = usePassageGestures(passage);
   return (
     <Touchable
       role="link"

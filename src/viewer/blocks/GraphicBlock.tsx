@@ -1,6 +1,6 @@
 import BlockFormula from '../../graphics/BlockFormula';
 import Diagram from '../../graphics/Diagram';
-import { usePassageActions } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/PassageContext';
 import { useTextStyle } from '../inline/useTextStyle';
 import type { RowOfType } from '../rows/types';
 import PassageView from './PassageView';
@@ -11,7 +11,7 @@ interface GraphicBlockProps {
 
 export default function GraphicBlock({ row }: GraphicBlockProps) {
   const { fontSize } = useTextStyle('body');
-  const { selectPassage } = usePassageActions(row.passage);
+  const { selectPassage } = usePassageGestures(row.passage);
   const source = row.node.content;
   return (
     <PassageView passage={row.passage}>

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../documents/components/models';
+import type { CalloutTone } from '../../documents/components/models';
 import { radius, space, useTheme } from '../../theme';
 import DocumentText from '../inline/DocumentText';
 import { getBadgeColors } from '../inline/toneAppearances';
 
 interface LabelChipProps {
   label: string;
-  tone?: Tone | null;
+  tone?: CalloutTone | null;
 }
 
 export default function LabelChip({ label, tone = null }: LabelChipProps) {

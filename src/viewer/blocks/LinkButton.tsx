@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Icon from '../../components/Icon';
 import { createStyleHook, layout, radius, space } from '../../theme';
 import DocumentText from '../inline/DocumentText';
-import { usePassageActions } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/PassageContext';
 import type { RowOfType } from '../rows/types';
 import PassageView from './PassageView';
 
@@ -12,7 +12,7 @@ interface LinkButtonProps {
 
 export default function LinkButton({ row }: LinkButtonProps) {
   const styles = useStyles();
-  const { followLink } = usePassageActions(row.passage);
+  const { followLink } = usePassageGestures(row.passage);
   const { href, label, isButton } = row.model;
   const color = isButton ? 'onPrimaryContainer' : 'primary';
   return (

@@ -3,7 +3,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { createStyleHook, layout, space } from '../../theme';
 import DocumentText from '../inline/DocumentText';
-import { usePassageActions } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/PassageContext';
 import type { Passage } from '../rows/marks';
 import { BOX_PADDING } from './frameLayout';
 import { useBoxEdges } from './useBoxEdges';
@@ -31,7 +31,7 @@ export default function LinkList({
 }: LinkListProps) {
   const styles = useStyles();
   const edges = useBoxEdges(true, true);
-  const { followLink, selectPassage } = usePassageActions(passage);
+  const { followLink, selectPassage } = usePassageGestures(passage);
   const omittedCount = links.length - MAX_LINK_COUNT;
   return (
     <View style={[edges, styles.list]}>

@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Touchable from '../../components/Touchable';
-import { PassageContext, usePassageActions } from '../inline/PassageContext';
+import { PassageContext, usePassageGestures } from '../inline/PassageContext';
 import { hasNote, isSelected, type Passage } from '../rows/marks';
 import { useMarks } from '../rows/RenderContext';
 import PassageTint from './PassageTint';
@@ -33,7 +33,7 @@ export default function PassageView({
   children,
 }: PassageViewProps) {
   const { selectPassage, extendSelection, accessibilityProps } =
-    usePassageActions(passage);
+    usePassageGestures(passage);
   const tintKind = useMarks(marks => {
     if (isSelected(marks, passage)) {
       return 'selection';

@@ -2,7 +2,7 @@ import Puzzle from 'lucide-react-native/icons/puzzle';
 import { StyleSheet, Text, View } from 'react-native';
 import { createStyleHook, fonts, monoFont, space, useTheme } from '../../theme';
 import DocumentText from '../inline/DocumentText';
-import { usePassageActions } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/PassageContext';
 import PropText from '../inline/PropText';
 import type { RowOfType } from '../rows/types';
 import PassageView from './PassageView';
@@ -15,7 +15,7 @@ interface PlaceholderHeaderProps {
 export default function PlaceholderHeader({ row }: PlaceholderHeaderProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { accessibilityProps } = usePassageActions(row.passage);
+  const { accessibilityProps } = usePassageGestures(row.passage);
   const { tag, props } = row.model;
   return (
     <PassageView passage={row.passage}>

@@ -1,12 +1,12 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import type { Tone } from '../../documents/components/models';
+import type { CalloutTone } from '../../documents/components/models';
 import { useTheme } from '../../theme';
 import { TONE_APPEARANCES } from '../inline/toneAppearances';
 import { useLayoutScale, useTextStyle } from '../inline/useTextStyle';
 import { getMarkerScale } from './frameLayout';
 
 interface ToneIconProps {
-  tone: Tone;
+  tone: CalloutTone;
 }
 
 const ICON_SIZE = 18;

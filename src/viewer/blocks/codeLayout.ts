@@ -20,7 +20,7 @@ interface CodeChunkLayout {
   columnCount: number;
 }
 
-function getVisibleText({ text }: CodeLine): string {
+function formatCodeLine({ text }: CodeLine): string {
   const visibleText = text
     .slice(0, MAX_VISIBLE_LENGTH)
     .replace(/\t/g, TAB_REPLACEMENT);
@@ -35,7 +35,7 @@ export function layOutCodeChunk(
 ): CodeChunkLayout {
   const windowStart = startIndex - (startIndex % WINDOW_LINE_COUNT);
   const windowLines = lines.slice(windowStart, windowStart + WINDOW_LINE_COUNT);
-  const texts = windowLines.map(getVisibleText);
+  const texts = windowLines.map(formatCodeLine);
   const tokenLines = highlightLines(
     texts.slice(0, endIndex - windowStart),
     language ?? '',

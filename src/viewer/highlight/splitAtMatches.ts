@@ -6,7 +6,7 @@ export interface TextSegment {
 }
 
 /** Bounds the number of spans in one very long paragraph or line. */
-const MAX_MATCH_COUNT = 200;
+const MAX_HIGHLIGHT_COUNT = 200;
 
 /**
  * Splits each of `texts` at the matches in their concatenation, so that a
@@ -17,7 +17,7 @@ export function splitAtMatches(
   matcher: Matcher,
   currentIndex: number | 'all' | null,
 ): TextSegment[][] {
-  const ranges = matcher.findMatches(texts.join(''), MAX_MATCH_COUNT);
+  const ranges = matcher.findMatches(texts.join(''), MAX_HIGHLIGHT_COUNT);
   let rangeIndex = 0;
   let offset = 0;
   return texts.map(text => {

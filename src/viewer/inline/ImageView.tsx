@@ -4,7 +4,7 @@ import GraphicView from '../../graphics/GraphicView';
 import { limitScale } from '../../graphics/limitScale';
 import { space, useTheme } from '../../theme';
 import type { LoadedImage } from './loadImage';
-import { usePassage, usePassageActions } from './PassageContext';
+import { usePassage, usePassageGestures } from './PassageContext';
 
 interface ImageViewProps {
   image: LoadedImage;
@@ -26,7 +26,7 @@ export default function ImageView({
   const { colors } = useTheme();
   const openZoomView = useZoomView();
   const { followLink, selectPassage, accessibilityProps } =
-    usePassageActions(usePassage());
+    usePassageGestures(usePassage());
   const scale = width / Math.max(1, image.width);
   const height = Math.round(image.height * scale);
   const borderRadius = height < MIN_ROUNDED_HEIGHT ? 0 : space.sm;

@@ -4,7 +4,7 @@ import { useSnackbar } from '../../context/SnackbarContext';
 import { getComponentModel } from '../../documents/components/getComponentModel';
 import type { InlineComponentNode } from '../../documents/types';
 import { createStyleHook, fonts, monoFont, useTheme } from '../../theme';
-import { createImageNode } from '../rows/inlineSources';
+import { createPropImageNode } from '../rows/inlineSources';
 import InlineIcon from './InlineIcon';
 import InlineImage from './InlineImage';
 import InlineLink from './InlineLink';
@@ -48,7 +48,11 @@ export default function InlineComponent({
       return <InlineIcon name={model.name} base={base} />;
     case 'image':
       return (
-        <InlineImage node={createImageNode(model)} href={null} base={base} />
+        <InlineImage
+          node={createPropImageNode(model)}
+          href={null}
+          base={base}
+        />
       );
     case 'link':
       return (

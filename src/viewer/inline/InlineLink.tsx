@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { createStyleHook } from '../../theme';
-import { usePassage, usePassageActions } from './PassageContext';
+import { usePassage, usePassageGestures } from './PassageContext';
 
 interface InlineLinkProps {
   href: string;
@@ -17,7 +17,7 @@ export default function InlineLink({
   children,
 }: InlineLinkProps) {
   const styles = useStyles();
-  const { followLink, selectPassage } = usePassageActions(usePassage());
+  const { followLink, selectPassage } = usePassageGestures(usePassage());
   return (
     <Text
       role="link"

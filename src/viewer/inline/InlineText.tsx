@@ -10,7 +10,7 @@ import BlockImage from './BlockImage';
 import FormulaText from './FormulaText';
 import { isRightToLeft } from './isRightToLeft';
 import { listLeaves } from './listLeaves';
-import { usePassage, usePassageActions } from './PassageContext';
+import { usePassage, usePassageGestures } from './PassageContext';
 import { renderInlineNodes } from './renderInlineNodes';
 import { splitAtImages } from './splitAtImages';
 import type { TextVariant } from './textVariants';
@@ -55,7 +55,7 @@ export default function InlineText({
   const { colors } = useTheme();
   const base = useTextStyle(variant, color);
   const passage = usePassage();
-  const { accessibilityProps } = usePassageActions(passage);
+  const { accessibilityProps } = usePassageGestures(passage);
   const { matcher, currentIndex } = useMatch(passage);
   const nodes = readInlineSource(source);
   const leaves = listLeaves(nodes);

@@ -3,7 +3,7 @@ import Icon, { type IconName } from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { createStyleHook, radius, space } from '../../theme';
 import DocumentText from './DocumentText';
-import { usePassage, usePassageActions } from './PassageContext';
+import { usePassage, usePassageGestures } from './PassageContext';
 
 interface NoticeProps {
   icon: IconName;
@@ -21,7 +21,8 @@ export default function Notice({
   onPress,
 }: NoticeProps) {
   const styles = useStyles();
-  const { selectPassage, accessibilityProps } = usePassageActions(usePassage());
+  const { selectPassage, accessibilityProps } =
+    usePassageGestures(usePassage());
   const content = (
     <>
       <Icon name={icon} color="onSurfaceVariant" />

@@ -14,7 +14,7 @@ export function usePassage(): Passage {
 const SELECT_ACTIONS = [{ name: 'select', label: 'Select passage' }];
 
 /** The gestures of a passage, for it and for the controls inside it. */
-export function usePassageActions(passage: Passage) {
+export function usePassageGestures(passage: Passage) {
   const { marks, onLinkPress, onPassageLongPress, onPassagePress } =
     useRenderEnvironment();
   const selectPassage = () => onPassageLongPress(passage);

@@ -5,7 +5,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { Tone } from '../../documents/components/models';
+import type { CalloutTone } from '../../documents/components/models';
 import type { ColorRole } from '../../theme';
 
 interface ToneAppearance {
@@ -14,7 +14,7 @@ interface ToneAppearance {
   Glyph: LucideIcon;
 }
 
-export const TONE_APPEARANCES: Record<Tone, ToneAppearance> = {
+export const TONE_APPEARANCES: Record<CalloutTone, ToneAppearance> = {
   note: { color: 'info', fill: 'infoContainer', Glyph: Info },
   info: { color: 'info', fill: 'infoContainer', Glyph: Info },
   tip: { color: 'success', fill: 'successContainer', Glyph: Lightbulb },
@@ -29,7 +29,7 @@ export const TONE_APPEARANCES: Record<Tone, ToneAppearance> = {
 };
 
 export function getBadgeColors(
-  tone: Tone | null,
+  tone: CalloutTone | null,
 ): Pick<ToneAppearance, 'color' | 'fill'> {
   return tone
     ? TONE_APPEARANCES[tone]

@@ -49,7 +49,8 @@ export function createComponentSource(node: ComponentNode): InlineNode[] {
   return [{ type: 'inlineComponent', key, name, props, children }];
 }
 
-export function createImageNode({
+/** For an image that a prop names, such as that of a card. */
+export function createPropImageNode({
   url,
   darkUrl = null,
   alt = '',

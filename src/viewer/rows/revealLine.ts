@@ -6,7 +6,7 @@ import { getSelectedTabIndex, isBlockOpen } from './choices';
 import { selectTab, setDisclosureOpen, type RowStore } from './rowStore';
 
 /** A line, and the blocks of the file that holds it. */
-interface Location {
+interface BlockLocation {
   blocks: BlockNode[];
   line: number;
 }
@@ -17,8 +17,8 @@ function findPartialLocations(
   partials: PartialMap,
   partialPath: string,
   line: number,
-): Location[] {
-  let locations: Location[] = [];
+): BlockLocation[] {
+  let locations: BlockLocation[] = [];
   walkBlocks(blocks, node => {
     const partial = partials.get(node.key);
     if (locations.length > 0 || partial?.status !== 'loaded') {

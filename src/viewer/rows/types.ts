@@ -6,7 +6,7 @@ import type {
   LinkModel,
   PlaceholderModel,
   TabsModel,
-  Tone,
+  CalloutTone,
 } from '../../documents/components/models';
 import type { PartialFailureReason } from '../../documents/partials/types';
 import type {
@@ -31,8 +31,8 @@ export type FrameContent =
   | { type: 'listItem'; node: ListItemNode; depth: number; digitCount: number }
   | { type: 'step'; ordinal: number; hasNext: boolean; hostLine: number }
   | { type: 'footnote'; node: FootnoteNode }
-  | { type: 'callout'; tone: Tone }
-  | { type: 'disclosure'; tone: Tone | null }
+  | { type: 'callout'; tone: CalloutTone }
+  | { type: 'disclosure'; tone: CalloutTone | null }
   | { type: 'tabs'; hostLine: number }
   | { type: 'box' | 'placeholder' | 'quote' | 'indent' | 'entry' };
 
@@ -58,7 +58,7 @@ export interface Chunk {
 
 export interface EntryLabel {
   label: string;
-  tone?: Tone;
+  tone?: CalloutTone;
 }
 
 export type RowContent =
@@ -73,13 +73,13 @@ export type RowContent =
   | { type: 'fileTree'; entries: FileTreeEntry[]; chunk: Chunk }
   | { type: 'math'; node: MathNode }
   | { type: 'diagram'; node: DiagramNode }
-  | { type: 'calloutTitle'; title: InlineSource; tone: Tone }
+  | { type: 'calloutTitle'; title: InlineSource; tone: CalloutTone }
   | {
       type: 'disclosure';
       nodeKey: string;
       title: InlineSource;
       description: InlineSource | null;
-      tone: Tone | null;
+      tone: CalloutTone | null;
       isOpen: boolean;
       range: FileRange;
     }

@@ -1,4 +1,4 @@
-import type { Tone } from '../../documents/components/models';
+import type { CalloutTone } from '../../documents/components/models';
 import type {
   AlertKind,
   AlertNode,
@@ -18,7 +18,7 @@ import {
   writeTable,
 } from './writeLeaves';
 
-const ALERTS: Record<AlertKind, { tone: Tone; title: string }> = {
+const ALERTS: Record<AlertKind, { tone: CalloutTone; title: string }> = {
   note: { tone: 'note', title: 'Note' },
   tip: { tone: 'tip', title: 'Tip' },
   important: { tone: 'important', title: 'Important' },

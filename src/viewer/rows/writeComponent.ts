@@ -4,7 +4,7 @@ import type { PartialContent } from '../../documents/partials/types';
 import type { ComponentNode } from '../../documents/types';
 import {
   createComponentSource,
-  createImageNode,
+  createPropImageNode,
   createMarkdownSource,
   createOptionalSource,
 } from './inlineSources';
@@ -98,7 +98,7 @@ function writeModel(
       return writer.writeRow(createParagraph(source, scope), node, scope);
     }
     case 'image': {
-      const source = [createImageNode(model)];
+      const source = [createPropImageNode(model)];
       const header = createParagraph(source, scope);
       return writeWithHeader(writer, node, header, scope);
     }

@@ -2,7 +2,7 @@ import type {
   StepsModel,
   Tab,
   TabsModel,
-  Tone,
+  CalloutTone,
 } from '../../documents/components/models';
 import { parseFenceInfo } from '../../documents/dialects/code/parseFenceInfo';
 import type { BlockNode } from '../../documents/types';
@@ -26,7 +26,7 @@ export function writeWithHeader(
 export function writeCallout(
   writer: RowWriter,
   node: BlockNode,
-  { tone, title }: { tone: Tone; title: InlineSource },
+  { tone, title }: { tone: CalloutTone; title: InlineSource },
   scope: Scope,
 ): void {
   writeWithHeader(
@@ -40,7 +40,7 @@ export function writeCallout(
 interface Disclosure {
   title: InlineSource;
   description?: InlineSource | null;
-  tone?: Tone | null;
+  tone?: CalloutTone | null;
   blocks: readonly BlockNode[];
 }
 

@@ -1,4 +1,4 @@
-import { parseLineRanges, type LineRange } from './lineRanges';
+import { parseLineRanges, type LineNumberRange } from './lineRanges';
 
 export type LineMark = 'highlighted' | 'added' | 'removed';
 
@@ -10,7 +10,7 @@ export interface FenceInfo {
   tabLabel: string | null;
   /** The number of the first line, or null when lines are not numbered. */
   firstLineNumber: number | null;
-  markedRanges: (LineRange & { mark: LineMark })[];
+  markedRanges: (LineNumberRange & { mark: LineMark })[];
 }
 
 /** Longer than any real info string; bounds the patterns' backtracking. */
