@@ -284,3 +284,23 @@ test('an anchor stays on its heading while the diagrams around it render', async
   await expect(getButton(page, 'Diagram').first()).toBeAttached();
   await expectAtTop(page, getHeading(page, 'Section 20'));
 });
+
+for (const [name, text] of [
+  ['fence', `\`\`\`\n${'word '.repeat(40)}gasket\n\`\`\``],
+  [
+    'table',
+    `${'| Heading '.repeat(12)}|\n${'| - '.repeat(12)}|\n${'| Value '.repeat(11)}| gasket |`,
+  ],
+]) {
+  test(`find scrolls a wide ${name} sideways to the match`, async ({
+    page,
+  }) => {
+    await openText(page, `${createSections(50)}\n${text}`);
+
+    await findInPage(page, 'gasket');
+
+    await expect(page.getByTestId('current-match')).toBeInViewport({
+      ratio: 1,
+    });
+  });
+}

@@ -104,6 +104,16 @@ test('the front-matter title and description are counted', async () => {
   expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
 });
 
+test('Next moves between the cells of a table row', async () => {
+  await openViewer({ 'a.md': '| pump | Pump |\n| - | - |' });
+  await findInPage('pump');
+  await waitForCurrentMatch('pump');
+
+  await pressButton('Next match');
+
+  await waitForCurrentMatch('Pump');
+});
+
 test('a match in a partial is found', async () => {
   await openViewer({
     'a.mdx': "import Part from './_part.mdx'\n\n<Part />",

@@ -14,6 +14,7 @@ import { BOX_PADDING } from './frameLayout';
 import SyncedScrollView from './SyncedScrollView';
 import TabBar from './TabBar';
 import { useBoxEdges } from './useBoxEdges';
+import { useMatchScroll } from './useMatchScroll';
 
 interface CodeBlockProps {
   row: RowOfType<'code'>;
@@ -39,6 +40,17 @@ export default function CodeBlock({ row }: CodeBlockProps) {
   const gutterLength = lines[0]?.gutterText.length ?? 0;
   const minWidth =
     (gutterLength + columnCount) * characterWidth + 2 * BOX_PADDING;
+
+  useMatchScroll(row, minWidth, ({ matcher, current }) => {
+    const line = lines.find(({ sourceLine }) => sourceLine === current?.line);
+    const text = line?.tokens.map(token => token.text).join('') ?? '';
+    const range = matcher.findMatches(text)[current?.index ?? 0];
+    const getOffset = (column: number) =>
+      BOX_PADDING + (gutterLength + column) * characterWidth;
+    return range
+      ? { start: getOffset(range.start), end: getOffset(range.end) }
+      : null;
+  });
 
   return (
     <View style={[edges, styles.block]}>

@@ -19,6 +19,7 @@ import { isRowRightToLeft } from './isRowRightToLeft';
 import PassageView from './PassageView';
 import SyncedScrollView from './SyncedScrollView';
 import { useBoxEdges } from './useBoxEdges';
+import { useMatchScroll } from './useMatchScroll';
 
 interface TableBlockProps {
   row: RowOfType<'table'>;
@@ -28,6 +29,12 @@ const BORDER_WIDTH = 1;
 
 function isHeaderCell(cell: BlockNode): boolean {
   return cell.type === 'tableCell' && cell.isHeader;
+}
+
+function containsBlock(node: BlockNode, key: string | undefined): boolean {
+  return (
+    node.key === key || node.children.some(child => containsBlock(child, key))
+  );
 }
 
 export default function TableBlock({ row }: TableBlockProps) {
@@ -45,6 +52,22 @@ export default function TableBlock({ row }: TableBlockProps) {
     useRenderEnvironment().rowStore.getState().scrollOffsets,
     offsets => (offsets[chunk.blockKey] ?? 0) < overflowWidth - CELL_PADDING,
   );
+  const tableRows = node.children.slice(chunk.startIndex, chunk.endIndex);
+
+  useMatchScroll(row, sumWidths(columnWidths), ({ current }) => {
+    const hasMatch = (block: BlockNode) =>
+      containsBlock(block, current?.blockKey);
+    const tableRow = tableRows.find(hasMatch);
+    if (!tableRow) {
+      return null;
+    }
+    const cellWidths = getCellWidths(tableRow, columnWidths);
+    const cellIndex = tableRow.children.findIndex(hasMatch);
+    return {
+      start: sumWidths(cellWidths.slice(0, cellIndex)),
+      end: sumWidths(cellWidths.slice(0, cellIndex + 1)),
+    };
+  });
 
   function renderCells(tableRow: BlockNode) {
     const cellWidths = getCellWidths(tableRow, columnWidths);
@@ -67,26 +90,20 @@ export default function TableBlock({ row }: TableBlockProps) {
   return (
     <View role="table" style={[edges, styles.table]}>
       <SyncedScrollView chunk={chunk}>
-        {node.children
-          .slice(chunk.startIndex, chunk.endIndex)
-          .map((tableRow, index) => (
-            <PassageView
-              key={index}
-              passage={getInnerPassage(
-                row,
-                tableRow.startLine,
-                tableRow.endLine,
-              )}
-              isFlush
-              style={[
-                styles.row,
-                chunk.startIndex + index > 0 && styles.dividedRow,
-                tableRow.children.every(isHeaderCell) && styles.headerRow,
-              ]}
-            >
-              {renderCells(tableRow)}
-            </PassageView>
-          ))}
+        {tableRows.map((tableRow, index) => (
+          <PassageView
+            key={index}
+            passage={getInnerPassage(row, tableRow.startLine, tableRow.endLine)}
+            isFlush
+            style={[
+              styles.row,
+              chunk.startIndex + index > 0 && styles.dividedRow,
+              tableRow.children.every(isHeaderCell) && styles.headerRow,
+            ]}
+          >
+            {renderCells(tableRow)}
+          </PassageView>
+        ))}
       </SyncedScrollView>
       {hasHiddenColumns && !isRowRightToLeft(row) && (
         <View style={styles.edgeShadow} />

@@ -98,6 +98,7 @@ export function useFindInPage(
       ...(match.position.partial ?? { relPath, line: match.position.line }),
       index: match.index,
       offset: match.position.offset,
+      blockKey: match.position.block?.key,
     };
     marks.setState({ match: matcher && { matcher, current: current ?? null } });
     return () => marks.setState({ match: null });

@@ -44,6 +44,19 @@ function splitLeaves(
 }
 
 /** Inline Markdown, with its images, formulas and matches. */
+/** Returns the index of the current match in `source`, or 'all' when only its passage is known. */
+function getCurrentMatch(
+  { currentIndex, currentBlockKey }: ReturnType<typeof useMatch>,
+  source: InlineSource,
+  isWholePassage: boolean,
+): number | 'all' | null {
+  const blockKey = Array.isArray(source) ? '' : source.key;
+  if (currentBlockKey !== undefined && blockKey !== '') {
+    return blockKey === currentBlockKey ? currentIndex : null;
+  }
+  return isWholePassage || currentIndex === null ? currentIndex : 'all';
+}
+
 export default function InlineText({
   source,
   variant,
@@ -56,11 +69,11 @@ export default function InlineText({
   const base = useTextStyle(variant, color);
   const passage = usePassage();
   const { accessibilityProps } = usePassageGestures(passage);
-  const { matcher, currentIndex } = useMatch(passage);
+  const match = useMatch(passage);
+  const { matcher } = match;
   const nodes = readInlineSource(source);
   const leaves = listLeaves(nodes);
-  const current =
-    isWholePassage || currentIndex === null ? currentIndex : 'all';
+  const current = getCurrentMatch(match, source, isWholePassage);
   const segmentsByNode = matcher && splitLeaves(leaves, matcher, current);
 
   function renderText(textNodes: InlineNode[], key?: number) {

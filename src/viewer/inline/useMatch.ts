@@ -5,9 +5,14 @@ import { useMarks } from '../rows/RenderContext';
 /** Moving the current match re-renders only the passages that it leaves and enters. */
 export function useMatch(range: FileRange) {
   return useMarks(
-    useShallow(marks => ({
-      matcher: marks.match?.matcher ?? null,
-      currentIndex: getCurrentMatchIndex(marks, range),
-    })),
+    useShallow(marks => {
+      const currentIndex = getCurrentMatchIndex(marks, range);
+      return {
+        matcher: marks.match?.matcher ?? null,
+        currentIndex,
+        currentBlockKey:
+          currentIndex === null ? undefined : marks.match?.current?.blockKey,
+      };
+    }),
   );
 }

@@ -51,7 +51,7 @@ export default function OutlineSheet({ source, onClose }: OutlineSheetProps) {
             <Button variant="text" label="Done" onPress={onClose} />
           </View>
         }
-        ListFooterComponent={emptyMessage || null}
+        ListFooterComponent={emptyMessage || undefined}
         stickyHeaderIndices={[0]}
         contentContainerStyle={{
           paddingHorizontal: space.sm,

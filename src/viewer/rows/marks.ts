@@ -18,7 +18,7 @@ export interface NoteMark extends FileRange {
   status: 'open' | 'stale';
 }
 
-interface MatchMark {
+export interface MatchMark {
   matcher: Matcher;
   /** `index` counts the matches in the paragraph, heading or code line at `line`. */
   current: {
@@ -27,6 +27,8 @@ interface MatchMark {
     index: number;
     /** The offset in the source text, which only Source mode reads. */
     offset?: number;
+    /** The paragraph or heading that holds the match. One line can have several. */
+    blockKey?: string;
   } | null;
 }
 

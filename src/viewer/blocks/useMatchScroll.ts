@@ -1,0 +1,39 @@
+import { useContext, useEffect } from 'react';
+import { ColumnWidthContext } from '../inline/ColumnWidthContext';
+import { getCurrentMatchIndex, type MatchMark } from '../rows/marks';
+import { useMarks, useRenderEnvironment } from '../rows/RenderContext';
+import type { RowOfType } from '../rows/types';
+import { useLatestCallback } from '../useLatestCallback';
+
+/** The horizontal extent of a match in a fence or table, in dp. */
+interface MatchExtent {
+  start: number;
+  end: number;
+}
+
+/** Scrolls a fence or table sideways when the current match moves into it. */
+export function useMatchScroll(
+  row: RowOfType<'code' | 'table'>,
+  contentWidth: number,
+  findExtent: (match: MatchMark) => MatchExtent | null,
+): void {
+  const { scrollOffsets } = useRenderEnvironment().rowStore.getState();
+  const viewWidth = useContext(ColumnWidthContext);
+  const match = useMarks(marks =>
+    getCurrentMatchIndex(marks, row.passage) === null ? null : marks.match,
+  );
+  const { blockKey } = row.chunk;
+
+  const scrollToMatch = useLatestCallback(() => {
+    const extent = match && findExtent(match);
+    const offset = scrollOffsets.getState()[blockKey] ?? 0;
+    if (extent && (extent.start < offset || extent.end > offset + viewWidth)) {
+      const centeredOffset = (extent.start + extent.end - viewWidth) / 2;
+      const maxOffset = Math.min(extent.start, contentWidth - viewWidth);
+      scrollOffsets.setState({
+        [blockKey]: Math.max(0, Math.min(centeredOffset, maxOffset)),
+      });
+    }
+  });
+  useEffect(scrollToMatch, [match, blockKey, scrollToMatch]);
+}
