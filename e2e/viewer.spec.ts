@@ -281,7 +281,7 @@ test('an anchor stays on its heading while the diagrams around it render', async
 
   await page.getByRole('link', { name: 'far' }).click();
 
-  await expect(getButton(page, 'Diagram').first()).toBeAttached();
+  await expect(getButton(page, /^Diagram/).first()).toBeAttached();
   await expectAtTop(page, getHeading(page, 'Section 20'));
 });
 

@@ -4,7 +4,7 @@ import { useShortcuts } from '../../shortcuts/useShortcuts';
 import type { ViewerActions } from '../controls/ActionButtons';
 import ViewerHeader from '../controls/ViewerHeader';
 import ViewerToolbar from '../controls/ViewerToolbar';
-import NoteStepper from '../desktop/NoteStepper';
+import NoteStepper from '../stepper/NoteStepper';
 import FindBar from '../find/FindBar';
 import { useFindInPage } from '../find/useFindInPage';
 import type { FolderLinks } from '../navigation/useFolderLinks';
