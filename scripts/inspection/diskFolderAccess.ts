@@ -1,6 +1,6 @@
 import { lstat, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { readText } from '../../src/directories/readText';
+import { statAndReadText } from '../../src/directories/readText';
 import {
   FolderAccessError,
   type DirectoryEntry,
@@ -70,6 +70,5 @@ export async function readDiskText(
   directory: string,
   relPath: string,
 ): Promise<string> {
-  const { sizeBytes } = await diskFolderAccess.stat(directory, relPath);
-  return readText(diskFolderAccess, directory, { relPath, sizeBytes });
+  return (await statAndReadText(diskFolderAccess, directory, relPath)).text;
 }

@@ -1,4 +1,5 @@
 import type { SqlDatabase } from '../services/sql';
+import { readSchemaVersion } from './schemaVersion';
 
 /**
  * `MIGRATIONS[n]` upgrades schema version n to n + 1. A released migration never
@@ -89,10 +90,7 @@ export async function migrateDatabase(
   database: SqlDatabase,
   migrations = MIGRATIONS,
 ): Promise<void> {
-  const [row] = await database.execute<{ user_version: number }>(
-    'PRAGMA user_version',
-  );
-  const storedVersion = row?.user_version ?? 0;
+  const storedVersion = await readSchemaVersion(database);
   if (storedVersion > migrations.length) {
     throw new SchemaVersionError(
       `user_version ${storedVersion} exceeds the supported version ${migrations.length}`,
@@ -100,10 +98,9 @@ export async function migrateDatabase(
   }
   for (const [version, statements] of migrations.entries()) {
     if (version >= storedVersion) {
+      const versionUpdate = `PRAGMA user_version = ${version + 1}`;
       await database.executeBatch(
-        [...statements, `PRAGMA user_version = ${version + 1}`].map(sql => ({
-          sql,
-        })),
+        [...statements, versionUpdate].map(sql => ({ sql })),
       );
     }
   }

@@ -7,6 +7,12 @@ export const MAX_RENDERED_BYTES = 2 * MEGABYTE;
 /** A larger file is not read. */
 export const MAX_FILE_BYTES = 20 * MEGABYTE;
 
+export interface FileText {
+  /** Normalised: no byte order mark, and LF line endings. */
+  text: string;
+  sizeBytes: number;
+}
+
 export class FileTooLargeError extends Error {
   readonly sizeBytes: number;
 
@@ -31,4 +37,16 @@ export async function readText(
     throw new FolderAccessError('INVALID_ENCODING', relPath);
   }
   return normalizeText(text);
+}
+
+/** Like `readText`, for a file whose size is not known from a listing. */
+export async function statAndReadText(
+  folderAccess: Pick<FolderAccess, 'read' | 'stat'>,
+  bookmark: string,
+  relPath: string,
+): Promise<FileText> {
+  const { sizeBytes } = await folderAccess.stat(bookmark, relPath);
+  const text = await readText(folderAccess, bookmark, { relPath, sizeBytes });
+  // A provider reports no size, or a placeholder's, before the download.
+  return { text, sizeBytes: Math.max(sizeBytes, text.length) };
 }

@@ -12,7 +12,8 @@ const METADATA_ENTRY_PATTERN =
 const FENCE_OR_TITLE_PATTERN =
   /^ {0,3}(?:(`{3,}|~{3,}).*|#[ \t]+(.+)|(\S.*)\n {0,3}=+[ \t]*$)/gm;
 
-function toText(value: unknown): string | null {
+/** Returns a YAML string or number as text, and null if it is blank or neither. */
+export function toTrimmedText(value: unknown): string | null {
   return typeof value === 'string' || typeof value === 'number'
     ? String(value).trim() || null
     : null;
@@ -57,7 +58,9 @@ function findTitleHeading(body: string): string | null {
     } else if (fence) {
       openFence = fence;
     } else {
-      return toText(stripInlineMarkup(atxHeading ?? setextHeading ?? ''));
+      return toTrimmedText(
+        stripInlineMarkup(atxHeading ?? setextHeading ?? ''),
+      );
     }
   }
   return null;
@@ -74,11 +77,11 @@ export function readDocumentMetadata(text: string): DocumentMetadata {
   const bodyStart = block?.length ?? 0;
   return {
     title:
-      toText(data.title) ??
+      toTrimmedText(data.title) ??
       findTitleHeading(
         text.slice(bodyStart, bodyStart + HEADING_SEARCH_LENGTH),
       ),
-    slug: toText(data.slug) ?? toText(data.id),
+    slug: toTrimmedText(data.slug) ?? toTrimmedText(data.id),
     sidebarPosition: getPosition(data),
   };
 }

@@ -2,17 +2,11 @@ import { queryKeys } from '../context/queryClient';
 import { findDocument, updateDocumentContents } from '../database/documents';
 import type { DocumentFile } from '../database/entities';
 import { getFolder } from '../database/folders';
-import { readText } from '../directories/readText';
+import { statAndReadText, type FileText } from '../directories/readText';
 import { FolderAccessError } from '../services/folderAccess';
 import { markFolderFailed } from './markFolderFailed';
 import type { Library } from './openLibrary';
 import { describeContent, reanchorNotes } from './recordContent';
-
-export interface FileText {
-  /** Normalised: no byte order mark, and LF line endings. */
-  text: string;
-  sizeBytes: number;
-}
 
 /** Reads a text file as it is now. Rejects like `readText`. */
 export async function readFolderFile(
@@ -23,10 +17,7 @@ export async function readFolderFile(
   const { folderAccess } = library.services;
   const { bookmark } = await getFolder(library.database, folderId);
   try {
-    const { sizeBytes } = await folderAccess.stat(bookmark, relPath);
-    const text = await readText(folderAccess, bookmark, { relPath, sizeBytes });
-    // A provider reports no size, or a placeholder's, before the download.
-    return { text, sizeBytes: Math.max(sizeBytes, text.length) };
+    return await statAndReadText(folderAccess, bookmark, relPath);
   } catch (error) {
     if (error instanceof FolderAccessError && error.code === 'ACCESS_LOST') {
       await markFolderFailed(library, folderId, error);

@@ -1,26 +1,19 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useLibrary } from '../context/LibraryContext';
 import { queryKeys } from '../context/queryClient';
-import type { Library } from './openLibrary';
 import { readFolderFile, recordDocumentText } from './readDocument';
 
-/** The query of a text file. A rescan that finds the file changed reloads it. */
-export function getFileTextQuery(
-  library: Library,
-  folderId: string,
-  relPath: string,
-) {
-  return queryOptions({
+/**
+ * Reads a document, and again when a rescan finds it changed. Hashing and
+ * re-anchoring follow the first render.
+ */
+export function useDocumentText(folderId: string, relPath: string) {
+  const library = useLibrary();
+  const query = useQuery({
     queryKey: [...queryKeys.fileContents(folderId), relPath],
     queryFn: () => readFolderFile(library, folderId, relPath),
   });
-}
-
-/** Reads a document. Hashing and re-anchoring follow the first render. */
-export function useDocumentText(folderId: string, relPath: string) {
-  const library = useLibrary();
-  const query = useQuery(getFileTextQuery(library, folderId, relPath));
   const text = query.isFetching ? undefined : query.data?.text;
   useEffect(() => {
     if (text !== undefined) {

@@ -1,3 +1,4 @@
+import { readSchemaVersion } from '../database/schemaVersion';
 import type { DatabaseProvider, SqlDatabase } from '../services/sql';
 import { SCHEMA_STATEMENTS, SCHEMA_VERSION } from './schema';
 
@@ -14,10 +15,7 @@ function requiresRebuild(error: unknown): boolean {
 }
 
 async function initializeSchema(database: SqlDatabase): Promise<void> {
-  const [row] = await database.execute<{ user_version: number }>(
-    'PRAGMA user_version',
-  );
-  const version = row?.user_version;
+  const version = await readSchemaVersion(database);
   if (version === 0) {
     await database.execute('PRAGMA auto_vacuum = FULL');
     await database.executeBatch(SCHEMA_STATEMENTS.map(sql => ({ sql })));
@@ -45,7 +43,7 @@ export class IndexConnection {
   }
 
   /** Runs `operation`, and once more if the database was replaced meanwhile. */
-  async run<Result>(
+  async runOperation<Result>(
     operation: (database: SqlDatabase) => Promise<Result>,
   ): Promise<Result> {
     const initialResetCount = this.resetCount;

@@ -1,4 +1,5 @@
 import type { DatabaseProvider, SqlDatabase } from '../services/sql';
+import { createSerialQueue } from '../utils/serialQueue';
 import { IndexConnection } from './IndexConnection';
 import { mergeSegments } from './mergeSegments';
 import {
@@ -15,7 +16,7 @@ import {
 /** The rebuildable full-text index of all folders. It opens on first use. */
 export class SearchIndex {
   private readonly connection: IndexConnection;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueOperation = createSerialQueue();
 
   constructor(databases: DatabaseProvider) {
     this.connection = new IndexConnection(databases);
@@ -34,7 +35,7 @@ export class SearchIndex {
    * empty for a document whose write was interrupted.
    */
   async getIndexedHashes(folderId: string): Promise<Map<string, string>> {
-    const rows = await this.connection.run(database =>
+    const rows = await this.connection.runOperation(database =>
       database.execute<{ relPath: string; contentHash: string }>(
         `SELECT rel_path AS relPath, ifnull(max(content_hash), '') AS contentHash
           FROM chunks WHERE folder_id = ? GROUP BY rel_path`,
@@ -76,20 +77,20 @@ export class SearchIndex {
 
   /** Makes queries faster after many writes. It rewrites much of the index. */
   optimizeIndex(): Promise<void> {
-    return this.connection.run(mergeSegments);
+    return this.connection.runOperation(mergeSegments);
   }
 
   /** Rejects when `request.signal` aborts before the last page is read. */
   searchFolder(request: SearchRequest): Promise<SearchResults> {
-    return this.connection.run(database => searchChunks(database, request));
+    return this.connection.runOperation(database =>
+      searchChunks(database, request),
+    );
   }
 
   /** A write can span several transactions, so writes must not interleave. */
   private enqueueWrite(
     operation: (database: SqlDatabase) => Promise<void>,
   ): Promise<void> {
-    const write = this.lastWrite.then(() => this.connection.run(operation));
-    this.lastWrite = write.catch(() => undefined);
-    return write;
+    return this.enqueueOperation(() => this.connection.runOperation(operation));
   }
 }

@@ -44,6 +44,9 @@ export const monoFont: TextStyle = {
   fontVariant: ['no-common-ligatures', 'no-contextual'],
 };
 
+/** The advance of every monospaced character, as a fraction of the font size. */
+export const MONO_CHARACTER_WIDTH_RATIO = 0.6;
+
 /** Text styles of the interface. Documents have their own scalable styles. */
 export const typography = {
   largeTitle: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 32 },

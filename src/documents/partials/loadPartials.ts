@@ -1,4 +1,5 @@
 import { getDocumentKind } from '../../directories/fileTypes';
+import { MAX_RENDERED_BYTES } from '../../directories/readText';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { createGeneratedFields } from '../components/generatedFields';
 import type { LineNumberRange } from '../dialects/code/lineRanges';
@@ -13,7 +14,7 @@ import type { PartialContent, PartialFailureReason, PartialMap } from './types';
 const MAX_INCLUDE_COUNT = 500;
 
 /** The total characters that one document includes: the size it may have itself. */
-const MAX_INCLUDED_LENGTH = 2 * 1024 * 1024;
+const MAX_INCLUDED_LENGTH = MAX_RENDERED_BYTES;
 
 /** Real partials nest two or three deep. */
 const MAX_INCLUDE_DEPTH = 10;

@@ -1,11 +1,12 @@
 import { countLineBreaks } from '../../utils/lines';
 import { getTagCategory } from '../html/tagNames';
+import { toAlignment } from '../html/toAlignment';
 import { getPropValue } from '../props';
 import { isProseTag } from '../syntax/pairTags';
 import type { Tag } from '../syntax/tokens';
 import type { BlockNode, ParagraphNode } from '../types';
 import type { BlockStack, Frame } from './BlockStack';
-import { createTagNode, toAlignment } from './containerNodes';
+import { createTagNode } from './containerNodes';
 import type { TargetIndex } from './TargetIndex';
 
 /** Elements that add no node; their children go to their parent. */

@@ -1,20 +1,15 @@
 import type { Token } from 'markdown-it';
 import { sanitizeAttributes } from '../html/sanitize';
 import { getTagCategory } from '../html/tagNames';
+import { toAlignment } from '../html/toAlignment';
 import { isAllowedUrl } from '../links/urls';
 import type { Tag } from '../syntax/tokens';
-import type { AlertKind, Alignment, BlockNode, HtmlAttributes } from '../types';
+import type { AlertKind, BlockNode, HtmlAttributes } from '../types';
 import type { BlockFields } from './BlockStack';
 
 const ALERT_PATTERN = /^\[!(note|tip|important|warning|caution)\](.*)\n?/i;
 const TASK_PATTERN = /^\[([ xX])\](?:[ \t]+|$|(?=\n))/;
 const MAX_COLUMN_SPAN = 100;
-
-export function toAlignment(value: string | undefined): Alignment | null {
-  return value === 'left' || value === 'center' || value === 'right'
-    ? value
-    : null;
-}
 
 function toInteger(value: string | undefined, defaultValue: number): number {
   return value && /^\d{1,9}$/.test(value) ? Number(value) : defaultValue;

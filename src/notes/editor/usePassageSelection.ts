@@ -12,7 +12,7 @@ export function usePassageSelection(passage: Passage | undefined) {
   const [wordSelection, setWordSelection] = useState<WordSelection | null>(
     null,
   );
-  const whole = useMemo(() => {
+  const wholePassage = useMemo(() => {
     if (!passage) {
       return undefined;
     }
@@ -22,11 +22,13 @@ export function usePassageSelection(passage: Passage | undefined) {
     return { passage, range, words, isBlank };
   }, [passage]);
   return (
-    whole && {
-      passage: whole.passage,
-      words: whole.words,
-      isBlank: whole.isBlank,
-      span: getSelectedRange(whole.words, wordSelection) ?? whole.range,
+    wholePassage && {
+      passage: wholePassage.passage,
+      words: wholePassage.words,
+      isBlank: wholePassage.isBlank,
+      span:
+        getSelectedRange(wholePassage.words, wordSelection) ??
+        wholePassage.range,
       wordSelection,
       setWordSelection,
     }

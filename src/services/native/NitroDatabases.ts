@@ -3,6 +3,7 @@ import {
   open,
   type NitroSQLiteConnection,
 } from 'react-native-nitro-sqlite';
+import { createSerialQueue } from '../../utils/serialQueue';
 import type {
   DatabaseName,
   DatabaseProvider,
@@ -62,23 +63,17 @@ function createDatabase(
   connection: NitroSQLiteConnection,
   onClose: () => void,
 ): SqlDatabase {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
   // The library queues statements, but its `close` throws while one is queued.
-  function enqueue<Result>(operation: () => Result | Promise<Result>) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
+  const enqueueOperation = createSerialQueue();
 
   return {
     execute: <Row>(sql: string, parameters?: SqlValue[]) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const { rows } = await connection.executeAsync(sql, parameters);
         return rows._array as Row[];
       }),
     executeBatch: statements =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         // The library rejects an empty batch, and can read an empty `params`
         // as a list of zero executions.
         if (statements.length > 0) {
@@ -91,7 +86,7 @@ function createDatabase(
         }
       }),
     close: () =>
-      enqueue(() => {
+      enqueueOperation(() => {
         connection.close();
         onClose();
       }),

@@ -3,7 +3,11 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import { useCopyText } from '../../context/useCopyText';
 import { getCodeModel } from '../../documents/dialects/code/getCodeModel';
-import { createStyleHook, space } from '../../theme';
+import {
+  createStyleHook,
+  MONO_CHARACTER_WIDTH_RATIO,
+  space,
+} from '../../theme';
 import DocumentText from '../inline/DocumentText';
 import { useTextStyle } from '../inline/useTextStyle';
 import { getInnerPassage } from '../rows/findRow';
@@ -20,9 +24,6 @@ interface CodeBlockProps {
   row: RowOfType<'code'>;
 }
 
-/** The advance of every JetBrains Mono glyph, in font sizes. */
-const CHARACTER_WIDTH_RATIO = 0.6;
-
 export default function CodeBlock({ row }: CodeBlockProps) {
   const styles = useStyles();
   const copyText = useCopyText();
@@ -36,7 +37,7 @@ export default function CodeBlock({ row }: CodeBlockProps) {
   );
   // Equal widths let the chunks of a fence scroll by the same distance.
   const characterWidth =
-    textStyle.fontSize * PixelRatio.getFontScale() * CHARACTER_WIDTH_RATIO;
+    textStyle.fontSize * PixelRatio.getFontScale() * MONO_CHARACTER_WIDTH_RATIO;
   const gutterLength = lines[0]?.gutterText.length ?? 0;
   const minWidth =
     (gutterLength + columnCount) * characterWidth + 2 * BOX_PADDING;
@@ -91,7 +92,10 @@ export default function CodeBlock({ row }: CodeBlockProps) {
             <CodeLineView
               key={index}
               passage={getInnerPassage(row, sourceLine)}
-              {...{ tokens, mark, gutterText, textStyle }}
+              tokens={tokens}
+              mark={mark}
+              gutterText={gutterText}
+              textStyle={textStyle}
             />
           ))}
         </View>

@@ -43,7 +43,11 @@ export default function CodeLineView({
           // Empty text has no height.
           ' '
         ) : (
-          <CodeTokens {...{ tokens, matcher, currentIndex }} />
+          <CodeTokens
+            tokens={tokens}
+            matcher={matcher}
+            currentIndex={currentIndex}
+          />
         )}
       </Text>
     </PassageView>

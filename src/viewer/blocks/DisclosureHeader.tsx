@@ -22,7 +22,7 @@ interface DisclosureHeaderProps {
 export default function DisclosureHeader({ row }: DisclosureHeaderProps) {
   const { rowStore } = useRenderEnvironment();
   const { nodeKey, title, description, tone, isOpen, range } = row;
-  const isHoldingNote = useMarks(marks => !isOpen && hasNote(marks, range));
+  const containsNote = useMarks(marks => !isOpen && hasNote(marks, range));
   const label = getInlineText(readInlineSource(title));
   const color = tone ? TONE_APPEARANCES[tone].color : undefined;
   const hasBody = row.nextSharedCount === row.frames.length;
@@ -31,7 +31,7 @@ export default function DisclosureHeader({ row }: DisclosureHeaderProps) {
       passage={row.passage}
       isFlush
       control={{
-        'aria-label': appendNoteLabel(label, isHoldingNote),
+        'aria-label': appendNoteLabel(label, containsNote),
         'aria-expanded': isOpen,
         onPress: () => setDisclosureOpen(rowStore, nodeKey, !isOpen),
       }}
@@ -42,7 +42,7 @@ export default function DisclosureHeader({ row }: DisclosureHeaderProps) {
         <InlineText source={title} variant="compactTitle" color={color} />
         {description && <InlineText source={description} variant="secondary" />}
       </View>
-      {isHoldingNote && <NoteDot />}
+      {containsNote && <NoteDot />}
       <Icon
         name={isOpen ? 'chevronUp' : 'chevronDown'}
         color={color ?? 'onSurfaceVariant'}

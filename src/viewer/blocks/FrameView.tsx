@@ -45,7 +45,7 @@ export default function FrameView({ part, row, children }: FrameViewProps) {
     case 'step': {
       const { ordinal, hasNext } = frame;
       return renderBeside(
-        <StepMarker {...{ ordinal, hasNext, isFirst }} />,
+        <StepMarker ordinal={ordinal} hasNext={hasNext} isFirst={isFirst} />,
         hasNext && <View style={styles.stepGap} />,
       );
     }

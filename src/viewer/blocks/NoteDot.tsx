@@ -6,8 +6,8 @@ export default function NoteDot() {
   return <View style={useStyles().dot} />;
 }
 
-export function appendNoteLabel(label: string, isHoldingNote: boolean): string {
-  return isHoldingNote ? `${label}, has a note` : label;
+export function appendNoteLabel(label: string, containsNote: boolean): string {
+  return containsNote ? `${label}, has a note` : label;
 }
 
 const useStyles = createStyleHook(colors =>

@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { formatLineRange } from '../../notes/lineRange';
 import { createStyleHook, fonts, layout, radius } from '../../theme';
-import AppText from '../../components/AppText';
 import type { NoteMark } from '../rows/marks';
 import { MARGIN_START } from './frameLayout';
 
@@ -12,6 +12,9 @@ interface NoteMarkerProps {
   top: number;
   onPress: (noteIds: string[]) => void;
 }
+
+/** The margin fits two digits. */
+const MAX_DISPLAYED_COUNT = 99;
 
 function describeNotes(notes: readonly NoteMark[]): string {
   const range = formatLineRange({
@@ -27,7 +30,21 @@ function describeNotes(notes: readonly NoteMark[]): string {
 /** The marker in the left margin of its parent. */
 export default function NoteMarker({ notes, top, onPress }: NoteMarkerProps) {
   const styles = useStyles();
-  const isStale = notes.some(note => note.status === 'stale');
+
+  function renderSymbol() {
+    if (notes.some(note => note.status === 'stale')) {
+      return <Icon name="warning" color="warning" size={15} />;
+    }
+    if (notes.length === 1) {
+      return <View style={styles.bar} />;
+    }
+    return (
+      <AppText allowFontScaling={false} style={styles.count}>
+        {Math.min(notes.length, MAX_DISPLAYED_COUNT)}
+      </AppText>
+    );
+  }
+
   return (
     <Pressable
       role="button"
@@ -40,15 +57,7 @@ export default function NoteMarker({ notes, top, onPress }: NoteMarkerProps) {
         pressed && styles.pressed,
       ]}
     >
-      {isStale ? (
-        <Icon name="warning" color="warning" size={15} />
-      ) : notes.length > 1 ? (
-        <AppText allowFontScaling={false} style={styles.count}>
-          {Math.min(notes.length, 99)}
-        </AppText>
-      ) : (
-        <View style={styles.bar} />
-      )}
+      {renderSymbol()}
     </Pressable>
   );
 }

@@ -25,13 +25,13 @@ export default function TabButton({
   onLayout,
 }: TabButtonProps) {
   const styles = useStyles();
-  const isHoldingNote = useMarks(
+  const containsNote = useMarks(
     marks => !isSelected && hasNote(marks, { relPath, startLine, endLine }),
   );
   return (
     <Touchable
       role="tab"
-      aria-label={appendNoteLabel(label, isHoldingNote)}
+      aria-label={appendNoteLabel(label, containsNote)}
       aria-selected={isSelected}
       onPress={onPress}
       onLayout={onLayout}
@@ -40,7 +40,7 @@ export default function TabButton({
       <DocumentText variant="tab" color={isSelected ? 'primary' : undefined}>
         {label}
       </DocumentText>
-      {isHoldingNote && <NoteDot />}
+      {containsNote && <NoteDot />}
       {isSelected && <View style={styles.indicator} />}
     </Touchable>
   );

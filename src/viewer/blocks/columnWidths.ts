@@ -74,13 +74,12 @@ function measureColumn(cells: CellExtent[]): ColumnExtent {
 function measureColumns(table: TableNode): ColumnExtent[] {
   const cellsByColumn: CellExtent[][] = [];
   for (const row of table.children.slice(0, SAMPLE_ROW_COUNT)) {
-    let index = 0;
-    for (const cell of row.children) {
-      const extent = measureCell(cell);
-      for (const end = index + getColumnSpan(cell); index < end; index++) {
-        (cellsByColumn[index] ??= []).push(extent);
-      }
-    }
+    const extents = row.children.flatMap(cell =>
+      Array<CellExtent>(getColumnSpan(cell)).fill(measureCell(cell)),
+    );
+    extents.forEach((extent, index) => {
+      (cellsByColumn[index] ??= []).push(extent);
+    });
   }
   return cellsByColumn.map(measureColumn);
 }

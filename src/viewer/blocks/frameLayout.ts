@@ -9,6 +9,16 @@ export const STEP_MARKER_SIZE = 28;
 /** Deeper frames are left out once the content would be narrower than this share. */
 const MIN_CONTENT_RATIO = 0.62;
 
+/** Markers grow less than text, to leave the column to the text. */
+const MARKER_GROWTH_RATIO = 0.6;
+
+// The widths of markers, in dp at 100% text.
+const BULLET_WIDTH = 20;
+const CHECKBOX_WIDTH = 26;
+const DIGIT_WIDTH = 10.5;
+const PERIOD_WIDTH = 6;
+const FOOTNOTE_NUMBER_WIDTH = 22;
+
 /** The part of a frame that one row draws. */
 export interface FramePart {
   frame: Frame;
@@ -18,22 +28,28 @@ export interface FramePart {
   inset: number;
 }
 
-/** Markers grow less than text, to leave the column to the text. */
 export function getMarkerScale(layoutScale: number): number {
-  return 1 + (layoutScale - 1) * 0.6;
+  return 1 + (layoutScale - 1) * MARKER_GROWTH_RATIO;
+}
+
+function getListItemInset(
+  { node, digitCount }: Frame & { type: 'listItem' },
+  layoutScale: number,
+): number {
+  if (node.ordinal !== null) {
+    const ordinalWidth = digitCount * DIGIT_WIDTH + PERIOD_WIDTH;
+    return Math.round(ordinalWidth * layoutScale) + space.sm;
+  }
+  const markerWidth = node.isChecked === null ? BULLET_WIDTH : CHECKBOX_WIDTH;
+  return Math.round(markerWidth * getMarkerScale(layoutScale));
 }
 
 function getFrameInset(frame: Frame, layoutScale: number): number {
   switch (frame.type) {
     case 'listItem':
-      return frame.node.ordinal === null
-        ? Math.round(
-            (frame.node.isChecked === null ? 20 : 26) *
-              getMarkerScale(layoutScale),
-          )
-        : Math.round((frame.digitCount * 10.5 + 6) * layoutScale) + space.sm;
+      return getListItemInset(frame, layoutScale);
     case 'footnote':
-      return Math.round(22 * layoutScale) + space.xs;
+      return Math.round(FOOTNOTE_NUMBER_WIDTH * layoutScale) + space.xs;
     case 'step':
       return (
         Math.round(STEP_MARKER_SIZE * getMarkerScale(layoutScale)) + space.md
@@ -72,8 +88,8 @@ export function layOutFrames(
   let contentWidth = columnWidth;
   frames.forEach((frame, index) => {
     const inset = getFrameInset(frame, layoutScale);
-    const isFitting = contentWidth - inset >= columnWidth * MIN_CONTENT_RATIO;
-    if (frame.type !== 'tabs' && (isFitting || index === frames.length - 1)) {
+    const fitsColumn = contentWidth - inset >= columnWidth * MIN_CONTENT_RATIO;
+    if (frame.type !== 'tabs' && (fitsColumn || index === frames.length - 1)) {
       const isFirst = index >= previousSharedCount;
       parts.push({ frame, inset, isFirst, isLast: index >= nextSharedCount });
       contentWidth -= inset;

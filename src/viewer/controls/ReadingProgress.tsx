@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { createStyleHook } from '../../theme';
+import ProgressBar from '../../components/ProgressBar';
 import type { PositionStore } from '../position/positionStore';
 
 interface ReadingProgressProps {
@@ -11,28 +10,11 @@ interface ReadingProgressProps {
 export default function ReadingProgress({
   positionStore,
 }: ReadingProgressProps) {
-  const styles = useStyles();
+  // Whole percents, so that not every scroll event renders.
   const percent = useStore(positionStore, ({ progress }) =>
     Math.round(progress * 100),
   );
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Reading progress"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.indicator, { width: `${percent}%` }]} />
-    </View>
+    <ProgressBar isFlush label="Reading progress" progress={percent / 100} />
   );
 }
-
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    track: { height: 2, backgroundColor: colors.outlineVariant },
-    indicator: { height: 2, backgroundColor: colors.primary },
-  }),
-);

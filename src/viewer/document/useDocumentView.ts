@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { readFrontMatter } from '../../documents/frontMatter';
 import { MAX_RENDERED_BYTES } from '../../directories/readText';
+import { readFrontMatter } from '../../documents/frontMatter';
+import { toTrimmedText } from '../../documents/readDocumentMetadata';
 import { useDocumentText } from '../../folders/useDocumentText';
 import { useStoredLine } from '../../folders/useReadingPosition';
 import type { Settings } from '../../settings/settings';
@@ -19,8 +20,7 @@ export type DocumentView = ReturnType<typeof useDocumentView>;
 
 function getTitle(relPath: string, text: string): string {
   const { title } = readFrontMatter(text).data;
-  const isText = typeof title === 'string' || typeof title === 'number';
-  return (isText && String(title).trim()) || getBaseName(relPath);
+  return toTrimmedText(title) ?? getBaseName(relPath);
 }
 
 /** Reads and parses the document of `location`, and moves to its position. */

@@ -28,13 +28,16 @@ export function splitAtMatches(
       const range = ranges[rangeIndex] ?? { start: Infinity, end: Infinity };
       const isMatch = range.start <= offset;
       const isCurrent = currentIndex === 'all' || currentIndex === rangeIndex;
+      const matchKind = isCurrent ? 'current' : 'other';
       const end = Math.min(textEnd, isMatch ? range.end : range.start);
       segments.push({
         text: text.slice(offset - textStart, end - textStart),
-        match: isMatch ? (isCurrent ? 'current' : 'other') : null,
+        match: isMatch ? matchKind : null,
       });
       offset = end;
-      rangeIndex += offset === range.end ? 1 : 0;
+      if (offset === range.end) {
+        rangeIndex += 1;
+      }
     }
     return segments;
   });

@@ -92,7 +92,12 @@ export default function InlineText({
       children: renderInlineNodes(textNodes, { base, colors, segmentsByNode }),
     };
     return formulaSources.length > 0 ? (
-      <FormulaText key={key} {...textProps} {...{ formulaSources, base }} />
+      <FormulaText
+        key={key}
+        {...textProps}
+        formulaSources={formulaSources}
+        base={base}
+      />
     ) : (
       <Text key={key} {...textProps} />
     );

@@ -1,5 +1,5 @@
 import { Image } from 'react-native';
-import { readText } from '../../directories/readText';
+import { statAndReadText } from '../../directories/readText';
 import type { ImageTarget, ResolutionFailure } from '../../documents/links';
 import type { RenderQueue } from '../../graphics/RenderQueue';
 import type { FolderAccess } from '../../services/folderAccess';
@@ -55,8 +55,7 @@ async function readSvg(
   relPath: string,
   { folderAccess, bookmark }: ImageSources,
 ): Promise<string> {
-  const { sizeBytes } = await folderAccess.stat(bookmark, relPath);
-  return readText(folderAccess, bookmark, { relPath, sizeBytes });
+  return (await statAndReadText(folderAccess, bookmark, relPath)).text;
 }
 
 async function fetchSvg(url: string): Promise<string> {

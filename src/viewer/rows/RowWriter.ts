@@ -44,6 +44,20 @@ function countSharedFrames(first: readonly Frame[], second: readonly Frame[]) {
   return count;
 }
 
+/** A row also marks the notes that start on the hidden lines before it. */
+function getMarkerStartLine(
+  previousRow: Row | undefined,
+  relPath: string,
+  startLine: number,
+): number {
+  if (!previousRow) {
+    return 1;
+  }
+  return previousRow.passage.relPath === relPath
+    ? previousRow.coveredEndLine + 1
+    : startLine;
+}
+
 /** Appends rows to `rows`, and relates each to the row before it. */
 export class RowWriter {
   constructor(
@@ -78,7 +92,7 @@ export class RowWriter {
       this.updateLastRow('nextSharedCount', sharedCount);
     }
     const hostLine = includeLine ?? startLine;
-    const isSameFile = previousRow?.passage.relPath === relPath;
+
     this.rows.push({
       ...content,
       key,
@@ -89,11 +103,7 @@ export class RowWriter {
       previousSharedCount: sharedCount,
       nextSharedCount: 0,
       gap: getRowGap(previousRow, content, frames, sharedCount),
-      markerStartLine: isSameFile
-        ? previousRow.coveredEndLine + 1
-        : previousRow
-          ? startLine
-          : 1,
+      markerStartLine: getMarkerStartLine(previousRow, relPath, startLine),
       coveredEndLine: endLine,
     });
   }

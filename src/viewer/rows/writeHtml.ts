@@ -1,9 +1,8 @@
-import type { Alignment, BlockNode, HtmlNode } from '../../documents/types';
+import { toAlignment } from '../../documents/html/toAlignment';
+import type { BlockNode, HtmlNode } from '../../documents/types';
 import { createPlainSource } from './inlineSources';
 import { addFrame, type RowWriter, type Scope } from './RowWriter';
 import { writeDisclosure } from './writeContainers';
-
-const alignments: readonly Alignment[] = ['left', 'center', 'right'];
 
 function writeDetails(writer: RowWriter, node: HtmlNode, scope: Scope) {
   const [firstChild, ...otherChildren] = node.children;
@@ -35,7 +34,7 @@ function getHtmlScope(
     case 'center':
       return { ...scope, alignment: 'center' };
     default: {
-      const alignment = alignments.find(value => value === attributes.align);
+      const alignment = toAlignment(attributes.align);
       return alignment ? { ...scope, alignment } : scope;
     }
   }

@@ -78,9 +78,9 @@ export function usePassageActions(
   /** Copies "path:line" of the selection, or else of the current note or the reading position. */
   function copyLocation() {
     const { position } = positionStore.getState();
-    const pinned = range ?? notes.find(({ id }) => id === location.noteId);
-    const source = pinned
-      ? { relPath: pinned.relPath, line: pinned.startLine }
+    const markedRange = range ?? notes.find(({ id }) => id === location.noteId);
+    const source = markedRange
+      ? { relPath: markedRange.relPath, line: markedRange.startLine }
       : (position.partial ?? { relPath, line: position.line });
     copyText(formatEditorLocation(source.relPath, source.line));
   }

@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { typography } from '../../theme';
+import { MONO_CHARACTER_WIDTH_RATIO, typography } from '../../theme';
 import type { ModeViewProps } from '../document/viewProps';
 import DocumentList from '../list/DocumentList';
 import type { DocumentPosition } from '../position/positionStore';
@@ -13,9 +13,6 @@ import {
 } from './sourceIndex';
 import { findSourceRegions, getRowLanguage } from './sourceRegions';
 import SourceRowView from './SourceRowView';
-
-/** The advance of a JetBrains Mono character, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.6;
 
 interface SourceViewProps extends ModeViewProps {
   relPath: string;
@@ -36,7 +33,10 @@ export default function SourceView({
   const regions = useMemo(() => findSourceRegions(text), [text]);
   const lastLine = rowLines.at(-1) ?? 1;
   const digitWidth =
-    CHARACTER_WIDTH * typography.code.fontSize * textScale * fontScale;
+    MONO_CHARACTER_WIDTH_RATIO *
+    typography.code.fontSize *
+    textScale *
+    fontScale;
   const numberWidth =
     Math.ceil(Math.max(2, String(lastLine).length) * digitWidth) + 1;
 

@@ -1,0 +1,7 @@
+import type { Alignment } from '../types';
+
+export function toAlignment(value: string | undefined): Alignment | null {
+  return value === 'left' || value === 'center' || value === 'right'
+    ? value
+    : null;
+}
