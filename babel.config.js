@@ -1,5 +1,19 @@
 const preset = 'module:@react-native/babel-preset';
 
+// Metro's inline requires defer only named imports. This defers the app's
+// default imports too, which keeps unopened screens off the launch path.
+const lazyOverride = {
+  test: ['./App.tsx', './src'],
+  presets: [[preset, { lazyImportExportTransform: () => true }]],
+};
+
+// The preset expands `\p{L}` to `\u{...}` ranges. highlight.js recompiles its
+// patterns without the `u` flag, which throws on them (Python, XML).
+const highlightOverride = {
+  test: /node_modules[\\/]highlight\.js[\\/]/,
+  plugins: ['@babel/plugin-transform-unicode-regex'],
+};
+
 module.exports = api => {
   const isMetro = api.caller(caller => caller?.name === 'metro');
   return {
@@ -9,15 +23,8 @@ module.exports = api => {
       '@babel/plugin-transform-export-namespace-from',
       'react-native-worklets/plugin',
     ],
-    // Metro's inline requires defer only named imports. This defers the app's
-    // default imports too, which keeps unopened screens off the launch path.
     overrides: isMetro
-      ? [
-          {
-            test: ['./App.tsx', './src'],
-            presets: [[preset, { lazyImportExportTransform: () => true }]],
-          },
-        ]
-      : [],
+      ? [highlightOverride, lazyOverride]
+      : [highlightOverride],
   };
 };

@@ -14,6 +14,8 @@ const transformedPackages = [
   'bail|ccount|devlop|fault|github-slugger|longest-streak|lowlight|trough',
   'decode-named-character-reference|escape-string-regexp|markdown-table',
   'markdown-it-emoji|unified|yaml|zwitch',
+  // CommonJS, but Metro rewrites its regular expressions: see babel.config.js.
+  'highlight\\.js',
 ];
 
 const sharedConfig = {
