@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './e2e/chromium';
 import { DESKTOP_PORT, PREVIEW_PORT } from './e2e/ports';
 
-function serveBuild(entryName: string, port: number) {
+export function serveBuild(entryName: string, port: number) {
   const options = `--config ${entryName}/vite.config.mts`;
   return {
     command: `vite build ${options} && vite preview ${options} --port ${port} --strictPort`,
