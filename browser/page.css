@@ -28,3 +28,8 @@ textarea:focus {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A browser scrolls `overflow: hidden` to reveal a field that is focused while its sheet slides in. */
+[role='dialog'] > * {
+  overflow: clip !important;
+}

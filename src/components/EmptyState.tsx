@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { layout, space } from '../theme';
 import AppText from './AppText';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
@@ -23,12 +23,15 @@ export default function EmptyState({
   tone,
   children,
 }: EmptyStateProps) {
+  // On a short window, the icon tile would push the actions out of view.
+  const { height } = useWindowDimensions();
+  const hasIcon = height >= layout.compactHeightBreakpoint;
   return (
     <ScrollView
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
     >
-      <IconTile icon={icon} tone={tone} size={96} />
+      {hasIcon && <IconTile icon={icon} tone={tone} size={96} />}
       <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>

@@ -14,6 +14,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Code from 'lucide-react-native/icons/code';
 import Copy from 'lucide-react-native/icons/copy';
 import Database from 'lucide-react-native/icons/database';
 import Download from 'lucide-react-native/icons/download';
@@ -71,6 +72,7 @@ const GLYPHS = {
   cloud: Cloud,
   cloudDownload: CloudDownload,
   cloudOff: CloudOff,
+  code: Code,
   copy: Copy,
   database: Database,
   download: Download,

@@ -1,10 +1,13 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { createStyleHook, layout, radius } from '../theme';
 import AppText from './AppText';
+import Icon, { type IconName } from './Icon';
 
 export interface Segment<Value> {
   value: Value;
   label: string;
+  /** Shown in place of `label`, which stays the accessible name. */
+  icon?: IconName;
 }
 
 interface SegmentedControlProps<Value> {
@@ -29,6 +32,7 @@ export default function SegmentedControl<Value extends string>({
       <View style={styles.track} />
       {segments.map(segment => {
         const isSelected = segment.value === value;
+        const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
         return (
           <Pressable
             key={segment.value}
@@ -46,14 +50,14 @@ export default function SegmentedControl<Value extends string>({
                   isSelected && styles.selected,
                 ]}
               >
-                <AppText
+                {segment.icon ? <Icon name={segment.icon} color={color} size={18} /> : <AppText
                   variant="label"
-                  color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+                  color={color}
                   maxFontSizeMultiplier={MAX_FONT_SCALE}
                   numberOfLines={1}
                 >
                   {segment.label}
-                </AppText>
+                </AppText>}
               </View>
             )}
           </Pressable>
@@ -75,7 +79,7 @@ const useStyles = createStyleHook(colors =>
       borderRadius: radius.chip,
       backgroundColor: colors.surfaceVariant,
     },
-    target: { flexGrow: 1, height: layout.touchTarget, paddingVertical: 8 },
+    target: { flexGrow: 1, minWidth: layout.touchTarget, height: layout.touchTarget, paddingVertical: 8 },
     segment: {
       flex: 1,
       alignItems: 'center',

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
-import { formatCount } from '../utils/formatCount';
 import { sumNoteCounts } from './sumNoteCounts';
 import { useNoteCounts, useRepickFolder } from './useFolders';
 
@@ -19,7 +18,7 @@ export default function AccessLostState({
   const { noteCount } = sumNoteCounts(useNoteCounts().data, folderId);
   const nextStep =
     noteCount > 0
-      ? `Choose it again and your ${formatCount(noteCount, 'note comes', 'notes come')} with it.`
+      ? 'Choose it again to keep reading. Your notes are safe.'
       : 'Choose it again to keep reading.';
   return (
     <EmptyState

@@ -16,7 +16,7 @@ export function useRemoveFolder(): (folder: Folder) => void {
     );
     const notesSentence =
       noteCount > 0
-        ? `Its ${formatCount(noteCount, 'note')} will be deleted.`
+        ? `${formatCount(noteCount, 'note')} will be deleted.`
         : 'It has no notes.';
     const isConfirmed = await confirm({
       title: `Remove “${folder.name}”?`,

@@ -70,7 +70,7 @@ export default function FolderBrowserScreen({
     <Screen>
       <Header
         title={folder?.name ?? ''}
-        subtitle={folder && formatCount(folder.fileCount, 'file')}
+        subtitle={folder?.fileCount ? formatCount(folder.fileCount, 'file') : undefined}
         onBack={goBack}
       >
         <IconButton icon="search" label="Search" onPress={openSearch} />

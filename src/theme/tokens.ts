@@ -17,6 +17,8 @@ export const layout = {
   maxContentWidth: 720,
   /** The bottom padding that keeps a list's end clear of a floating button. */
   floatingButtonClearance: 96,
+  /** A window below this height is a phone in landscape. */
+  compactHeightBreakpoint: 480,
   /** The window width from which the tree shows beside the document. */
   treePaneBreakpoint: 840,
   /** The window width from which the outline shows too. */

@@ -10,28 +10,30 @@ export type ViewerLayout = ReturnType<typeof useViewerLayout>;
 
 /** Decides which panes fit, and whether the tree is a pane or a drawer. */
 export function useViewerLayout() {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [isDrawerRequested, setIsDrawerOpen] = useState(false);
-  const [isTreePaneCollapsed, setIsTreePaneCollapsed] = useState(false);
+  /** Null until the user shows or hides the tree pane. */
+  const [isTreePaneRequested, setIsTreePaneRequested] = useState<boolean | null>(null);
   const [shouldFocusFileField, setShouldFocusFileField] = useState(false);
 
   const isWide = width >= layout.treePaneBreakpoint;
-  const hasTreePane = isWide && !isTreePaneCollapsed;
+  // A phone is rotated to give the document more width, so its tree starts hidden.
+  const hasTreePane = isWide && (isTreePaneRequested ?? height >= layout.compactHeightBreakpoint);
   const hasOutlinePane = width >= layout.outlinePaneBreakpoint;
   const documentPaneWidth =
     width - insets.left - insets.right - (hasTreePane ? TREE_PANE_WIDTH : 0);
 
   function toggleTree() {
     if (isWide) {
-      setIsTreePaneCollapsed(!isTreePaneCollapsed);
+      setIsTreePaneRequested(!hasTreePane);
     } else {
       setIsDrawerOpen(!isDrawerRequested);
     }
   }
 
   function goToFile() {
-    setIsTreePaneCollapsed(false);
+    setIsTreePaneRequested(true);
     setIsDrawerOpen(!isWide);
     setShouldFocusFileField(true);
   }

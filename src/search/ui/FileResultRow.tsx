@@ -5,7 +5,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { layout, space } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
-import { getBaseName, getDirectoryPath } from '../../utils/paths';
+import { getBaseName } from '../../utils/paths';
 import type { FileRow } from './resultRows';
 
 interface FileResultRowProps {
@@ -21,6 +21,7 @@ export default function FileResultRow({
   onPress,
 }: FileResultRowProps) {
   const { relPath } = result;
+  const name = title || getBaseName(relPath);
   const label = [relPath, title, formatCount(matchCount, 'match', 'matches')];
   return (
     <Card isLast={false}>
@@ -32,20 +33,17 @@ export default function FileResultRow({
         <Icon name="fileText" color="primary" size={18} />
         <View style={styles.names}>
           <AppText variant="bodyStrong" numberOfLines={2}>
-            {getBaseName(relPath)}
-            <AppText variant="caption" color="onSurfaceVariant">
-              {`  ${getDirectoryPath(relPath)}`}
-            </AppText>
+            {name}
           </AppText>
-          {title ? (
+          {name !== relPath && (
             <AppText
               variant="caption"
               color="onSurfaceVariant"
-              numberOfLines={1}
+              numberOfLines={1} ellipsizeMode="middle"
             >
-              {title}
+              {relPath}
             </AppText>
-          ) : null}
+          )}
         </View>
         <AppText variant="caption" color="onSurfaceVariant">
           {matchCount}

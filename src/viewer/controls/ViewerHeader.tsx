@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import SegmentedControl from '../../components/SegmentedControl';
-import { space } from '../../theme';
-import { getBaseName } from '../../utils/paths';
+import { layout as layoutTokens, space } from '../../theme';
+import { getBaseName, getDirectoryPath } from '../../utils/paths';
 import type { DocumentView, ViewMode } from '../document/useDocumentView';
 import type { ViewerLayout } from '../useViewerLayout';
 import ActionButtons, {
@@ -16,6 +16,14 @@ const MODE_SEGMENTS = [
   { value: 'rendered', label: 'Rendered' },
   { value: 'source', label: 'Source' },
 ] as const;
+
+const MODE_ICON_SEGMENTS = [
+  { ...MODE_SEGMENTS[0], icon: 'book' },
+  { ...MODE_SEGMENTS[1], icon: 'code' },
+] as const;
+
+/** Below this width, at the default font scale, the toggle's labels leave too little for the title. */
+const LABELLED_TOGGLE_WIDTH = 340;
 
 /** From this width, the header also has room for previous and next. */
 const FULL_HEADER_WIDTH = 700;
@@ -33,6 +41,13 @@ function listHeaderActions(layout: ViewerLayout): ActionName[] {
     names.push('showOutline');
   }
   return [...names, 'openFind', 'showNotes'];
+}
+
+/** A title that is the file name is not repeated in the subtitle. */
+function getSubtitle({ title, relPath }: DocumentView, folderName: string) {
+  return title === getBaseName(relPath)
+    ? getDirectoryPath(relPath) || folderName
+    : relPath;
 }
 
 interface ViewerHeaderProps {
@@ -53,6 +68,11 @@ export default function ViewerHeader({
   // While the text loads, a blank keeps the file name from flashing before the title.
   const title =
     view.title ?? (view.error ? getBaseName(view.relPath) : '\u00A0');
+  const { fontScale } = useWindowDimensions();
+  const actionNames = listHeaderActions(layout);
+  const freeWidth =
+    layout.documentPaneWidth - actionNames.length * layoutTokens.touchTarget;
+  const hasLabels = freeWidth >= LABELLED_TOGGLE_WIDTH * fontScale;
   const leading = (
     <>
       {!layout.hasTreePane && (
@@ -71,15 +91,15 @@ export default function ViewerHeader({
     <>
       <Header
         title={title}
-        subtitle={title === view.relPath ? folderName : view.relPath}
+        subtitle={getSubtitle(view, folderName)}
         leading={leading}
       >
-        <ActionButtons names={listHeaderActions(layout)} actions={actions} />
+        <ActionButtons names={actionNames} actions={actions} />
         {!view.error && !view.isSourceOnly && (
           <View style={styles.toggle}>
             <SegmentedControl<ViewMode>
               label="View mode"
-              segments={MODE_SEGMENTS}
+              segments={hasLabels ? MODE_SEGMENTS : MODE_ICON_SEGMENTS}
               value={view.mode}
               onChange={view.setMode}
             />

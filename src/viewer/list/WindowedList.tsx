@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { useLatestCallback } from '../useLatestCallback';
 import { getMaxScrollOffset, type RowTarget } from './alignRow';
@@ -96,6 +96,12 @@ export default function WindowedList<Row extends { key: string }>({
     }
   }
 
+  // In a browser, `keyboardDismissMode` would also blur the find field on each jump.
+  function handleDragStart() {
+    Keyboard.dismiss();
+    alignment.cancelAlignment();
+  }
+
   const renderItem = useCallback(
     ({ item }: { item: Item<Row> }) =>
       item === FOOTER_ITEM ? footer : renderRow(item),
@@ -126,7 +132,6 @@ export default function WindowedList<Row extends { key: string }>({
       onStartReachedThreshold={4}
       onEndReached={extendEnd}
       onEndReachedThreshold={4}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
