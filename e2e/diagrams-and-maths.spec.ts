@@ -150,3 +150,16 @@ test('a diagram opens on the full screen, where it zooms and pans', async ({
     .poll(async () => (await label.boundingBox()).x)
     .toBeGreaterThan(zoomed.x + 30);
 });
+
+test('a diagram on the full screen follows a change of theme', async ({
+  page,
+}) => {
+  await openText(page, createDiagram('flowchart LR\n  Request --> Bucket'));
+  await getButton(page, /^Diagram/).click();
+  const label = page.getByRole('img', { name: 'Diagram' }).getByText('Request');
+  const lightFill = await label.evaluate(node => getComputedStyle(node).fill);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(label).not.toHaveCSS('fill', lightFill);
+});

@@ -131,6 +131,17 @@ for (const [name, prefix, getLine] of [
   });
 }
 
+test('the find field keeps its focus when the list jumps to a match', async ({
+  page,
+}) => {
+  await openText(page, UNEVEN_TEXT);
+
+  await findInPage(page, 'Body 40 ');
+
+  await expectAtTop(page, page.getByTestId('current-match'), 120);
+  await expect(page.getByLabel('Find on this page')).toBeFocused();
+});
+
 test('the toggle keeps the heading that the user scrolled to, both ways', async ({
   page,
 }) => {

@@ -56,6 +56,13 @@ describe('content', () => {
     expect(screen.queryByText(/title:/)).toBeNull();
   });
 
+  test('the header shows the directory below a file name', async () => {
+    await openViewer({ 'guides/a.md': 'Body' });
+
+    expect(screen.getByRole('heading', { name: 'a.md' })).toBeOnTheScreen();
+    expect(screen.getByText('guides')).toBeOnTheScreen();
+  });
+
   test('the header shows the file name when the front matter is invalid', async () => {
     await openViewer({ 'a.md': '---\ntitle: a: [b\n---\nBody\n' });
 

@@ -116,6 +116,16 @@ describe('outline', () => {
     ).toEqual(['Before', 'Included', 'After']);
   });
 
+  test('it starts at the front-matter title', async () => {
+    await openViewer({ 'a.md': '---\ntitle: Valves\n---\nText\n\n## Inlet' });
+
+    await pressButton('Outline');
+
+    expect(
+      await screen.findByRole('button', { name: 'Valves', selected: true }),
+    ).toBeOnTheScreen();
+  });
+
   test('it says when a page has no headings', async () => {
     await openViewer({ 'a.md': 'Text' });
 
@@ -127,7 +137,7 @@ describe('outline', () => {
   });
 });
 
-describe('wide screens', () => {
+describe('window sizes', () => {
   const phoneWindow = Dimensions.get('window');
   const setWindowWidth = width =>
     act(() => Dimensions.set({ window: { ...phoneWindow, width } }));
@@ -149,6 +159,27 @@ describe('wide screens', () => {
       expect(screen.queryByText('On this page') !== null).toBe(hasOutline);
     },
   );
+
+  test('a phone in landscape starts without the tree pane', async () => {
+    await openViewer(FILES);
+
+    await act(() =>
+      Dimensions.set({ window: { ...phoneWindow, width: 844, height: 390 } }),
+    );
+
+    expect(screen.queryByLabelText('Go to file')).toBeNull();
+    await pressButton('Show files');
+    expect(await screen.findByLabelText('Go to file')).toBeOnTheScreen();
+  });
+
+  test('a narrow header keeps the toggle without its text', async () => {
+    await openViewer(FILES);
+
+    await setWindowWidth(320);
+
+    expect(screen.getByRole('radio', { name: 'Source' })).toBeOnTheScreen();
+    expect(screen.queryByText('Source')).toBeNull();
+  });
 
   test('the tree pane collapses, and Back moves to the header', async () => {
     await openViewer(FILES);

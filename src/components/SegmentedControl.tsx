@@ -50,14 +50,18 @@ export default function SegmentedControl<Value extends string>({
                   isSelected && styles.selected,
                 ]}
               >
-                {segment.icon ? <Icon name={segment.icon} color={color} size={18} /> : <AppText
-                  variant="label"
-                  color={color}
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
-                  numberOfLines={1}
-                >
-                  {segment.label}
-                </AppText>}
+                {segment.icon ? (
+                  <Icon name={segment.icon} color={color} size={18} />
+                ) : (
+                  <AppText
+                    variant="label"
+                    color={color}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    numberOfLines={1}
+                  >
+                    {segment.label}
+                  </AppText>
+                )}
               </View>
             )}
           </Pressable>
@@ -79,7 +83,12 @@ const useStyles = createStyleHook(colors =>
       borderRadius: radius.chip,
       backgroundColor: colors.surfaceVariant,
     },
-    target: { flexGrow: 1, minWidth: layout.touchTarget, height: layout.touchTarget, paddingVertical: 8 },
+    target: {
+      flexGrow: 1,
+      minWidth: layout.touchTarget,
+      height: layout.touchTarget,
+      paddingVertical: 8,
+    },
     segment: {
       flex: 1,
       alignItems: 'center',

@@ -1,16 +1,14 @@
-import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { DIAGRAM_FONT_SIZE } from '../services/sandbox';
-import { createStyleHook, radius, space, useTheme } from '../theme';
+import { createStyleHook, radius, space } from '../theme';
 import { describeGraphic } from './describeGraphic';
-import { createDiagramTheme } from './diagramTheme';
 import FittedGraphic from './FittedGraphic';
 import { useZoomView } from './GraphicsContext';
 import Placeholder from './Placeholder';
 import RenderErrorBox from './RenderErrorBox';
-import { useRenderResult } from './useRenderResult';
+import { useDiagram } from './useDiagram';
 
 interface DiagramProps {
   /** The text of a Mermaid fence. */
@@ -31,15 +29,9 @@ export default function Diagram({
   onLongPress,
 }: DiagramProps) {
   const styles = useStyles();
-  const theme = useTheme();
   const { fontScale } = useWindowDimensions();
   const openZoomView = useZoomView();
-  const { result, placeholderRef } = useRenderResult(
-    useMemo(
-      () => ({ kind: 'diagram', source, theme: createDiagramTheme(theme) }),
-      [source, theme],
-    ),
-  );
+  const { result, placeholderRef } = useDiagram(source);
 
   if (!result) {
     return (
@@ -68,7 +60,7 @@ export default function Diagram({
       aria-label={describeGraphic('Diagram', graphic)}
       accessibilityHint="Opens it on the full screen"
       onPress={() =>
-        openZoomView({ kind: 'vector', graphic, label: 'Diagram' })
+        openZoomView({ kind: 'diagram', source, label: 'Diagram' })
       }
       onLongPress={onLongPress}
       style={styles.card}

@@ -3,10 +3,14 @@ import { useRequiredContext } from '../context/useRequiredContext';
 import type { Graphic } from '../services/sandbox';
 import type { RenderQueue } from './RenderQueue';
 
-export type ZoomContent = { label: string } & (
+export type ZoomImage = { label: string } & (
   | { kind: 'bitmap'; uri: string; width: number; height: number }
   | { kind: 'vector'; graphic: Graphic }
 );
+
+/** A diagram is passed as its source, so that it follows a change of theme. */
+export type ZoomContent =
+  ZoomImage | { kind: 'diagram'; label: string; source: string };
 
 interface Graphics {
   queue: RenderQueue;

@@ -4,14 +4,14 @@ import Animated from 'react-native-reanimated';
 import AppText from '../components/AppText';
 import IconButton from '../components/IconButton';
 import { createStyleHook, layout, radius, space, useTheme } from '../theme';
-import type { ZoomContent } from './GraphicsContext';
+import type { ZoomImage } from './GraphicsContext';
 import GraphicView from './GraphicView';
 import { limitScale, type Size } from './limitScale';
 import { useZoomGestures } from './useZoomGestures';
 import { createZoomBounds } from './zoomTransform';
 
 interface ZoomCanvasProps {
-  content: ZoomContent;
+  content: ZoomImage;
   size: Size;
 }
 

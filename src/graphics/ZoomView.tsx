@@ -8,11 +8,30 @@ import Overlay from '../components/Overlay';
 import { createStyleHook } from '../theme';
 import type { ZoomContent } from './GraphicsContext';
 import type { Size } from './limitScale';
+import { useDiagram } from './useDiagram';
 import ZoomCanvas from './ZoomCanvas';
 
 interface ZoomViewProps {
   content: ZoomContent;
   onClose: () => void;
+}
+
+interface DiagramCanvasProps {
+  label: string;
+  source: string;
+  size: Size;
+}
+
+function DiagramCanvas({ label, source, size }: DiagramCanvasProps) {
+  const { result } = useDiagram(source);
+  return (
+    result?.status === 'rendered' && (
+      <ZoomCanvas
+        content={{ kind: 'vector', graphic: result.graphics[0], label }}
+        size={size}
+      />
+    )
+  );
 }
 
 /** A diagram or an image on the full screen. Android's Back button closes it. */
@@ -44,10 +63,13 @@ export default function ZoomView({ content, onClose }: ZoomViewProps) {
             setSize({ width: layout.width, height: layout.height })
           }
         >
-          {size && (
-            // The key fits the content again when the device rotates.
-            <ZoomCanvas key={size.width} content={content} size={size} />
-          )}
+          {/* The keys fit the content again when the device rotates. */}
+          {size &&
+            (content.kind === 'diagram' ? (
+              <DiagramCanvas key={size.width} {...content} size={size} />
+            ) : (
+              <ZoomCanvas key={size.width} content={content} size={size} />
+            ))}
         </View>
       </GestureHandlerRootView>
     </Overlay>

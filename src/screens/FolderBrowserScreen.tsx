@@ -70,7 +70,9 @@ export default function FolderBrowserScreen({
     <Screen>
       <Header
         title={folder?.name ?? ''}
-        subtitle={folder?.fileCount ? formatCount(folder.fileCount, 'file') : undefined}
+        subtitle={
+          folder?.fileCount ? formatCount(folder.fileCount, 'file') : undefined
+        }
         onBack={goBack}
       >
         <IconButton icon="search" label="Search" onPress={openSearch} />

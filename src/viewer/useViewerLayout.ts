@@ -14,12 +14,15 @@ export function useViewerLayout() {
   const insets = useSafeAreaInsets();
   const [isDrawerRequested, setIsDrawerOpen] = useState(false);
   /** Null until the user shows or hides the tree pane. */
-  const [isTreePaneRequested, setIsTreePaneRequested] = useState<boolean | null>(null);
+  const [isTreePaneRequested, setIsTreePaneRequested] = useState<
+    boolean | null
+  >(null);
   const [shouldFocusFileField, setShouldFocusFileField] = useState(false);
 
   const isWide = width >= layout.treePaneBreakpoint;
   // A phone is rotated to give the document more width, so its tree starts hidden.
-  const hasTreePane = isWide && (isTreePaneRequested ?? height >= layout.compactHeightBreakpoint);
+  const hasTreePane =
+    isWide && (isTreePaneRequested ?? height >= layout.compactHeightBreakpoint);
   const hasOutlinePane = width >= layout.outlinePaneBreakpoint;
   const documentPaneWidth =
     width - insets.left - insets.right - (hasTreePane ? TREE_PANE_WIDTH : 0);

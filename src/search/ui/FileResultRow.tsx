@@ -39,7 +39,8 @@ export default function FileResultRow({
             <AppText
               variant="caption"
               color="onSurfaceVariant"
-              numberOfLines={1} ellipsizeMode="middle"
+              numberOfLines={1}
+              ellipsizeMode="middle"
             >
               {relPath}
             </AppText>

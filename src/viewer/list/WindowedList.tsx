@@ -99,7 +99,7 @@ export default function WindowedList<Row extends { key: string }>({
   // In a browser, `keyboardDismissMode` would also blur the find field on each jump.
   function handleDragStart() {
     Keyboard.dismiss();
-    alignment.cancelAlignment();
+    alignment.release();
   }
 
   const renderItem = useCallback(
@@ -127,7 +127,7 @@ export default function WindowedList<Row extends { key: string }>({
       onLoad={alignment.handleLoad}
       onScroll={handleScroll}
       onTouchStart={alignment.release}
-      onScrollBeginDrag={alignment.release}
+      onScrollBeginDrag={handleDragStart}
       onStartReached={extendStart}
       onStartReachedThreshold={4}
       onEndReached={extendEnd}

@@ -4,7 +4,7 @@ import SectionLabel from '../../components/SectionLabel';
 import { useListPadding } from '../../components/useListPadding';
 import { space } from '../../theme';
 import { OUTLINE_PANE_WIDTH } from '../useViewerLayout';
-import type { OutlineHeading } from './listHeadings';
+import type { OutlineEntry } from './listHeadings';
 import { useOutlineList, type OutlineSource } from './useOutlineList';
 
 interface OutlinePaneProps {
@@ -13,7 +13,7 @@ interface OutlinePaneProps {
 
 /** The outline beside the document. It follows the current heading. */
 export default function OutlinePane({ source }: OutlinePaneProps) {
-  const listRef = useRef<FlatList<OutlineHeading>>(null);
+  const listRef = useRef<FlatList<OutlineEntry>>(null);
   const { listProps, currentIndex, emptyMessage } = useOutlineList(source, {
     isCompact: true,
   });

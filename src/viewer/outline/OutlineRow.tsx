@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
-import { getVisibleText } from '../../documents/getVisibleText';
-import type { HeadingNode } from '../../documents/types';
 import { createStyleHook, fonts, radius, space } from '../../theme';
 
 const MAX_DEPTH = 3;
 
 interface OutlineRowProps {
-  node: HeadingNode;
+  text: string;
   /** 0 for the document's highest heading level. */
   depth: number;
   height: number;
@@ -19,7 +17,7 @@ interface OutlineRowProps {
 }
 
 export default function OutlineRow({
-  node,
+  text,
   depth,
   height,
   isCurrent,
@@ -27,7 +25,6 @@ export default function OutlineRow({
   onPress,
 }: OutlineRowProps) {
   const styles = useStyles();
-  const text = getVisibleText(node).trim() || 'Untitled section';
   const paddingStart = space.md + Math.min(depth, MAX_DEPTH) * space.md;
   const color = depth === 0 && !isCompact ? 'onSurface' : 'onSurfaceVariant';
   return (

@@ -1,3 +1,4 @@
+import { getVisibleText } from '../../documents/getVisibleText';
 import type { PartialMap } from '../../documents/partials/types';
 import type { DocumentTree, HeadingNode } from '../../documents/types';
 import { findFirstIndex } from '../../utils/findFirstIndex';
@@ -6,8 +7,16 @@ import {
   createPosition,
   type DocumentPosition,
 } from '../position/positionStore';
+import { getFrontMatterHeading } from '../rows/getFrontMatterHeading';
 
-export interface OutlineHeading {
+export interface OutlineEntry {
+  level: number;
+  /** Lazy, because only the mounted rows of a long outline need their text. */
+  getText: () => string;
+  position: DocumentPosition;
+}
+
+interface OutlineHeading {
   node: HeadingNode;
   position: DocumentPosition;
 }
@@ -34,6 +43,24 @@ export function listHeadings(
   return headings;
 }
 
+/** Lists the headings, below the front-matter title when the page shows one. */
+export function listOutlineEntries(
+  document: DocumentTree,
+  partials: PartialMap | null,
+): OutlineEntry[] {
+  const entries = listHeadings(document, partials).map(
+    ({ node, position }) => ({
+      level: node.level,
+      getText: () => getVisibleText(node),
+      position,
+    }),
+  );
+  const title = getFrontMatterHeading(document);
+  return title === null
+    ? entries
+    : [{ level: 1, getText: () => title, position: { line: 1 } }, ...entries];
+}
+
 function isAfter(first: DocumentPosition, second: DocumentPosition): boolean {
   return first.line === second.line
     ? (first.partial?.line ?? 0) > (second.partial?.line ?? 0)
@@ -42,7 +69,7 @@ function isAfter(first: DocumentPosition, second: DocumentPosition): boolean {
 
 /** Returns the index of the heading whose section holds `position`, or 0 above the first. */
 export function findCurrentHeadingIndex(
-  headings: readonly OutlineHeading[],
+  headings: readonly OutlineEntry[],
   position: DocumentPosition,
 ): number {
   const nextIndex = findFirstIndex(headings, heading =>

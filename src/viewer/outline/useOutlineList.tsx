@@ -7,8 +7,8 @@ import type { ParseSession } from '../document/ParseSession';
 import { jumpTo, type PositionStore } from '../position/positionStore';
 import {
   findCurrentHeadingIndex,
-  listHeadings,
-  type OutlineHeading,
+  listOutlineEntries,
+  type OutlineEntry,
 } from './listHeadings';
 import OutlineRow from './OutlineRow';
 
@@ -30,11 +30,12 @@ export function useOutlineList(
   const isComplete = useStore(session.status, status => status.isComplete);
   const partials = useStore(session.status, status => status.partials);
   const headings = useMemo(
-    () => (isComplete ? listHeadings(session.document, partials) : []),
+    () => (isComplete ? listOutlineEntries(session.document, partials) : []),
     [session, isComplete, partials],
   );
   const topLevel = useMemo(
-    () => headings.reduce((level, { node }) => Math.min(level, node.level), 6),
+    () =>
+      headings.reduce((minLevel, { level }) => Math.min(minLevel, level), 6),
     [headings],
   );
   const currentIndex = useStore(positionStore, ({ position }) =>
@@ -50,8 +51,7 @@ export function useOutlineList(
   const listProps = {
     data: headings,
     extraData: currentIndex,
-    keyExtractor: ({ node }: OutlineHeading, index: number) =>
-      `${index}:${node.id}`,
+    keyExtractor: (_: OutlineEntry, index: number) => String(index),
     getItemLayout: (_: unknown, index: number) => ({
       index,
       length: rowHeight,
@@ -59,10 +59,10 @@ export function useOutlineList(
     }),
     windowSize: 5,
     initialNumToRender: 20,
-    renderItem: ({ item, index }: { item: OutlineHeading; index: number }) => (
+    renderItem: ({ item, index }: { item: OutlineEntry; index: number }) => (
       <OutlineRow
-        node={item.node}
-        depth={item.node.level - topLevel}
+        text={item.getText().trim() || 'Untitled section'}
+        depth={item.level - topLevel}
         height={rowHeight}
         isCurrent={index === currentIndex}
         isCompact={isCompact}

@@ -1,6 +1,7 @@
 import type { DocumentTree } from '../../documents/types';
 import { findFirstIndex } from '../../utils/findFirstIndex';
 import { createMarkdownSource, createPlainSource } from './inlineSources';
+import { getFrontMatterHeading } from './getFrontMatterHeading';
 import { RowWriter, type RowOptions, type Scope } from './RowWriter';
 import type { Row } from './types';
 import { writeBlock } from './writeBlock';
@@ -27,31 +28,16 @@ function createRootScope(document: DocumentTree, blockIndex: number): Scope {
   };
 }
 
-function hasOwnTitle({
-  children,
-  headings,
-  frontMatter,
-}: DocumentTree): boolean {
-  const [heading] = headings;
-  return (
-    heading?.level === 1 &&
-    (heading.startLine <= (children[0]?.endLine ?? 0) ||
-      heading.content === frontMatter.title)
-  );
-}
-
 /** Writes the title and description, unless the page starts with its own title. */
 function writeFrontMatter(writer: RowWriter, document: DocumentTree) {
-  const { title, description } = document.frontMatter;
-  if (
-    (typeof title !== 'string' && typeof title !== 'number') ||
-    hasOwnTitle(document)
-  ) {
+  const title = getFrontMatterHeading(document);
+  const { description } = document.frontMatter;
+  if (title === null) {
     return;
   }
   const scope = createRootScope(document, -1);
   const lines = { startLine: 1, endLine: document.frontMatterLineCount };
-  const source = createPlainSource(String(title));
+  const source = createPlainSource(title);
   writer.writeRow(
     { type: 'heading', source, variant: 'heading1', alignment: null },
     { key: 'title', ...lines },
