@@ -84,7 +84,7 @@ describe('results', () => {
       await screen.findByRole('button', {
         name: 'guides/ship.md, Shipping, 2 matches',
       }),
-    ).toHaveTextContent(/ship\.md.*guides.*Shipping.*2/);
+    ).toHaveTextContent(/Shipping.*guides\/ship\.md.*2/);
   });
 
   it('highlights the match in its snippet', async () => {

@@ -39,7 +39,7 @@ it('scales the sample while the slider moves', async () => {
 
   await fireEvent(screen.getByLabelText('Text size'), 'valueChange', 200);
 
-  expect(screen.getByText('Documents will read like this.')).toHaveStyle({
+  expect(screen.getByText('Pages will read like this.')).toHaveStyle({
     fontSize: 32,
   });
 });

@@ -8,11 +8,11 @@ const SETTLE_DELAY_MS = 500;
 
 /**
  * Approximates the system font scale, which a browser lacks. Documents are
- * scaled by the text size setting, and segments limit their own scale.
+ * scaled by the text size setting, and headers and segments limit their own scale.
  */
 const LARGE_FONT_CSS = `
   body { text-size-adjust: 200%; }
-  [role='radio'] { text-size-adjust: 130%; }
+  [role='radio'], [data-testid='header'] { text-size-adjust: 130%; }
   [aria-label='Rendered document'], [aria-label='Source text'], svg { text-size-adjust: 100%; }
 `;
 
@@ -51,7 +51,9 @@ export const test = base.extend<VariantOptions & SceneFixtures>({
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_DELAY_MS);
-        await expect(page.getByLabel(/^Drawing /)).toHaveCount(0);
+        await expect(page.getByLabel(/^(Drawing |Loading image)/)).toHaveCount(
+          0,
+        );
         await page.screenshot({
           path: path.join(
             OUTPUT_DIRECTORY,

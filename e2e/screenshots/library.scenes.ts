@@ -12,7 +12,6 @@ import {
   goBack,
   readDocument,
   revokeAccess,
-  scrollToEnd,
   setCloudOnly,
   stallRequests,
 } from './steps';
@@ -34,6 +33,7 @@ test('library and folder', async ({ page, capture }) => {
   await readDocument(page, 'guides/deploying.mdx');
   await addNote(page, 'Each deploy keeps', 'It keeps ten on the Coast plan.');
   await goBack(page);
+  await page.getByRole('searchbox').fill('al');
   await capture('folder-go-to-file');
   await page.getByRole('searchbox').fill('tsunami');
   await capture('folder-go-to-file-empty');
@@ -100,12 +100,12 @@ test('settings', async ({ page, capture }) => {
   await page.goto('/app.html');
   await getButton(page, 'Settings').click();
   await capture('settings');
-  await scrollToEnd(page);
-  await failDatabaseWrites(page);
-  await page.getByRole('switch').click();
-  await capture('settings-save-failed');
   await getButton(page, 'Open-source licences').click();
   await capture('licences');
   await getButton(page, /^Arimo/).click();
   await capture('licence-text');
+  await goBack(page);
+  await failDatabaseWrites(page);
+  await page.getByRole('switch').click();
+  await capture('settings-save-failed');
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { getButton, openDocument, SAMPLE_FOLDER } from '../app';
 
 export function goBack(page: Page) {
@@ -11,9 +11,13 @@ export async function readDocument(page: Page, relPath: string) {
 }
 
 export async function scrollToEnd(page: Page) {
-  const { width, height } = page.viewportSize();
-  await page.mouse.move(width / 2, height / 2);
-  await page.mouse.wheel(0, 10_000);
+  await page.getByLabel('Rendered document').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(page.getByRole('link', { name: /^Next:/ })).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
 }
 
 export function deleteFile(page: Page, relPath: string) {

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { radius, space, useTheme } from '../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
@@ -14,6 +20,9 @@ interface BannerProps {
   children?: ReactNode;
 }
 
+/** At the default font scale, a narrower message moves the button below it. */
+const MIN_MESSAGE_WIDTH = 200;
+
 /** A notice that stays in the layout while its condition holds. */
 export default function Banner({
   icon,
@@ -23,10 +32,13 @@ export default function Banner({
   children,
 }: BannerProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { fill, content } = TONE_COLORS[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
-      <View style={styles.content}>
+      <View
+        style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+      >
         <Icon name={icon} color={content} size={18} />
         <AppText variant="caption" aria-live="polite" style={styles.message}>
           {message}
@@ -51,7 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
     gap: space.md,
     padding: space.md,
   },

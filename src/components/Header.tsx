@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { layout, space } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -24,13 +24,14 @@ export default function Header({
   children,
 }: HeaderProps) {
   return (
-    <View style={styles.header}>
+    <View testID="header" style={styles.header}>
       {leading ??
         (onBack && <IconButton icon="back" label="Back" onPress={onBack} />)}
       <View style={[styles.titles, !leading && !onBack && styles.inset]}>
         <AppText
           role="heading"
           variant={isLarge ? 'largeTitle' : 'title'}
+          maxFontSizeMultiplier={layout.maxHeaderFontScale}
           numberOfLines={1}
         >
           {title}
@@ -39,6 +40,7 @@ export default function Header({
           <AppText
             variant="caption"
             color="onSurfaceVariant"
+            maxFontSizeMultiplier={layout.maxHeaderFontScale}
             numberOfLines={1}
             ellipsizeMode="middle"
           >

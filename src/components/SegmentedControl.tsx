@@ -17,9 +17,6 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Larger labels would push the title out of a header at 320 wide. */
-const MAX_FONT_SCALE = 1.3;
-
 export default function SegmentedControl<Value extends string>({
   label,
   segments,
@@ -56,7 +53,7 @@ export default function SegmentedControl<Value extends string>({
                   <AppText
                     variant="label"
                     color={color}
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    maxFontSizeMultiplier={layout.maxHeaderFontScale}
                     numberOfLines={1}
                   >
                     {segment.label}

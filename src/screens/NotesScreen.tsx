@@ -94,7 +94,7 @@ export default function NotesScreen({
           icon="note"
           tone="note"
           title="No notes yet"
-          message="Press and hold a passage in any document, then choose “Add note”."
+          message="Touch and hold a passage in any document, then choose “Add note”."
         >
           <Button
             variant="tonal"

@@ -70,7 +70,7 @@ export default function TextSizeSetting() {
         color="onSurfaceVariant"
         style={{ fontSize: 0.16 * textScale, lineHeight: 0.26 * textScale }}
       >
-        Documents will read like this.
+        Pages will read like this.
       </AppText>
     </View>
   );

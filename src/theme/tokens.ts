@@ -17,6 +17,8 @@ export const layout = {
   maxContentWidth: 720,
   /** The bottom padding that keeps a list's end clear of a floating button. */
   floatingButtonClearance: 96,
+  /** Larger text in a header would leave only a few letters of its title. */
+  maxHeaderFontScale: 1.3,
   /** A window below this height is a phone in landscape. */
   compactHeightBreakpoint: 480,
   /** The window width from which the tree shows beside the document. */

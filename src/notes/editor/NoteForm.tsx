@@ -115,7 +115,20 @@ export default function NoteForm({
   return (
     <EditorSheet
       label={getTitle(note, passage)}
-      trailing={range && <LineRangeLabel range={range} />}
+      trailing={
+        <View style={styles.trailing}>
+          {range && <LineRangeLabel range={range} />}
+          {editedNote && (
+            <Button
+              variant="text"
+              label={editedNote.resolvedAt === null ? 'Resolve' : 'Reopen'}
+              disabled={!canSave}
+              onPress={() => toggleResolved(editedNote)}
+              style={styles.resolveButton}
+            />
+          )}
+        </View>
+      }
       isDismissible={!hasUnsavedText && !isBusy}
       onOpen={() => setIsOpen(true)}
       onClose={() => void requestClose()}
@@ -156,20 +169,13 @@ export default function NoteForm({
       )}
       <View style={styles.actions}>
         {editedNote && (
-          <View style={styles.noteActions}>
-            <Button
-              variant="dangerText"
-              label="Delete"
-              disabled={isBusy}
-              onPress={() => void requestDeletion(editedNote)}
-            />
-            <Button
-              variant="text"
-              label={editedNote.resolvedAt === null ? 'Resolve' : 'Reopen'}
-              disabled={!canSave}
-              onPress={() => toggleResolved(editedNote)}
-            />
-          </View>
+          <Button
+            variant="dangerText"
+            label="Delete"
+            disabled={isBusy}
+            onPress={() => void requestDeletion(editedNote)}
+            style={styles.deleteButton}
+          />
         )}
         <View style={styles.formActions}>
           <Button
@@ -194,6 +200,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
-  noteActions: { flexDirection: 'row', flexGrow: 1, marginStart: -space.sm },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  resolveButton: { marginEnd: -space.sm },
+  deleteButton: { marginStart: -space.sm, marginEnd: 'auto' },
   formActions: { flexDirection: 'row', gap: space.xs },
 });

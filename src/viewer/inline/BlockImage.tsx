@@ -47,7 +47,14 @@ export default function BlockImage({
           ? node.width / node.height
           : DEFAULT_ASPECT_RATIO;
       const width = getWidth(aspectRatio, columnWidth);
-      return <View style={[styles.placeholder, { width, aspectRatio }]} />;
+      return (
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Loading image"
+          style={[styles.placeholder, { width, aspectRatio }]}
+        />
+      );
     }
     case 'notice':
       return isBadge && state.onPress ? (
