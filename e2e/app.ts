@@ -47,6 +47,13 @@ export async function openDocument(page: Page, relPath: string) {
   await field.press('Enter');
 }
 
+/** Launches the app and opens `text` as the document "subject.md". */
+export async function openText(page: Page, text: string) {
+  await openFolder(page, { files: { 'subject.md': text } });
+  await openDocument(page, 'subject.md');
+  await page.getByLabel('Rendered document').waitFor();
+}
+
 /** Rescans from the Folder Browser. */
 export async function rescanFolder(page: Page) {
   await getButton(page, 'Folder options').click();

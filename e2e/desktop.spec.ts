@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 import { addNote, getButton, openDocument, openFolder } from './app';
 import {
   importReport,
-  openDeskFolder,
+  openDesktopFolder,
   readSavedReport,
   restartOffline,
   test,
-  writeDeskFile,
+  writeDesktopFile,
 } from './desktopFixture';
 
 const GUIDE =
@@ -26,111 +26,115 @@ async function shareReportFromPhone(page) {
   return report.jsonValue();
 }
 
-async function importIntoGuide(desk, report) {
-  await openDeskFolder(desk, { 'pumps.md': GUIDE });
-  await getButton(desk, 'Notes').click();
-  await importReport(desk, report);
-  await expect(getButton(desk, /^L3-L4, Open: How/)).toBeVisible();
+async function importIntoGuide(desktopPage, report) {
+  await openDesktopFolder(desktopPage, { 'pumps.md': GUIDE });
+  await getButton(desktopPage, 'Notes').click();
+  await importReport(desktopPage, report);
+  await expect(getButton(desktopPage, /^L3-L4, Open: How/)).toBeVisible();
 }
 
 test('notes from the phone follow edits at the desk, offline', async ({
   page,
-  desk,
+  desktopPage,
 }) => {
   const report = await shareReportFromPhone(page);
-  await restartOffline(desk);
-  await importIntoGuide(desk, report);
+  await restartOffline(desktopPage);
+  await importIntoGuide(desktopPage, report);
 
-  await writeDeskFile(
-    desk,
+  await writeDesktopFile(
+    desktopPage,
     'pumps.md',
     `Intro.\n\n${GUIDE.replace('winter', 'autumn')}`,
   );
-  await desk.evaluate(() => dispatchEvent(new Event('focus')));
+  await desktopPage.evaluate(() => dispatchEvent(new Event('focus')));
 
-  await expect(getButton(desk, /^L5-L6, Open: How/)).toBeVisible();
-  await expect(getButton(desk, 'L6, Stale: Say *which* valve.')).toBeVisible();
+  await expect(getButton(desktopPage, /^L5-L6, Open: How/)).toBeVisible();
+  await expect(
+    getButton(desktopPage, 'L6, Stale: Say *which* valve.'),
+  ).toBeVisible();
 });
 
 test('a report imported into an unchanged folder is saved with the same entries', async ({
   page,
-  desk,
+  desktopPage,
 }) => {
   const report = await shareReportFromPhone(page);
-  await importIntoGuide(desk, report);
+  await importIntoGuide(desktopPage, report);
 
-  await getButton(desk, 'Share report').click();
-  await getButton(desk, 'Save file').click();
+  await getButton(desktopPage, 'Share report').click();
+  await getButton(desktopPage, 'Save file').click();
 
   const removeHeading = text => text.slice(text.indexOf('\n'));
   await expect
-    .poll(async () => removeHeading(await readSavedReport(desk)))
+    .poll(async () => removeHeading(await readSavedReport(desktopPage)))
     .toBe(removeHeading(report));
 });
 
 test('a stored folder and its diagrams open after an offline restart', async ({
-  desk,
+  desktopPage,
 }) => {
-  await openDeskFolder(desk, {
+  await openDesktopFolder(desktopPage, {
     'flow.md': '```mermaid\nflowchart LR\n  Inlet --> Outlet\n```',
   });
 
-  await restartOffline(desk);
-  await getButton(desk, /^docs, 1 file/).click();
-  await openDocument(desk, 'flow.md');
+  await restartOffline(desktopPage);
+  await getButton(desktopPage, /^docs, 1 file/).click();
+  await openDocument(desktopPage, 'flow.md');
 
-  await expect(desk.locator('svg text', { hasText: 'Outlet' })).toBeVisible();
+  await expect(
+    desktopPage.locator('svg text', { hasText: 'Outlet' }),
+  ).toBeVisible();
 });
 
-test('a lapsed permission shows "Access lost"', async ({ desk }) => {
-  await openDeskFolder(desk, { 'pumps.md': GUIDE });
+test('a lapsed permission shows "Access lost"', async ({ desktopPage }) => {
+  await openDesktopFolder(desktopPage, { 'pumps.md': GUIDE });
 
-  await desk.evaluate(() => {
+  await desktopPage.evaluate(() => {
     FileSystemHandle.prototype.queryPermission = async () => 'denied';
     dispatchEvent(new Event('focus'));
   });
 
-  await expect(getButton(desk, 'Choose folder again')).toBeVisible();
+  await expect(getButton(desktopPage, 'Choose folder again')).toBeVisible();
 });
 
 test('a second window waits, and takes over the library when the first closes', async ({
-  desk,
+  desktopPage,
 }) => {
-  await openDeskFolder(desk, { 'pumps.md': GUIDE });
-  const secondWindow = await desk.context().newPage();
+  await openDesktopFolder(desktopPage, { 'pumps.md': GUIDE });
+  const secondWindow = await desktopPage.context().newPage();
   await secondWindow.goto('/');
   await expect(
     secondWindow.getByText('Pilcrow is open in another window'),
   ).toBeVisible();
 
-  await desk.close();
+  await desktopPage.close();
 
   await expect(getButton(secondWindow, /^docs, 1 file/)).toBeVisible();
 });
 
 test('a browser without folder access gets a plain message', async ({
-  desk,
+  desktopPage,
 }) => {
-  await desk.addInitScript(() => delete window.showDirectoryPicker);
+  await desktopPage.addInitScript(() => delete window.showDirectoryPicker);
 
-  await desk.reload();
+  await desktopPage.reload();
 
   await expect(
-    desk.getByText('This browser cannot open folders'),
+    desktopPage.getByText('This browser cannot open folders'),
   ).toBeVisible();
 });
 
 test('the keyboard opens a file, and copies the location of a clicked passage', async ({
-  desk,
+  desktopPage,
 }) => {
-  await openDeskFolder(desk, { 'pumps.md': GUIDE });
-  await desk.keyboard.press('Control+p');
-  await desk.keyboard.type('pumps\n');
+  await openDesktopFolder(desktopPage, { 'pumps.md': GUIDE });
+  await desktopPage.keyboard.press('Control+p');
+  await desktopPage.keyboard.type('pumps\n');
 
-  await desk.getByText('Drain it in winter.').click();
-  await desk.keyboard.press('y');
+  await desktopPage.getByText('Drain it in winter.').click();
+  await desktopPage.keyboard.press('y');
 
   await expect
-    .poll(() => desk.evaluate(() => navigator.clipboard.readText()))
+    .poll(() => desktopPage.evaluate(() => navigator.clipboard.readText()))
     .toBe('pumps.md:6');
 });

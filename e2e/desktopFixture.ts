@@ -14,9 +14,9 @@ function replacePickers() {
   });
 }
 
-/** `desk` is the production desktop build, in a browser profile on disk. */
-export const test = base.extend<{ desk: Page }>({
-  desk: async ({ browserName }, runTest, testInfo) => {
+/** `desktopPage` is the production desktop build, in a browser profile on disk. */
+export const test = base.extend<{ desktopPage: Page }>({
+  desktopPage: async ({ browserName }, runTest, testInfo) => {
     const context = await chromium.launchPersistentContext(
       testInfo.outputPath(`${browserName}-profile`),
       {
@@ -34,12 +34,12 @@ export const test = base.extend<{ desk: Page }>({
   },
 });
 
-export async function writeDeskFile(
-  desk: Page,
+export async function writeDesktopFile(
+  desktopPage: Page,
   fileName: string,
   text: string,
 ) {
-  await desk.evaluate(
+  await desktopPage.evaluate(
     async ([name, content]) => {
       const handle = await (
         await showDirectoryPicker()
@@ -52,28 +52,28 @@ export async function writeDeskFile(
   );
 }
 
-export function readSavedReport(desk: Page) {
-  return desk.evaluate(async () =>
+export function readSavedReport(desktopPage: Page) {
+  return desktopPage.evaluate(async () =>
     (await (await showSaveFilePicker()).getFile()).text(),
   );
 }
 
-export async function openDeskFolder(
-  desk: Page,
+export async function openDesktopFolder(
+  desktopPage: Page,
   files: Record<string, string>,
 ) {
   for (const [fileName, text] of Object.entries(files)) {
-    await writeDeskFile(desk, fileName, text);
+    await writeDesktopFile(desktopPage, fileName, text);
   }
-  await getButton(desk, 'Open folder').click();
-  await waitForSync(desk);
+  await getButton(desktopPage, 'Open folder').click();
+  await waitForSync(desktopPage);
 }
 
 /** Waits for the service worker, then restarts the app without a network. */
-export async function restartOffline(desk: Page) {
-  await desk.evaluate(() => navigator.serviceWorker.ready);
-  await desk.context().setOffline(true);
-  await desk.reload();
+export async function restartOffline(desktopPage: Page) {
+  await desktopPage.evaluate(() => navigator.serviceWorker.ready);
+  await desktopPage.context().setOffline(true);
+  await desktopPage.reload();
 }
 
 export async function importReport(page: Page, text: string) {

@@ -1,15 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
-import { getButton, openDocument, openFolder } from './app';
+import { getButton, openDocument, openFolder, openText } from './app';
 
 const FENCE = '```';
 
 function createDiagram(body: string) {
   return `${FENCE}mermaid\n${body}\n${FENCE}`;
-}
-
-async function openText(page: Page, text: string) {
-  await openFolder(page, { files: { 'subject.md': text } });
-  await openDocument(page, 'subject.md');
 }
 
 function getFormula(page: Page, source: string) {
@@ -27,7 +22,7 @@ async function delaySandbox(page: Page) {
   return release;
 }
 
-test('acceptance check 5: GFM, a diagram and a formula render offline', async ({
+test('GFM, a diagram and a formula render offline', async ({
   page,
   baseURL,
 }) => {

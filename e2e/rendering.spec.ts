@@ -1,10 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { getButton, openDocument, openFolder } from './app';
-
-async function openText(page: Page, text: string) {
-  await openFolder(page, { files: { 'layout.md': text } });
-  await openDocument(page, 'layout.md');
-}
+import { getButton, openDocument, openText } from './app';
 
 function getText(page: Page, text: string) {
   return page.getByText(text, { exact: true });
@@ -58,7 +53,7 @@ test('the marker of a stored note is beside its code line', async ({
   await getButton(page, 'Save').click();
   await expect(page.getByRole('textbox')).toBeHidden();
   await getButton(page, 'Back').click();
-  await openDocument(page, 'layout.md');
+  await openDocument(page, 'subject.md');
 
   const { y } = (await getText(page, 'line9').boundingBox())!;
   const marker = getButton(page, 'Note on L11');

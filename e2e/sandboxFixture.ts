@@ -1,13 +1,10 @@
 import { test as baseTest } from '@playwright/test';
 import { createDiagramTheme } from '../src/graphics/diagramTheme';
 import type { RenderRequest, SvgNode } from '../src/services/sandbox';
-import { lightPalette } from '../src/theme/colors';
+import { lightTheme } from '../src/theme/ThemeContext';
 import { SandboxPage } from '../test/SandboxPage';
 
-export const lightDiagramTheme = createDiagramTheme({
-  isDark: false,
-  colors: lightPalette,
-});
+export const lightDiagramTheme = createDiagramTheme(lightTheme);
 
 /** Adds `sandbox`: the built page, loaded once for each worker. */
 export const test = baseTest.extend<object, { sandbox: SandboxPage }>({

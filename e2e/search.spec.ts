@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { getButton, openFolder } from './app';
 
-async function search(
+async function openSearch(
   page: Page,
   files: Record<string, string>,
   query: string,
@@ -12,12 +12,10 @@ async function search(
   await page.keyboard.type(query);
 }
 
-test('a result scrolls the Viewer to line 40 (acceptance check 7)', async ({
-  page,
-}) => {
+test('a result scrolls the Viewer to line 40', async ({ page }) => {
   const paragraphs = `${'Filler text. '.repeat(20)}\n\n`.repeat(19);
   const text = `${paragraphs}\nWe deploy at dawn.\n\n${paragraphs}`;
-  await search(page, { 'guide.md': text }, 'deploy at dawn');
+  await openSearch(page, { 'guide.md': text }, 'deploy at dawn');
 
   await getButton(page, 'guide.md, line 40: We deploy at dawn.').click();
 
@@ -29,7 +27,7 @@ test('a result scrolls the Viewer to line 40 (acceptance check 7)', async ({
 test('Back returns to the same results and scroll position', async ({
   page,
 }) => {
-  await search(
+  await openSearch(
     page,
     { 'guide.md': 'A kerosene lamp\n\n'.repeat(200) },
     'kerosene',

@@ -1,6 +1,6 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { createSections, joinLines } from '../test/generateText';
-import { getButton, openDocument, openFolder } from './app';
+import { getButton, openText } from './app';
 
 /** Rows of very different heights, so that the list's estimates are wrong. */
 const UNEVEN_TEXT = joinLines(
@@ -19,12 +19,6 @@ function getHeading(page: Page, name: string) {
 
 function getSourceLine(page: Page, line: number) {
   return page.getByLabel(new RegExp(`^Line ${line}:`));
-}
-
-async function openText(page: Page, text: string) {
-  await openFolder(page, { files: { 'subject.md': text } });
-  await openDocument(page, 'subject.md');
-  await getList(page).waitFor();
 }
 
 function selectMode(page: Page, name: string) {

@@ -6,6 +6,7 @@ import {
   type FolderAccess,
   type PickedFolder,
 } from '../src/services/folderAccess';
+import { getBaseName } from '../src/utils/paths';
 
 export type FileContents = Record<string, string | Uint8Array>;
 
@@ -20,7 +21,14 @@ export class MemoryDirectory {
   readonly files = new Map<string, MemoryFile>();
   private clock = 0;
 
-  constructor(readonly name: string) {}
+  constructor(
+    readonly name: string,
+    contents: FileContents = {},
+  ) {
+    for (const [relPath, content] of Object.entries(contents)) {
+      this.writeFile(relPath, content);
+    }
+  }
 
   writeFile(relPath: string, content: string | Uint8Array): void {
     this.files.set(relPath, {
@@ -100,10 +108,7 @@ export class MemoryFolderAccess implements FolderAccess {
 
   /** Creates a directory and makes it the picker's result. */
   addDirectory(name: string, contents: FileContents): MemoryDirectory {
-    const directory = new MemoryDirectory(name);
-    for (const [relPath, content] of Object.entries(contents)) {
-      directory.writeFile(relPath, content);
-    }
+    const directory = new MemoryDirectory(name, contents);
     this.directoryToPick = directory;
     return directory;
   }
@@ -143,8 +148,7 @@ export class MemoryFolderAccess implements FolderAccess {
 
   async stat(bookmark: string, relPath: string): Promise<DirectoryEntry> {
     const directory = await this.beginCall(bookmark, 'stat', relPath);
-    const name = relPath.slice(relPath.lastIndexOf('/') + 1);
-    return createEntry(name, directory.getFile(relPath));
+    return createEntry(getBaseName(relPath), directory.getFile(relPath));
   }
 
   async getImageUri(bookmark: string, relPath: string): Promise<string> {

@@ -19,10 +19,7 @@ export async function pickFolder(
   contents: FileContents,
   name = 'docs',
 ) {
-  const directory = new MemoryDirectory(name);
-  for (const [relPath, content] of Object.entries(contents)) {
-    directory.writeFile(relPath, content);
-  }
+  const directory = new MemoryDirectory(name, contents);
   harness.selectDirectory(directory);
   const folder = await harness.folderAccess.pick();
   if (!folder) {

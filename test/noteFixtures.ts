@@ -2,17 +2,15 @@ import { getFolderNotes } from '../src/database/notes';
 import type { Library } from '../src/folders/openLibrary';
 import { readFolderFile } from '../src/folders/readDocument';
 import { createAnchor } from '../src/notes/anchoring/createAnchor';
-import { buildTextIndex } from '../src/notes/anchoring/textIndex';
+import { buildTextIndex, getLineRange } from '../src/notes/anchoring/textIndex';
 import { getPassageRange } from '../src/notes/editor/passageWords';
 import { saveNote } from '../src/notes/editor/saveNote';
 import { formatLineRange } from '../src/notes/lineRange';
 import type { Anchor, Note } from '../src/notes/types';
+import { joinLines } from './generateText';
 
 export function createLines(lineCount: number, prefix: string): string {
-  return Array.from(
-    { length: lineCount },
-    (_, index) => `${prefix} ${index + 1} of the manual.`,
-  ).join('\n');
+  return joinLines(lineCount, number => `${prefix} ${number} of the manual.`);
 }
 
 function removeBrackets(markedText: string): string {
@@ -82,4 +80,23 @@ export async function describeNotes(library: Library, folderId: string) {
   return (await getFolderNotes(library.database, folderId)).map(
     note => `${note.relPath}:${formatLineRange(note)} ${note.status}`,
   );
+}
+
+/** Saves a note on `quote` in an indexed document. Its body is the quote. */
+export async function addNoteOnQuote(
+  library: Library,
+  folderId: string,
+  relPath: string,
+  quote: string,
+) {
+  const { text } = await readFolderFile(library, folderId, relPath);
+  const start = text.indexOf(quote);
+  const span = { start, end: start + quote.length };
+  const lines = getLineRange(await buildTextIndex(text), span);
+  await saveNote(library, {
+    folderId,
+    selection: { passage: { relPath, text, ...lines }, span },
+    body: quote,
+    resolvedAt: null,
+  });
 }

@@ -48,6 +48,7 @@ export async function waitForSync() {
     expect(statuses.filter(({ phase }) => phase !== 'idle')).toEqual([]);
     expect(getLibrary().queryClient.isFetching()).toBe(0);
   });
+  // TanStack Query notifies its observers in a later task.
   await act(() => new Promise(resolve => setTimeout(resolve, 0)));
 }
 

@@ -5,7 +5,7 @@ import { getFolderNotes } from '../../src/database/notes';
 import { removeFolder, repickFolder } from '../../src/folders/folderActions';
 import { openLibrary } from '../../src/folders/openLibrary';
 import { FolderAccessError } from '../../src/services/folderAccess';
-import { addTestNote } from '../../test/addTestNote';
+import { addNoteOnQuote } from '../../test/noteFixtures';
 import { openTestLibrary } from '../../test/openTestLibrary';
 
 const FILES = {
@@ -27,7 +27,7 @@ async function openAnnotatedFolder() {
   const { library, folderId } = context;
   await context.rescan();
   for (const [relPath, text] of Object.entries(FILES)) {
-    await addTestNote(library, folderId, relPath, text.trim());
+    await addNoteOnQuote(library, folderId, relPath, text.trim());
   }
   // A rename is followed only to a file that is newer than the note.
   await library.database.execute('UPDATE notes SET createdAt = createdAt - 1');

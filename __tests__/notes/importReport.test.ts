@@ -55,10 +55,10 @@ test('an unchanged folder gets every path, range, quote and body exactly', async
   await phone.addNote({ relPath: 'a b/_x_.mdx', startLine: 8, endLine: 8 });
   await phone.addNote({ relPath: 'repeated.md', startLine: 20, endLine: 70 });
   const report = await phone.createReport();
-  const desk = await openDevice(files);
+  const desktop = await openDevice(files);
 
-  expect(await desk.importText(report)).toBe(7);
-  expect(await desk.createReport()).toBe(report);
+  expect(await desktop.importText(report)).toBe(7);
+  expect(await desktop.createReport()).toBe(report);
   expect(report).not.toContain('(stale)');
 });
 
@@ -69,13 +69,13 @@ test('entries are anchored against the files as they are now', async () => {
     {},
     { startLine: 20, endLine: 60 },
   );
-  const desk = await openDevice({
+  const desktop = await openDevice({
     'guide.md': `A\nB\n${guide.replace('Step 2 ', 'Stage 2 ')}`,
   });
 
-  await desk.importText(report);
+  await desktop.importText(report);
 
-  expect(await desk.describeNotes()).toEqual([
+  expect(await desktop.describeNotes()).toEqual([
     'guide.md:L2 stale',
     'guide.md:L12-L14 open',
     'guide.md:L22-L62 open',
@@ -87,38 +87,40 @@ test('a repeated quote does not move to its remaining duplicate', async () => {
     startLine: 1,
     endLine: 1,
   });
-  const desk = await openDevice({ 'guide.md': 'Timeout.\nOther.\nTiemout.' });
+  const desktop = await openDevice({
+    'guide.md': 'Timeout.\nOther.\nTiemout.',
+  });
 
-  await desk.importText(report);
+  await desktop.importText(report);
 
-  expect(await desk.describeNotes()).toEqual(['guide.md:L1 stale']);
+  expect(await desktop.describeNotes()).toEqual(['guide.md:L1 stale']);
 });
 
 test('an entry for an unknown file arrives as stale', async () => {
-  const desk = await openDevice({ 'other.md': guide });
-  await desk.importText(await createReport(guide, {}));
-  expect(await desk.describeNotes()).toEqual(['guide.md:L10-L12 stale']);
+  const desktop = await openDevice({ 'other.md': guide });
+  await desktop.importText(await createReport(guide, {}));
+  expect(await desktop.describeNotes()).toEqual(['guide.md:L10-L12 stale']);
 });
 
 test('a path matches whichever way its accents are stored', async () => {
-  const desk = await openDevice({ 'cafe\u0301.md': 'Open.' });
-  await desk.importText(
+  const desktop = await openDevice({ 'cafe\u0301.md': 'Open.' });
+  await desktop.importText(
     '# Review notes\n\ncaf\u00E9.md:L1\n\n> Open.\n\nWhen?',
   );
-  expect(await desk.describeNotes()).toEqual(['cafe\u0301.md:L1 open']);
+  expect(await desktop.describeNotes()).toEqual(['cafe\u0301.md:L1 open']);
 });
 
 test('a second import adds nothing, even after the note moved and was edited', async () => {
   const report = await createReport(guide, {});
-  const desk = await openDevice({ 'guide.md': `New\n${guide}` });
-  await desk.importText(report);
-  const [note] = await desk.getNotes();
-  await updateNote(desk.library.database, note.id, {
+  const desktop = await openDevice({ 'guide.md': `New\n${guide}` });
+  await desktop.importText(report);
+  const [note] = await desktop.getNotes();
+  await updateNote(desktop.library.database, note.id, {
     body: 'Edited',
     resolvedAt: null,
   });
 
-  expect(await desk.importText(report)).toBe(0);
+  expect(await desktop.importText(report)).toBe(0);
 });
 
 test('a device adds nothing from its own report', async () => {
@@ -132,11 +134,11 @@ test('a device adds nothing from its own report', async () => {
 });
 
 test('a report with one damaged entry adds nothing', async () => {
-  const desk = await openDevice({ 'guide.md': guide });
+  const desktop = await openDevice({ 'guide.md': guide });
   const report = `${await createReport(guide, {})}\nguide.md:L1\n`;
 
-  await expect(desk.importText(report)).rejects.toThrow('Malformed');
-  expect(await desk.getNotes()).toEqual([]);
+  await expect(desktop.importText(report)).rejects.toThrow('Malformed');
+  expect(await desktop.getNotes()).toEqual([]);
 });
 
 test('1,000 notes are imported, re-anchored and reported', async () => {
@@ -144,13 +146,13 @@ test('1,000 notes are imported, re-anchored and reported', async () => {
   const entries = text
     .split('\n')
     .map((line, index) => `guide.md:L${index + 1}\n\n> ${line}\n\nNote`);
-  const desk = await openDevice({ 'guide.md': text });
-  await desk.importText(`# Review notes\n\n${entries.join('\n\n')}`);
-  desk.directory.writeFile('guide.md', `New\n${text}`);
+  const desktop = await openDevice({ 'guide.md': text });
+  await desktop.importText(`# Review notes\n\n${entries.join('\n\n')}`);
+  desktop.directory.writeFile('guide.md', `New\n${text}`);
 
-  await desk.rescan();
+  await desktop.rescan();
 
-  expect((await desk.createReport()).match(/^guide\.md:.*/gm)).toEqual(
+  expect((await desktop.createReport()).match(/^guide\.md:.*/gm)).toEqual(
     entries.map((_, index) => `guide.md:L${index + 2}`),
   );
 });

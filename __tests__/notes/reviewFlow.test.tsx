@@ -40,7 +40,7 @@ function findListedNote(name) {
   return screen.findByRole('button', { name });
 }
 
-test('acceptance 8: a saved note has a marker and is listed with its lines', async () => {
+test('a saved note has a marker and is listed with its lines', async () => {
   await openGuideWithNote();
 
   expect(
@@ -52,7 +52,7 @@ test('acceptance 8: a saved note has a marker and is listed with its lines', asy
   );
 });
 
-test('acceptance 9: a note moves with five lines inserted above it', async () => {
+test('a note moves with five lines inserted above it', async () => {
   const { directory } = await openGuideWithNote();
   directory.writeFile('guide.md', `${createLines(5, 'New')}\n${guide}`);
 
@@ -61,7 +61,7 @@ test('acceptance 9: a note moves with five lines inserted above it', async () =>
   expect(await findListedNote('L15-L17, Open: Check this')).toBeOnTheScreen();
 });
 
-test('acceptance 10: a note whose passage is deleted is stale', async () => {
+test('a note whose passage is deleted is stale', async () => {
   const { directory } = await openGuideWithNote();
   directory.writeFile('guide.md', guideWithoutPassage);
 

@@ -19,7 +19,7 @@ function getListedFileNames() {
     .map(element => element.children.join(''));
 }
 
-it('lists 5 documents and hides the image (acceptance check 2)', async () => {
+it('lists 5 documents and hides the image', async () => {
   const { folderId } = await openFolder({
     'a.md': 'A',
     'b.md': 'B',
@@ -236,7 +236,7 @@ describe('a folder whose access was revoked', () => {
     return context;
   }
 
-  it('shows "Access lost" and "Choose folder again" (acceptance check 12)', async () => {
+  it('shows "Access lost" and "Choose folder again"', async () => {
     const { folderId } = await openRevokedFolder();
 
     expect(

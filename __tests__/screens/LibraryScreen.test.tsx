@@ -13,7 +13,7 @@ import {
 
 const FILES = { 'README.md': '# Home', 'guide.md': 'Text' };
 
-it('shows "No folders yet" and "Open folder" on first launch (acceptance check 1)', async () => {
+it('shows "No folders yet" and "Open folder" on first launch', async () => {
   await renderApp();
 
   expect(await screen.findByText('No folders yet')).toBeOnTheScreen();

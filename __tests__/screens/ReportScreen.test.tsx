@@ -28,7 +28,7 @@ async function toggleControl(role, name) {
   await fireEvent.press(screen.getByRole(role, { name }));
 }
 
-test('acceptance 11: the share sheet receives Markdown with each location', async () => {
+test('the share sheet receives Markdown with each location', async () => {
   const { services } = await openNotes({}, secondNote);
   await openReport();
 

@@ -22,7 +22,7 @@ async function typeQuery(query) {
   );
 }
 
-async function search(query) {
+async function openSearch(query) {
   await pressButton('Search');
   await typeQuery(query);
 }
@@ -51,9 +51,9 @@ function deferRead(services, relPath) {
 }
 
 describe('results', () => {
-  it('opens guide.md at line 40 (acceptance check 7)', async () => {
+  it('opens guide.md at line 40', async () => {
     await openFolder({ 'guide.md': `${'Text\n\n'.repeat(19)}\nNow deploy.` });
-    await search('deploy');
+    await openSearch('deploy');
 
     await pressButton('guide.md, line 40: Now deploy.');
 
@@ -65,7 +65,7 @@ describe('results', () => {
   it('lists the matching lines by file, in tree order', async () => {
     await openFolder(FILES);
 
-    await search('deploy');
+    await openSearch('deploy');
 
     await screen.findByText('3 matches in 2 files');
     expect(getResultLabels()).toEqual([
@@ -78,7 +78,7 @@ describe('results', () => {
   it('shows the title and the match count beside a file name', async () => {
     await openFolder(FILES);
 
-    await search('deploy');
+    await openSearch('deploy');
 
     expect(
       await screen.findByRole('button', {
@@ -90,7 +90,7 @@ describe('results', () => {
   it('highlights the match in its snippet', async () => {
     await openFolder(FILES);
 
-    await search('how to');
+    await openSearch('how to');
 
     expect(await screen.findByText('How to')).toHaveStyle({
       backgroundColor: lightPalette.noteHighlight,
@@ -100,7 +100,7 @@ describe('results', () => {
   it('reads a CRLF file with a byte order mark like a clean one', async () => {
     await openFolder({ 'a.md': '\uFEFFpump\r\n\r\npump\r\n' });
 
-    await search('pump');
+    await openSearch('pump');
 
     await screen.findByText('2 matches in 1 file');
     expect(getResultLabels()).toEqual([
@@ -118,7 +118,7 @@ describe('results', () => {
     ],
   ])('narrows the results with "%s"', async (name, summary, lastLabel) => {
     await openFolder(FILES);
-    await search('deploy');
+    await openSearch('deploy');
 
     await fireEvent.press(screen.getByRole('checkbox', { name }));
 
@@ -129,7 +129,7 @@ describe('results', () => {
   it('says "Showing first 500" and mounts only some of them', async () => {
     await openFolder({ 'a.md': 'pump\n'.repeat(501) });
 
-    await search('pump');
+    await openSearch('pump');
 
     expect(await screen.findByText('Showing first 500')).toBeOnTheScreen();
     expect(getResultLabels().length).toBeLessThan(100);
@@ -141,7 +141,7 @@ describe('results', () => {
     directory.writeFile('guides/ship.md', '\ndeploy');
     await rescanFolder();
 
-    await search('deploy');
+    await openSearch('deploy');
 
     await screen.findByText('1 match in 1 file');
     expect(getResultLabels()).toEqual(['guides/ship.md, line 2: deploy']);
@@ -159,7 +159,7 @@ describe('results', () => {
         await lateAnswer.promise;
         return results;
       });
-    await search('deploy');
+    await openSearch('deploy');
     await typeQuery('redeploy');
     await screen.findByText('1 match in 1 file');
 
@@ -176,7 +176,7 @@ describe('states', () => {
   it('asks for two characters', async () => {
     await openFolder(FILES);
 
-    await search('d');
+    await openSearch('d');
 
     expect(screen.getByText(/at least 2 characters/)).toBeOnTheScreen();
   });
@@ -184,7 +184,7 @@ describe('states', () => {
   it('says "No matches"', async () => {
     await openFolder(FILES);
 
-    await search('zeppelin');
+    await openSearch('zeppelin');
 
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
@@ -195,7 +195,7 @@ describe('states', () => {
     const read = deferRead(services, 'README.md');
     await renderApp(services);
     await pressButton('Open folder');
-    await search('deploy');
+    await openSearch('deploy');
     await screen.findByRole('heading', { name: 'Folder still indexing' });
 
     await read.resolve();
@@ -213,7 +213,7 @@ describe('states', () => {
     await pressButton('Folder options');
     await pressButton('Rescan');
 
-    await search('deploy');
+    await openSearch('deploy');
 
     await screen.findByText('3 matches in 2 files');
     expect(screen.getByText('Folder still indexing')).toBeOnTheScreen();
@@ -224,7 +224,7 @@ describe('states', () => {
     services.databases.beforeStatement = () => {
       throw new Error('disk I/O error');
     };
-    await search('deploy');
+    await openSearch('deploy');
     await screen.findByText('Search did not work');
     services.databases.clearFaults();
 
@@ -242,7 +242,7 @@ describe('states', () => {
       }
     };
 
-    await search('deploy');
+    await openSearch('deploy');
 
     expect(await screen.findByText('3 matches in 2 files')).toBeOnTheScreen();
   });
@@ -250,7 +250,7 @@ describe('states', () => {
   it('counts the files that could not be read', async () => {
     await openFolder({ ...FILES, 'old.md': new Uint8Array([0xff, 0xfe]) });
 
-    await search('deploy');
+    await openSearch('deploy');
 
     expect(screen.getByText(/^1 file could not be read/)).toBeOnTheScreen();
   });
@@ -262,7 +262,7 @@ describe('files that are not local', () => {
     directory.writeFile('cloud.md', 'deploy');
     directory.setAvailability('cloud.md', 'remote');
     await rescanFolder();
-    await search('deploy');
+    await openSearch('deploy');
     await screen.findByText('3 matches in 2 files');
     return services;
   }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { createMatcher } from '../../src/search/matcher';
+import { createMatcher, createMatchTarget } from '../../src/search/matcher';
 import { SearchIndex } from '../../src/search/SearchIndex';
+import { joinLines } from '../../test/generateText';
 import { MemoryDatabases } from '../../test/MemoryDatabases';
 
 function toDocuments(files) {
@@ -11,35 +12,28 @@ function toDocuments(files) {
   }));
 }
 
-function createTarget(query, options = {}) {
-  return { query, isCaseSensitive: false, isWholeWord: false, ...options };
-}
-
 async function createIndex(files) {
   const databases = new MemoryDatabases();
   const index = new SearchIndex(databases);
   const onReset = jest.fn();
   index.subscribeToReset(onReset);
   await index.writeDocuments('docs', toDocuments(files));
-  const search = (query, { relPaths, signal, ...options } = {}) =>
+  const searchFolder = (query, { relPaths, signal, ...options } = {}) =>
     index.searchFolder({
       folderId: 'docs',
       relPaths: relPaths ?? Object.keys(files),
-      target: createTarget(query, options),
+      target: createMatchTarget(query, options),
       signal,
     });
   const findLocations = async (query, options) =>
-    (await search(query, options)).lines.map(
+    (await searchFolder(query, options)).lines.map(
       ({ relPath, line }) => `${relPath}:${line}`,
     );
-  return { databases, index, onReset, search, findLocations };
+  return { databases, index, onReset, searchFolder, findLocations };
 }
 
 function createEntries(count) {
-  return Array.from(
-    { length: count },
-    (_, index) => `- entry ${index + 1}`,
-  ).join('\n');
+  return joinLines(count, number => `- entry ${number}`);
 }
 
 function createFiles(count, text) {
@@ -157,19 +151,21 @@ describe('searching', () => {
   ])(
     'returns 500 of %i lines with isTruncated %s',
     async (count, isTruncated) => {
-      const { search } = await createIndex({ 'a.md': createEntries(count) });
-      const results = await search('entry');
+      const { searchFolder } = await createIndex({
+        'a.md': createEntries(count),
+      });
+      const results = await searchFolder('entry');
       expect(results.lines).toHaveLength(500);
       expect(results.isTruncated).toBe(isTruncated);
     },
   );
 
   test('stops reading text at the result cap', async () => {
-    const { databases, search } = await createIndex(
+    const { databases, searchFolder } = await createIndex(
       createFiles(100, createEntries(50)),
     );
     const counter = countTextReads(databases);
-    await search('entry');
+    await searchFolder('entry');
     expect(counter.readCount).toBe(1);
   });
 
@@ -179,23 +175,23 @@ describe('searching', () => {
     ['ent', { isWholeWord: true }],
     ['ENT', { isCaseSensitive: true }],
   ])('reads no text for %s with %j', async (query, options) => {
-    const { databases, search } = await createIndex({ 'a.md': 'entry' });
+    const { databases, searchFolder } = await createIndex({ 'a.md': 'entry' });
     const counter = countTextReads(databases);
-    await search(query, options);
+    await searchFolder(query, options);
     expect(counter.readCount).toBe(0);
   });
 
   test('rejects when the signal aborts', async () => {
-    const { search } = await createIndex({ 'a.md': 'pump' });
+    const { searchFolder } = await createIndex({ 'a.md': 'pump' });
     const controller = new AbortController();
-    const results = search('pump', { signal: controller.signal });
+    const results = searchFolder('pump', { signal: controller.signal });
     controller.abort();
     await expect(results).rejects.toThrow('aborted');
   });
 
   test('finds the same lines as the matcher on the whole text', async () => {
     const unit = fc.constantFrom(...'aAbi1_ -"*\nİıΣςéſ部한🦄𐐀𐐨\u0301\uFE0F');
-    const { index, search } = await createIndex({ 'a.md': '' });
+    const { index, searchFolder } = await createIndex({ 'a.md': '' });
     await fc.assert(
       fc.asyncProperty(
         fc.array(unit, { minLength: 8, maxLength: 60 }),
@@ -206,9 +202,9 @@ describe('searching', () => {
           const text = characters.join('');
           const query = characters.slice(start, start + length).join('');
           await index.writeDocuments('docs', toDocuments({ 'a.md': text }));
-          const { lines } = await search(query, options);
+          const { lines } = await searchFolder(query, options);
           const expectedLines = createMatcher(
-            createTarget(query, options),
+            createMatchTarget(query, options),
           ).findMatchingLines(text);
           expect(lines.map(({ line }) => line)).toEqual(
             expectedLines.map(({ line }) => line),

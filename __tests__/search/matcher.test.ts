@@ -1,13 +1,8 @@
 import { foldCase } from '../../src/search/foldCase';
-import { createMatcher } from '../../src/search/matcher';
+import { createMatcher, createMatchTarget } from '../../src/search/matcher';
 
 function createTestMatcher(query, options = {}) {
-  return createMatcher({
-    query,
-    isCaseSensitive: false,
-    isWholeWord: false,
-    ...options,
-  });
+  return createMatcher(createMatchTarget(query, options));
 }
 
 /** Returns `text` with each match in brackets. */

@@ -1,12 +1,10 @@
-import { createMatcher } from '../../src/search/matcher';
+import { createMatcher, createMatchTarget } from '../../src/search/matcher';
 import { createSnippet } from '../../src/search/snippet';
 
 function formatSnippet(text) {
-  const [line] = createMatcher({
-    query: 'deploy',
-    isCaseSensitive: false,
-    isWholeWord: false,
-  }).findMatchingLines(text);
+  const [line] = createMatcher(createMatchTarget('deploy')).findMatchingLines(
+    text,
+  );
   return createSnippet(line)
     .map(segment => (segment.isMatch ? `[${segment.text}]` : segment.text))
     .join('');

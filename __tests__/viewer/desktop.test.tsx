@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { createDesktopServices } from '../../test/createDesktopServices';
 import { addNote } from '../../test/noteFixtures';
+import { storeNotes } from '../../test/noteScreens';
 import {
   getLibrary,
   openDocument,
@@ -23,15 +24,15 @@ async function openOnDesktop(...notes) {
     { 'README.md': TEXT, 'a.md': TEXT },
     services,
   );
-  for (const [relPath, line] of notes) {
-    await addNote(getLibrary(), folderId, {
+  await storeNotes(
+    folderId,
+    notes.map(([relPath, line]) => ({
       relPath,
       startLine: line,
       endLine: line,
       body: `Fix ${relPath} ${line}`,
-    });
-  }
-  await getLibrary().queryClient.invalidateQueries({ queryKey: ['notes'] });
+    })),
+  );
   await openDocument('README.md');
   await screen.findByText('Prime');
   await waitFor(() => expect(getLibrary().queryClient.isFetching()).toBe(0));

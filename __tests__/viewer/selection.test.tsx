@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getFolderNotes } from '../../src/database/notes';
 import { createSections } from '../../test/generateText';
-import { addNote } from '../../test/noteFixtures';
+import { storeNotes } from '../../test/noteScreens';
 import {
   getLibrary,
   openDocument,
@@ -43,14 +43,14 @@ async function openWithNotes(text, ...ranges) {
     'guide.md': text,
     'other.md': 'Elsewhere',
   });
-  for (const [startLine, endLine] of ranges) {
-    await addNote(getLibrary(), context.folderId, {
+  await storeNotes(
+    context.folderId,
+    ranges.map(([startLine, endLine]) => ({
       startLine,
       endLine,
       body: `Ends on ${endLine}`,
-    });
-  }
-  await getLibrary().queryClient.invalidateQueries({ queryKey: ['notes'] });
+    })),
+  );
   await openDocument('guide.md');
   return context;
 }

@@ -1,7 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
-import { MIN_QUERY_LENGTH, type MatchTarget } from '../../src/search/matcher';
+import {
+  createMatchTarget,
+  MIN_QUERY_LENGTH,
+  type MatchTarget,
+} from '../../src/search/matcher';
 import { MAX_RESULT_COUNT } from '../../src/search/searchChunks';
 import { SearchIndex } from '../../src/search/SearchIndex';
 import { MemoryDatabases } from '../../test/MemoryDatabases';
@@ -55,12 +59,10 @@ function createTargets(site: CorpusSite): MatchTarget[] {
     fc.nat().map(seed => words[seed % words.length] ?? ''),
   );
   return [false, true].flatMap(isCaseSensitive => [
-    ...substrings.map(query => ({
-      query,
-      isCaseSensitive,
-      isWholeWord: false,
-    })),
-    ...wholeWords.map(query => ({ query, isCaseSensitive, isWholeWord: true })),
+    ...substrings.map(query => createMatchTarget(query, { isCaseSensitive })),
+    ...wholeWords.map(query =>
+      createMatchTarget(query, { isCaseSensitive, isWholeWord: true }),
+    ),
   ]);
 }
 

@@ -38,6 +38,14 @@ const MAX_RANGES_PER_LINE = 32;
 /** Returns the first match at or after `offset`, which must not decrease. */
 type MatchScanner = (offset: number) => MatchRange | null;
 
+/** Both options are off by default. */
+export function createMatchTarget(
+  query: string,
+  options: Partial<Omit<MatchTarget, 'query'>> = {},
+): MatchTarget {
+  return { query, isCaseSensitive: false, isWholeWord: false, ...options };
+}
+
 /**
  * Returns the spellings of `query`: an accented letter can be stored composed
  * or decomposed. A query that no line can contain has none.

@@ -1,13 +1,13 @@
 import { listCardDocuments } from '../../../src/documents/components/listCardDocuments';
 import { getCodeModel } from '../../../src/documents/dialects/code/getCodeModel';
-import { describeBlocks, parseModel } from '../../../test/describeBlocks';
+import { summarizeBlocks, parseModel } from '../../../test/blockSummary';
 
 const fence = (info, code) => `\`\`\`${info}\n${code}\n\`\`\`\n`;
 
 describe('tabs', () => {
   function describeTabs(text) {
     return parseModel(text).tabs.map(
-      tab => `${tab.label}: ${describeBlocks(tab.blocks)}`,
+      tab => `${tab.label}: ${summarizeBlocks(tab.blocks)}`,
     );
   }
 
@@ -114,7 +114,8 @@ describe('steps', () => {
 
     expect(
       steps.map(
-        step => `${step.ordinal} ${step.title}: ${describeBlocks(step.blocks)}`,
+        step =>
+          `${step.ordinal} ${step.title}: ${summarizeBlocks(step.blocks)}`,
       ),
     ).toEqual(expected);
   });
@@ -122,7 +123,7 @@ describe('steps', () => {
   it('keeps prose before the first step', () => {
     const { leadingBlocks } = parseModel('<Steps>\nFirst:\n\n1. x\n</Steps>');
 
-    expect(describeBlocks(leadingBlocks)).toBe('First:');
+    expect(summarizeBlocks(leadingBlocks)).toBe('First:');
   });
 });
 

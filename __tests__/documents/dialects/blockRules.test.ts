@@ -1,12 +1,12 @@
 import { parseDocument } from '../../../src/documents/parseDocument';
 import {
-  describeBlocks,
+  summarizeBlocks,
   parseBlocks,
   parseModel,
-} from '../../../test/describeBlocks';
+} from '../../../test/blockSummary';
 
 function describeText(text, kind = 'md') {
-  return describeBlocks(parseBlocks(text, kind));
+  return summarizeBlocks(parseBlocks(text, kind));
 }
 
 describe.each(['md', 'mdx'])('containers in %s', kind => {
@@ -93,7 +93,7 @@ describe('containers', () => {
   it('stays text when dialects are off', () => {
     const options = { relPath: 'a.md', kind: 'md', hasDialects: false };
 
-    expect(describeBlocks(parseDocument(':::tip', options).children)).toBe(
+    expect(summarizeBlocks(parseDocument(':::tip', options).children)).toBe(
       ':::tip',
     );
   });
@@ -206,7 +206,7 @@ describe.each(['md', 'mdx'])('heading ids in %s', kind => {
   ])('reads %s', suffix => {
     const blocks = parseBlocks(`## Limits ${suffix}`, kind);
 
-    expect([describeBlocks(blocks), blocks[0].id]).toEqual([
+    expect([summarizeBlocks(blocks), blocks[0].id]).toEqual([
       'heading(Limits)',
       'quota',
     ]);

@@ -1,7 +1,7 @@
 import { getComponentModel } from '../../../src/documents/components/getComponentModel';
 import { getInlineText } from '../../../src/documents/getVisibleText';
 import { getInlineNodes } from '../../../src/documents/inline/getInlineNodes';
-import { parseBlocks } from '../../../test/describeBlocks';
+import { parseBlocks } from '../../../test/blockSummary';
 
 function parseInline(text, kind = 'md') {
   return getInlineNodes(parseBlocks(text, kind)[0]);

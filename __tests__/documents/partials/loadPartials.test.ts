@@ -3,7 +3,7 @@ import { createLinkLookup } from '../../../src/documents/links';
 import { parseDocument } from '../../../src/documents/parseDocument';
 import { loadPartials } from '../../../src/documents/partials/loadPartials';
 import { FolderAccessError } from '../../../src/services/folderAccess';
-import { describeBlocks } from '../../../test/describeBlocks';
+import { summarizeBlocks } from '../../../test/blockSummary';
 
 const relPath = 'docs/page.mdx';
 
@@ -68,7 +68,7 @@ describe('loadPartials', () => {
       'docs/a.md': text,
     });
 
-    expect(describeBlocks(contents[0].blocks)).toBe(expected);
+    expect(summarizeBlocks(contents[0].blocks)).toBe(expected);
     expect(contents[0].blocks[0].startLine).toBe(startLine);
   });
 
@@ -108,7 +108,7 @@ describe('loadPartials', () => {
       { 'docs/a.md': 'Shared' },
     );
 
-    expect(describeBlocks(contents[0].blocks)).toBe('Shared, Own');
+    expect(summarizeBlocks(contents[0].blocks)).toBe('Shared, Own');
   });
 
   it('leaves the placeholder for a file that only exports code', async () => {

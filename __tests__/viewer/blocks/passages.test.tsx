@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createMatcher } from '../../../src/search/matcher';
+import { createMatcher, createMatchTarget } from '../../../src/search/matcher';
 import { renderDocument } from '../../../test/renderDocument';
 
 const relPath = 'page.mdx';
@@ -16,8 +16,9 @@ async function renderWithMarks(text, state) {
 }
 
 function createMatch(query, current = null) {
-  const options = { query, isCaseSensitive: false, isWholeWord: false };
-  return { match: { matcher: createMatcher(options), current } };
+  return {
+    match: { matcher: createMatcher(createMatchTarget(query)), current },
+  };
 }
 
 describe('selection', () => {

@@ -9,17 +9,12 @@ import {
   setPartials,
   updateRows,
 } from '../../../src/viewer/rows/rowStore';
+import { joinLines } from '../../../test/generateText';
 
 const options = { relPath: 'page.mdx', kind: 'mdx' };
 
 function createStore(text) {
   return createRowStore(parseDocument(text, options));
-}
-
-function repeatLines(count, createLine) {
-  return Array.from({ length: count }, (_, index) => createLine(index)).join(
-    '\n',
-  );
 }
 
 function findRow(store, line, partialPath?) {
@@ -58,10 +53,12 @@ function describeRows(rows) {
 }
 
 const longBlocks = {
-  list: count => repeatLines(count, index => `- entry ${index}`),
-  fence: count => `\`\`\`\n${repeatLines(count, i => `line ${i}`)}\n\`\`\``,
-  table: count => `| a |\n| - |\n${repeatLines(count, i => `| cell ${i} |`)}`,
-  paragraphs: count => repeatLines(count, index => `Paragraph ${index}\n`),
+  list: count => joinLines(count, number => `- entry ${number}`),
+  fence: count =>
+    `\`\`\`\n${joinLines(count, number => `line ${number}`)}\n\`\`\``,
+  table: count =>
+    `| a |\n| - |\n${joinLines(count, number => `| cell ${number} |`)}`,
+  paragraphs: count => joinLines(count, number => `Paragraph ${number}\n`),
 };
 
 describe('long blocks', () => {

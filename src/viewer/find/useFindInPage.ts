@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import {
   createMatcher,
+  createMatchTarget,
   type Matcher,
   type MatchTarget,
 } from '../../search/matcher';
@@ -13,7 +14,6 @@ import { findSourceMatches } from './sourceMatches';
 import type { PageMatch } from './types';
 
 const DEBOUNCE_MS = 120;
-const EMPTY_TARGET = { query: '', isCaseSensitive: false, isWholeWord: false };
 
 interface FindResult {
   matcher: Matcher;
@@ -118,9 +118,9 @@ export function useFindInPage(
     focusCount,
     /** Null until the first search ends. */
     result,
-    setQuery: (query: string) => setTarget({ ...EMPTY_TARGET, query }),
+    setQuery: (query: string) => setTarget(createMatchTarget(query)),
     openFind: () => {
-      setTarget(target ?? EMPTY_TARGET);
+      setTarget(target ?? createMatchTarget(''));
       setFocusCount(focusCount + 1);
     },
     closeFind: useLatestCallback(() => {

@@ -1,10 +1,10 @@
 import { getComponentModel } from '../src/documents/components/getComponentModel';
 import { getVisibleText } from '../src/documents/getVisibleText';
-import { parseDocument } from '../src/documents/parseDocument';
 import type { BlockNode } from '../src/documents/types';
+import { parseText } from './documentTree';
 
 export function parseBlocks(text: string, kind: 'md' | 'mdx' = 'mdx') {
-  return parseDocument(text, { relPath: `page.${kind}`, kind }).children;
+  return parseText(text, kind).children;
 }
 
 /** Returns the model of the component that `text` starts with. */
@@ -24,12 +24,12 @@ function getBlockName(block: BlockNode): string {
 }
 
 /** Describes blocks on one line, such as `callout(Hot, list(listItem(Cold)))`. */
-export function describeBlocks(blocks: readonly BlockNode[]): string {
+export function summarizeBlocks(blocks: readonly BlockNode[]): string {
   return blocks
     .map(block =>
       block.type === 'paragraph'
         ? getVisibleText(block)
-        : `${getBlockName(block)}(${describeBlocks(block.children) || getVisibleText(block)})`,
+        : `${getBlockName(block)}(${summarizeBlocks(block.children) || getVisibleText(block)})`,
     )
     .join(', ');
 }
