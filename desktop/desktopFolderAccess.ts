@@ -8,7 +8,7 @@ import {
 import { assertContained } from '../src/services/relPath';
 import { getBaseName, getDirectoryPath } from '../src/utils/paths';
 import { deleteHandle, loadHandle, storeHandle } from './directoryHandles';
-import { awaitPicker } from './pickers';
+import { waitForPicker } from './pickers';
 
 /** More than one document shows. An object URL holds a file reference, not its bytes. */
 const MAX_IMAGE_URL_COUNT = 1000;
@@ -85,7 +85,7 @@ const imageUrls: string[] = [];
 export const desktopFolderAccess: FolderAccess = {
   pick: () =>
     translateErrors('', async () => {
-      const handle = await awaitPicker(showDirectoryPicker({ mode: 'read' }));
+      const handle = await waitForPicker(showDirectoryPicker({ mode: 'read' }));
       if (!handle) {
         return null;
       }
@@ -95,10 +95,9 @@ export const desktopFolderAccess: FolderAccess = {
     }),
   list: (bookmark, relPath) =>
     translateErrors(relPath, async () => {
+      const directory = await openDirectory(bookmark, relPath);
       const pendingEntries = [];
-      for await (const handle of (
-        await openDirectory(bookmark, relPath)
-      ).values()) {
+      for await (const handle of directory.values()) {
         pendingEntries.push(describeHandle(handle));
       }
       return { entries: await Promise.all(pendingEntries) };
@@ -112,12 +111,10 @@ export const desktopFolderAccess: FolderAccess = {
       ),
     ),
   read: (bookmark, relPath) =>
-    translateErrors(relPath, async () =>
-      decodeUtf8(
-        await (await openFile(bookmark, relPath)).arrayBuffer(),
-        relPath,
-      ),
-    ),
+    translateErrors(relPath, async () => {
+      const file = await openFile(bookmark, relPath);
+      return decodeUtf8(await file.arrayBuffer(), relPath);
+    }),
   getImageUri: (bookmark, relPath) =>
     translateErrors(relPath, async () => {
       const url = URL.createObjectURL(await openFile(bookmark, relPath));

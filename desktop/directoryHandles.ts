@@ -6,10 +6,8 @@ export async function storeHandle(
   handle: FileSystemDirectoryHandle,
 ): Promise<string> {
   let bookmark: string = crypto.randomUUID();
-  for (const [key, storedHandle] of await entries<
-    string,
-    FileSystemDirectoryHandle
-  >()) {
+  const storedHandles = await entries<string, FileSystemDirectoryHandle>();
+  for (const [key, storedHandle] of storedHandles) {
     if (await storedHandle.isSameEntry(handle)) {
       bookmark = key;
     }

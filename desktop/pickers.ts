@@ -1,7 +1,7 @@
 import type { ReportFile } from '../src/services';
 
 /** Resolves to null when the user closes the picker. */
-export async function awaitPicker<Handle>(
+export async function waitForPicker<Handle>(
   picker: Promise<Handle>,
 ): Promise<Handle | null> {
   try {
@@ -18,7 +18,7 @@ export async function saveReport({
   fileName,
   text,
 }: ReportFile): Promise<boolean> {
-  const handle = await awaitPicker(
+  const handle = await waitForPicker(
     showSaveFilePicker({
       suggestedName: fileName,
       types: [{ accept: { 'text/markdown': ['.md'] } }],

@@ -1,3 +1,5 @@
+import { isDialogOpen } from '../browser/isDialogOpen';
+import { ListenerStack } from '../browser/ListenerStack';
 import type { Shortcut, ShortcutCommand } from '../src/services/desktop';
 
 interface KeyBinding {
@@ -20,12 +22,12 @@ const KEY_BINDINGS: KeyBinding[] = [
   { command: 'toggleMode', key: 'S' },
 ];
 
-const modifierLabel = navigator.userAgent.includes('Mac') ? '⌘' : 'Ctrl';
+const MODIFIER_LABEL = navigator.userAgent.includes('Mac') ? '⌘' : 'Ctrl';
 
 export const shortcuts: Shortcut[] = KEY_BINDINGS.map(
   ({ command, key, hasModifier, hasShift }) => ({
     command,
-    keyLabel: [hasModifier && modifierLabel, hasShift && 'Shift', key]
+    keyLabel: [hasModifier && MODIFIER_LABEL, hasShift && 'Shift', key]
       .filter(Boolean)
       .join(' + '),
   }),
@@ -37,12 +39,7 @@ function getKeyName({ key, code }: KeyboardEvent): string {
 }
 
 function findCommand(event: KeyboardEvent): ShortcutCommand | undefined {
-  // An open dialog handles its own keys.
-  if (
-    event.altKey ||
-    event.isComposing ||
-    document.querySelector('[role="alertdialog"]')
-  ) {
+  if (event.altKey || event.isComposing || isDialogOpen()) {
     return undefined;
   }
   const binding = KEY_BINDINGS.find(
@@ -59,15 +56,14 @@ function findCommand(event: KeyboardEvent): ShortcutCommand | undefined {
 
 type ShortcutListener = (command: ShortcutCommand) => boolean;
 
-/** Newest first. */
-let listeners: ShortcutListener[] = [];
+const listeners = new ListenerStack<ShortcutCommand>();
 
 // The capture phase, because react-native-web stops key events at a text input.
 addEventListener(
   'keydown',
   event => {
     const command = findCommand(event);
-    if (command && listeners.some(listener => listener(command))) {
+    if (command && listeners.dispatchEvent(command)) {
       event.preventDefault();
     }
   },
@@ -75,8 +71,5 @@ addEventListener(
 );
 
 export function subscribeToShortcuts(listener: ShortcutListener): () => void {
-  listeners = [listener, ...listeners];
-  return () => {
-    listeners = listeners.filter(other => other !== listener);
-  };
+  return listeners.subscribe(listener);
 }

@@ -37,22 +37,22 @@ body {
   margin: 0;
 }
 
-.stage {
+.layout-root {
   position: absolute;
   width: max-content;
 }
 
 /* A phone has no column to align a tag with, so it follows its formula. */
-.stage .katex-display > .katex > .katex-html > .katex-tag {
+.layout-root .katex-display > .katex > .katex-html > .katex-tag {
   position: static;
   margin-left: 1em;
 }
 
-.stage .katex-display {
+.layout-root .katex-display {
   margin: 0;
 }
 
 /* Generated content has no text node to measure. See numberEquations. */
-.stage .katex .eqn-num::before {
+.layout-root .katex .eqn-num::before {
   content: none;
 }

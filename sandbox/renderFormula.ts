@@ -1,7 +1,7 @@
 import katex from 'katex';
 import { FORMULA_FONT_SIZE, type Graphic } from '../src/services/sandbox';
 import { convertFormulaLayout } from './convertFormulaLayout';
-import { withStage } from './stage';
+import { withLayoutRoot } from './layoutRoot';
 import { roundLength } from './svg/geometry';
 
 /** An inline formula can wrap after each segment of about this width. */
@@ -9,20 +9,20 @@ const MAX_SEGMENT_WIDTH = 7 * FORMULA_FONT_SIZE;
 const MAX_LENGTH_EM = 50;
 const MAX_MACRO_EXPANSIONS = 1000;
 
-function numberEquations(stage: HTMLElement): void {
-  stage.querySelectorAll('.eqn-num').forEach((element, index) => {
+function numberEquations(layoutRoot: HTMLElement): void {
+  layoutRoot.querySelectorAll('.eqn-num').forEach((element, index) => {
     element.textContent = `(${index + 1})`;
   });
 }
 
 function layOutFormula(
-  stage: HTMLElement,
+  layoutRoot: HTMLElement,
   source: string,
   displayMode: boolean,
 ): void {
-  stage.style.fontSize = `${FORMULA_FONT_SIZE}px`;
+  layoutRoot.style.fontSize = `${FORMULA_FONT_SIZE}px`;
   try {
-    katex.render(source, stage, {
+    katex.render(source, layoutRoot, {
       displayMode,
       output: 'html',
       trust: false,
@@ -35,7 +35,7 @@ function layOutFormula(
       ? new Error(error.rawMessage, { cause: error })
       : error;
   }
-  numberEquations(stage);
+  numberEquations(layoutRoot);
 }
 
 /** KaTeX starts each base with a strut that has the base's height and depth. */
@@ -64,7 +64,7 @@ function convertBases(bases: Element[]): Graphic {
   };
 }
 
-/** A base is the part of a formula between two places where TeX may wrap it. */
+/** A base is the part of a formula between two points where TeX may wrap it. */
 function groupBases(bases: Element[]): Element[][] {
   const segments: Element[][] = [];
   let segmentWidth = 0;
@@ -83,8 +83,8 @@ function groupBases(bases: Element[]): Element[][] {
   return segments;
 }
 
-function getBases(stage: HTMLElement): Element[] {
-  const bases = stage.querySelectorAll(
+function getBases(layoutRoot: HTMLElement): Element[] {
+  const bases = layoutRoot.querySelectorAll(
     '.katex-html > :is(.katex-base, .katex-tag)',
   );
   if (bases.length === 0) {
@@ -94,15 +94,15 @@ function getBases(stage: HTMLElement): Element[] {
 }
 
 export function renderInlineFormula(source: string): Graphic[] {
-  return withStage(stage => {
-    layOutFormula(stage, source, false);
-    return groupBases(getBases(stage)).map(convertBases);
+  return withLayoutRoot(layoutRoot => {
+    layOutFormula(layoutRoot, source, false);
+    return groupBases(getBases(layoutRoot)).map(convertBases);
   });
 }
 
 export function renderBlockFormula(source: string): Graphic {
-  return withStage(stage => {
-    layOutFormula(stage, source, true);
-    return convertBases(getBases(stage));
+  return withLayoutRoot(layoutRoot => {
+    layOutFormula(layoutRoot, source, true);
+    return convertBases(getBases(layoutRoot));
   });
 }

@@ -55,17 +55,20 @@ function describeOverride(
   };
 }
 
+function assertNotDeleted(directoryName: string, relPath: string): void {
+  const { fileOverrides } = useDeviceState.getState();
+  if (fileOverrides[`${directoryName}/${relPath}`]?.text === null) {
+    throw new FolderAccessError('NOT_FOUND', relPath);
+  }
+}
+
 /** Returns the edited version of a file. Throws for a deleted one. */
 function findOverride(
   directoryName: string,
   relPath: string,
 ): FileOverride | undefined {
-  const override =
-    useDeviceState.getState().fileOverrides[`${directoryName}/${relPath}`];
-  if (override?.text === null) {
-    throw new FolderAccessError('NOT_FOUND', relPath);
-  }
-  return override;
+  assertNotDeleted(directoryName, relPath);
+  return useDeviceState.getState().fileOverrides[`${directoryName}/${relPath}`];
 }
 
 function applyOverrides(
@@ -120,9 +123,8 @@ export const previewFolderAccess: FolderAccess = {
   },
   async list(bookmark, relPath) {
     const name = await resolveBookmark(bookmark, relPath);
-    const entries = (await (
-      await fetchServed('list', name, relPath)
-    ).json()) as DirectoryEntry[];
+    const response = await fetchServed('list', name, relPath);
+    const entries = (await response.json()) as DirectoryEntry[];
     return {
       entries: applyOverrides(
         relPath === '' ? name : joinPath(name, relPath),
@@ -133,27 +135,26 @@ export const previewFolderAccess: FolderAccess = {
   async stat(bookmark, relPath) {
     const name = await resolveBookmark(bookmark, relPath);
     const override = findOverride(name, relPath);
-    return override
-      ? describeOverride(getBaseName(relPath), override)
-      : ((await (
-          await fetchServed('stat', name, relPath)
-        ).json()) as DirectoryEntry);
+    if (override) {
+      return describeOverride(getBaseName(relPath), override);
+    }
+    const response = await fetchServed('stat', name, relPath);
+    return (await response.json()) as DirectoryEntry;
   },
   async read(bookmark, relPath) {
     const name = await resolveBookmark(bookmark, relPath);
     downloadFile(name, relPath);
-    return (
-      findOverride(name, relPath)?.text ??
-      decodeUtf8(
-        await (await fetchServed('read', name, relPath)).arrayBuffer(),
-        relPath,
-      )
-    );
+    const editedText = findOverride(name, relPath)?.text;
+    if (typeof editedText === 'string') {
+      return editedText;
+    }
+    const response = await fetchServed('read', name, relPath);
+    return decodeUtf8(await response.arrayBuffer(), relPath);
   },
   async getImageUri(bookmark, relPath) {
     const name = await resolveBookmark(bookmark, relPath);
     downloadFile(name, relPath);
-    findOverride(name, relPath);
+    assertNotDeleted(name, relPath);
     return getServedUrl('read', name, relPath);
   },
   releaseAccess: () => Promise.resolve(),

@@ -33,6 +33,7 @@ function convertStop(stop: SVGStopElement): SvgNode {
   const style = getComputedStyle(stop);
   const props = {
     offset: stop.offset.baseVal,
+    // `normalizeColor` can return `currentColor`, which a native stop does not accept.
     stopColor: style.stopColor.startsWith('rgb')
       ? style.stopColor
       : normalizeColor(style.stopColor),

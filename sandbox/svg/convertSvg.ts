@@ -9,7 +9,7 @@ import {
   type SvgProps,
 } from '../../src/services/sandbox';
 import { convertHtmlText } from '../convertHtmlText';
-import { getTextNodes, withStage } from '../stage';
+import { getTextNodes, withLayoutRoot } from '../layoutRoot';
 import { convertDefinition, DEFINITION_SELECTOR } from './convertDefinition';
 import { convertShape } from './convertShape';
 import { convertText, prepareText } from './convertText';
@@ -148,8 +148,8 @@ function convertBackground(svg: SVGSVGElement, size: SvgProps): SvgNode[] {
 
 export function convertSvg(xml: string): Graphic {
   const svg = parseSvg(xml);
-  return withStage(stage => {
-    stage.append(svg);
+  return withLayoutRoot(layoutRoot => {
+    layoutRoot.append(svg);
     const { width, height } = getNaturalSize(svg);
     svg.style.cssText += `;display: block; max-width: none; width: ${width}px; height: ${height}px`;
     expandUses(svg);

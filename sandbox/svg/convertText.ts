@@ -3,7 +3,7 @@
  * own way. So the browser lays text out, and each run is placed absolutely.
  */
 import type { SvgNode } from '../../src/services/sandbox';
-import { getTextNodes } from '../stage';
+import { getTextNodes } from '../layoutRoot';
 import { getBaseline, getFontProps, selectFontFamily } from './fonts';
 import { roundLength } from './geometry';
 import { getPaintProps } from './paint';

@@ -1,5 +1,5 @@
 import type { SvgProps } from '../../src/services/sandbox';
-import { getCanvasContext } from '../stage';
+import { getCanvasContext } from '../layoutRoot';
 
 const MIN_BOLD_WEIGHT = 600;
 const MONOSPACE_PATTERN = /mono|courier|consolas|menlo/i;

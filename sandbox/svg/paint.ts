@@ -1,5 +1,5 @@
 import type { SvgProps } from '../../src/services/sandbox';
-import { getCanvasContext, INHERITED_COLOR } from '../stage';
+import { getCanvasContext, INHERITED_COLOR } from '../layoutRoot';
 import { convertReference } from './ids';
 
 const PAINT_SERVER_SELECTOR = 'linearGradient, radialGradient, pattern';

@@ -1,6 +1,6 @@
 import { EMBEDDED_BITMAP_PATTERN, SVG_TAGS } from '../../src/services/sandbox';
 
-export const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
+const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 
 // prettier-ignore
 const ALLOWED_SVG_TAGS = new Set<string>([

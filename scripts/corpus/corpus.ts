@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { DocumentKind } from '../../src/database/entities';
+import { getDocumentKind } from '../../src/directories/fileTypes';
 import { normalizeText } from '../../src/utils/normalizeText';
 
 export interface CorpusDocument {
@@ -33,14 +34,14 @@ export type Check = (corpus: Corpus) => CheckResult | Promise<CheckResult>;
 
 export function readDocuments(directory: string): CorpusDocument[] {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter(relPath => /\.(md|mdx|markdown)$/i.test(relPath))
+    .filter(relPath => getDocumentKind(relPath) !== null)
     .sort()
     .map(relPath => {
       const absolutePath = path.join(directory, relPath);
       return {
         relPath: relPath.split(path.sep).join('/'),
         absolutePath,
-        kind: /\.mdx$/i.test(relPath) ? 'mdx' : 'md',
+        kind: getDocumentKind(relPath) ?? 'md',
         text: normalizeText(readFileSync(absolutePath, 'utf8')),
       };
     });

@@ -73,14 +73,13 @@ function listOracleEntries(node: Nodes, parentPath: string): string[] {
   const { type, props } = describeOracleNode(node);
   const entryPath = type ? `${parentPath}/${type}` : parentPath;
   const children = 'children' in node ? node.children : [];
+  const entry = [
+    entryPath,
+    ...(props ?? []),
+    `@${node.position?.start.line}`,
+  ].join(' ');
   return [
-    ...(type
-      ? [
-          [entryPath, ...(props ?? []), `@${node.position?.start.line}`].join(
-            ' ',
-          ),
-        ]
-      : []),
+    ...(type ? [entry] : []),
     ...children.flatMap(child => listOracleEntries(child, entryPath)),
   ];
 }
@@ -130,11 +129,8 @@ function findDifference(
     hasDialects: false,
   });
   const entries = document.children.flatMap(node => listEntries(node, ''));
-  for (
-    let index = 0;
-    index < Math.max(entries.length, expectedEntries.length);
-    index++
-  ) {
+  const entryCount = Math.max(entries.length, expectedEntries.length);
+  for (let index = 0; index < entryCount; index++) {
     const entry = entries[index] ?? 'nothing';
     const expectedEntry = expectedEntries[index] ?? 'nothing';
     if (
@@ -156,9 +152,14 @@ export default function checkDifferential({ sites }: Corpus): CheckResult {
   let acceptedCount = 0;
   for (const document of documents) {
     const oracleTree = parseWithOracle(document.text);
-    const difference = oracleTree && findDifference(document, oracleTree);
-    acceptedCount += oracleTree ? 1 : 0;
-    differences.push(...(difference ? [difference] : []));
+    if (!oracleTree) {
+      continue;
+    }
+    acceptedCount += 1;
+    const difference = findDifference(document, oracleTree);
+    if (difference) {
+      differences.push(difference);
+    }
   }
   const equalCount = acceptedCount - differences.length;
   const hasPassed = equalCount >= MIN_AGREEMENT_RATIO * acceptedCount;

@@ -35,7 +35,7 @@ export function applyEdit(
   block: Span,
   target: number,
 ): Segment[] {
-  const keep = (start: number, end = text.length): Segment => ({
+  const copyRange = (start: number, end = text.length): Segment => ({
     text: text.slice(start, end),
     origin: start,
   });
@@ -44,18 +44,28 @@ export function applyEdit(
   switch (kind) {
     case 'insert':
       return [
-        keep(0, start),
+        copyRange(0, start),
         { text: 'An inserted paragraph\nof two lines.\n\n', origin: null },
-        keep(start),
+        copyRange(start),
       ];
     case 'delete':
-      return [keep(0, start), keep(end)];
+      return [copyRange(0, start), copyRange(end)];
     case 'duplicate':
-      return [keep(0, target), keep(start, end), keep(target)];
+      return [copyRange(0, target), copyRange(start, end), copyRange(target)];
     case 'move':
       return target <= start
-        ? [keep(0, target), keep(start, end), keep(target, start), keep(end)]
-        : [keep(0, start), keep(end, target), keep(start, end), keep(target)];
+        ? [
+            copyRange(0, target),
+            copyRange(start, end),
+            copyRange(target, start),
+            copyRange(end),
+          ]
+        : [
+            copyRange(0, start),
+            copyRange(end, target),
+            copyRange(start, end),
+            copyRange(target),
+          ];
     case 'reflow': {
       // Exchanges spaces and line breaks one for one, which keeps every offset.
       const reflowedText = blockText

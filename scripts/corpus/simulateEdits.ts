@@ -9,7 +9,7 @@ import {
 import { splitIntoWords } from '../../src/notes/editor/passageWords';
 import { formatLineRange } from '../../src/notes/lineRange';
 import type { Anchor } from '../../src/notes/types';
-import { judgeAnchor } from './judgeAnchor';
+import { classifyAnchor } from './classifyAnchor';
 import {
   applyEdit,
   createRandomInteger,
@@ -24,7 +24,7 @@ export interface SimulationResult {
   /** The notes whose passage and context the edit did not change. */
   untouchedCount: number;
   untouchedOpenCount: number;
-  /** The open notes with the verdict `equivalent`. */
+  /** The open notes with the accuracy `equivalent`. */
   equivalentCount: number;
   /** One description for each open note that is on another passage. */
   misplacements: string[];
@@ -102,15 +102,15 @@ async function simulateEdit(
       result.untouchedCount += 1;
       result.untouchedOpenCount += Number(isOpen);
     }
-    const verdict =
+    const accuracy =
       isOpen &&
-      judgeAnchor(
+      classifyAnchor(
         { original: index, edited: editedIndex, segments },
         span,
         outcome.anchor,
       );
-    result.equivalentCount += Number(verdict === 'equivalent');
-    if (verdict === 'wrong') {
+    result.equivalentCount += Number(accuracy === 'equivalent');
+    if (accuracy === 'wrong') {
       result.misplacements.push(
         `${name}:${formatLineRange(anchor)} is at ${formatLineRange(outcome.anchor)} after "${kind}" at line ${editLine}`,
       );

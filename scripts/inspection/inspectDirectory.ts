@@ -5,10 +5,10 @@ import { parseUrl } from '../../src/documents/links/urls';
 import { parseDocument } from '../../src/documents/parseDocument';
 import { loadPartials } from '../../src/documents/partials/loadPartials';
 import { readDocumentMetadata } from '../../src/documents/readDocumentMetadata';
+import { collectFindings, type DocumentFindings } from './collectFindings';
 import { diskFolderAccess, readDiskText } from './diskFolderAccess';
-import { surveyDocument, type DocumentSurvey } from './surveyDocument';
 
-export interface DocumentReport extends DocumentSurvey {
+export interface DocumentReport extends DocumentFindings {
   relPath: string;
   /** The links to other documents. */
   internalLinks: { href: string; isResolved: boolean }[];
@@ -65,12 +65,12 @@ export async function inspectDirectory(
     const source = sizeBytes > MAX_RENDERED_BYTES ? '' : text;
     const document = parseDocument(source, { relPath, kind });
     const partials = await loadPartials(document, { lookup, readText });
-    const survey = surveyDocument(document, partials);
-    const internalLinks = survey.hrefs.filter(hasLocalPath).flatMap(href => {
+    const findings = collectFindings(document, partials);
+    const internalLinks = findings.hrefs.filter(hasLocalPath).flatMap(href => {
       const { type } = resolveLink(lookup, relPath, href);
       return type === 'file' ? [] : [{ href, isResolved: type === 'document' }];
     });
-    return { ...survey, relPath, internalLinks };
+    return { ...findings, relPath, internalLinks };
   }
 
   const reports: DocumentReport[] = [];

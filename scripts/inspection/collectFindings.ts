@@ -5,7 +5,7 @@ import type { PartialMap } from '../../src/documents/partials/types';
 import type { DocumentTree, InlineNode } from '../../src/documents/types';
 import { walkBlocks } from '../../src/documents/walkBlocks';
 
-export interface DocumentSurvey {
+export interface DocumentFindings {
   componentTags: string[];
   placeholderTags: string[];
   hrefs: string[];
@@ -38,11 +38,11 @@ function getProseText(node: InlineNode): string {
 }
 
 /** Collects the components, links and leftover markup of one document. */
-export function surveyDocument(
+export function collectFindings(
   document: DocumentTree,
   partials: PartialMap,
-): DocumentSurvey {
-  const survey: DocumentSurvey = {
+): DocumentFindings {
+  const findings: DocumentFindings = {
     componentTags: [],
     placeholderTags: [],
     hrefs: [],
@@ -52,12 +52,12 @@ export function surveyDocument(
   function addComponent(node: AnyComponentNode, isPartial: boolean) {
     const model = getComponentModel(node);
     if ('href' in model && model.href !== null) {
-      survey.hrefs.push(model.href);
+      findings.hrefs.push(model.href);
     }
     if (COUNTED_TAG_PATTERN.test(node.name)) {
-      survey.componentTags.push(node.name);
+      findings.componentTags.push(node.name);
       if (model.kind === 'placeholder' && !isPartial) {
-        survey.placeholderTags.push(node.name);
+        findings.placeholderTags.push(node.name);
       }
     }
   }
@@ -67,11 +67,11 @@ export function surveyDocument(
       if (node.type === 'inlineComponent') {
         addComponent(node, false);
       } else if (node.type === 'link') {
-        survey.hrefs.push(node.url);
+        findings.hrefs.push(node.url);
       }
     }
     const lines = nodes.map(getProseText).join('').split('\n');
-    survey.unparsedLines.push(
+    findings.unparsedLines.push(
       ...lines.filter(line =>
         UNPARSED_MARKUP_PATTERNS.some(pattern => pattern.test(line.trim())),
       ),
@@ -85,5 +85,5 @@ export function surveyDocument(
       addInlineNodes(getInlineNodes(node));
     }
   });
-  return survey;
+  return findings;
 }

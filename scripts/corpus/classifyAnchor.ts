@@ -12,7 +12,7 @@ import { mapOffset, type Segment } from './randomEdits';
  * `equivalent`: the edit exchanged identical text, such as two closing tags, so
  * another edit gives the same file and puts the passage where the note is.
  */
-export type Verdict = 'exact' | 'equivalent' | 'wrong';
+export type AnchorAccuracy = 'exact' | 'equivalent' | 'wrong';
 
 export interface EditedDocument {
   original: TextIndex;
@@ -48,11 +48,11 @@ function isSameText(first: string, second: string): boolean {
 }
 
 /** Compares a re-anchored `anchor` with where the edit put `passage`. */
-export function judgeAnchor(
+export function classifyAnchor(
   { original, edited, segments }: EditedDocument,
   passage: Span,
   anchor: Anchor,
-): Verdict {
+): AnchorAccuracy {
   const span = locateAnchor(edited, anchor);
   const { startLine, endLine } = getLineRange(edited, span);
   if (startLine !== anchor.startLine || endLine !== anchor.endLine) {

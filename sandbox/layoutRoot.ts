@@ -5,17 +5,17 @@
 export const INHERITED_COLOR = 'rgb(1, 2, 3)';
 
 /** Calls `measure` with an element that is laid out until the call returns. */
-export function withStage<Result>(
-  measure: (stage: HTMLElement) => Result,
+export function withLayoutRoot<Result>(
+  measure: (layoutRoot: HTMLElement) => Result,
 ): Result {
-  const stage = document.createElement('div');
-  stage.className = 'stage';
-  stage.style.color = INHERITED_COLOR;
-  document.body.append(stage);
+  const layoutRoot = document.createElement('div');
+  layoutRoot.className = 'layout-root';
+  layoutRoot.style.color = INHERITED_COLOR;
+  document.body.append(layoutRoot);
   try {
-    return measure(stage);
+    return measure(layoutRoot);
   } finally {
-    stage.remove();
+    layoutRoot.remove();
   }
 }
 
