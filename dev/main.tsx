@@ -2,6 +2,7 @@ import { browserServices } from '../browser/browserServices';
 import { mountApp } from '../browser/mountApp';
 import { createWorkerDatabases } from '../browser/workerDatabases';
 import { deviceControls, useDeviceState } from './deviceState';
+import { exposeLibraryDatabase } from './exposeLibraryDatabase';
 import { previewFolderAccess } from './standIns/previewFolderAccess';
 import { showSystemSheet } from './standIns/showSystemSheet';
 
@@ -10,7 +11,7 @@ window.deviceControls = deviceControls;
 void mountApp(() => ({
   ...browserServices,
   folderAccess: previewFolderAccess,
-  databases: createWorkerDatabases(),
+  databases: exposeLibraryDatabase(createWorkerDatabases()),
   connectivity: {
     subscribe(listener) {
       listener(useDeviceState.getState().isOnline);
