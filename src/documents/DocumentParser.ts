@@ -4,8 +4,8 @@ import { getMarkdown } from './syntax/getMarkdown';
 import { TreeBuilder } from './tree/TreeBuilder';
 import type { DocumentTree, Origin, ParseOptions } from './types';
 
-/** About two phone screens of prose. */
-const FIRST_SLICE_LENGTH = 2_000;
+/** More than a phone screen of prose. */
+const FIRST_SLICE_LENGTH = 1_500;
 
 const MAX_SLICE_LENGTH = 8_000;
 

@@ -37,26 +37,27 @@ export class ParseSession {
   }));
   private readonly parser: DocumentParser;
 
+  /** Parses only the first slice, so that the first render has rows to show. */
   constructor(text: string, options: ParseOptions) {
     this.parser = new DocumentParser(text, options);
     this.document = this.parser.document;
+    this.parser.parseNextSlice();
     this.rowStore = createRowStore(this.document);
+    this.publishProgress();
   }
 
-  /** Parses the first slice synchronously. A later call resumes after an abort. */
+  /** Parses the rest, from the next task on. A later call resumes after an abort. */
   async parseSlices(signal: AbortSignal): Promise<void> {
-    // The first task parses one slice only, so that the first screen shows at once.
-    let deadline = 0;
+    await yieldToEventLoop();
     while (!this.document.isComplete && !signal.aborted) {
+      const deadline = Date.now() + TASK_BUDGET_MS;
       let changedLine = Infinity;
       do {
         changedLine = Math.min(changedLine, this.parser.parseNextSlice());
       } while (!this.document.isComplete && Date.now() < deadline);
       updateRows(this.rowStore, changedLine);
-      const { parsedLineCount, isComplete } = this.document;
-      this.status.setState({ parsedLineCount, isComplete });
+      this.publishProgress();
       await yieldToEventLoop();
-      deadline = Date.now() + TASK_BUDGET_MS;
     }
   }
 
@@ -89,5 +90,10 @@ export class ParseSession {
 
   waitForPartials(): Promise<void> {
     return this.waitUntil(() => false);
+  }
+
+  private publishProgress(): void {
+    const { parsedLineCount, isComplete } = this.document;
+    this.status.setState({ parsedLineCount, isComplete });
   }
 }

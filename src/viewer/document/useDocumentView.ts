@@ -12,14 +12,19 @@ import type { ViewerLocation } from '../navigation/useViewerHistory';
 import { createPositionStore, jumpTo } from '../position/positionStore';
 import { usePositionPersistence } from '../position/usePositionPersistence';
 import { createSourceIndex } from '../source/sourceIndex';
+import type { ParseSession } from './ParseSession';
 import { useParseSession } from './useParseSession';
 
 export type ViewMode = Settings['defaultMode'];
 
 export type DocumentView = ReturnType<typeof useDocumentView>;
 
-function getTitle(relPath: string, text: string): string {
-  const { title } = readFrontMatter(text).data;
+function getTitle(
+  relPath: string,
+  text: string,
+  session: ParseSession | null,
+): string {
+  const { title } = session?.document.frontMatter ?? readFrontMatter(text).data;
   return toTrimmedText(title) ?? getBaseName(relPath);
 }
 
@@ -90,8 +95,8 @@ export function useDocumentView(
     [mode, text],
   );
   const title = useMemo(
-    () => (text === undefined ? null : getTitle(relPath, text)),
-    [relPath, text],
+    () => (text === undefined ? null : getTitle(relPath, text, session)),
+    [relPath, text, session],
   );
 
   return {

@@ -29,6 +29,9 @@ interface WindowedListProps<Row> extends RowListProps<Row> {
 /** The footer is an item, because FlashList's scroll range leaves out `ListFooterComponent`. */
 const FOOTER_ITEM = 'footer';
 
+/** FlashList mounts two rows a pass by default, and each pass renders the list again. */
+const FIRST_LAYOUT_PROPS = { initialDrawBatchSize: 8 };
+
 type Item<Row> = Row | typeof FOOTER_ITEM;
 
 function getItemKey(item: Item<{ key: string }>): string {
@@ -123,6 +126,7 @@ export default function WindowedList<Row extends { key: string }>({
       renderItem={renderItem}
       initialScrollIndex={initialRowIndex - startIndex || undefined}
       initialScrollIndexParams={{ viewOffset: -topInset }}
+      overrideProps={FIRST_LAYOUT_PROPS}
       onCommitLayoutEffect={onFirstLayout ?? alignment.handleLayout}
       onLoad={alignment.handleLoad}
       onScroll={handleScroll}

@@ -5,7 +5,7 @@ import { useCallback, useState } from 'react';
  * this many rows on each side of the initial row, and as many more whenever
  * scrolling nears an end.
  */
-const PAGE_ROW_COUNT = 2000;
+const PAGE_ROW_COUNT = 500;
 
 /** Returns the half-open range of row indices that the list holds. */
 export function useRowWindow(initialRowIndex: number, rowCount: number) {

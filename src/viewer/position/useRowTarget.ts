@@ -1,15 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import type { RowTarget } from '../list/alignRow';
 import type { DocumentPosition, PositionStore } from './positionStore';
 
 const CONTEXT_HEIGHT = 72;
 
+const START_TARGET: RowTarget = { rowIndex: 0, rowFraction: 0, topInset: 0 };
+
 export type RowPosition = Omit<RowTarget, 'topInset'>;
+
+function isAtStart({ line, partial, offset, block }: DocumentPosition) {
+  return line === 1 && !partial && !offset && !block;
+}
 
 /**
  * Converts the current position to a row: on mount, after each jump, and when
- * `findRow` or `layoutKey` changes. Returns null until the first result.
+ * `findRow` or `layoutKey` changes. Returns null until the first result. The
+ * start of the document needs no search, so its list mounts in the first render.
  */
 export function useRowTarget(
   positionStore: PositionStore,
@@ -17,9 +24,16 @@ export function useRowTarget(
   layoutKey: string,
 ): RowTarget | null {
   const jumpCount = useStore(positionStore, state => state.jumpCount);
-  const [target, setTarget] = useState<RowTarget | null>(null);
+  const [target, setTarget] = useState(() =>
+    isAtStart(positionStore.getState().position) ? START_TARGET : null,
+  );
+  const isTargetCurrentRef = useRef(target !== null);
 
   useEffect(() => {
+    if (isTargetCurrentRef.current) {
+      isTargetCurrentRef.current = false;
+      return;
+    }
     let isCancelled = false;
     const { position } = positionStore.getState();
     void Promise.resolve(findRow(position)).then(row => {
