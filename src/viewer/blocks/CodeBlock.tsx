@@ -8,6 +8,7 @@ import {
   MONO_CHARACTER_WIDTH_RATIO,
   space,
 } from '../../theme';
+import { useDeferredLanguage } from '../highlight/useDeferredLanguage';
 import DocumentText from '../inline/DocumentText';
 import { useTextStyle } from '../inline/useTextStyle';
 import { getInnerPassage } from '../rows/findRow';
@@ -31,9 +32,13 @@ export default function CodeBlock({ row }: CodeBlockProps) {
   const { node, chunk, tabs } = row;
   const edges = useBoxEdges(chunk.isFirst, chunk.isLast);
   const model = getCodeModel(node);
+  const language = useDeferredLanguage(
+    model.language ?? '',
+    `${row.key}:${node.key}`,
+  );
   const { lines, columnCount } = useMemo(
-    () => layOutCodeChunk(model, chunk),
-    [model, chunk],
+    () => layOutCodeChunk(model, chunk, language),
+    [model, chunk, language],
   );
   // Equal widths let the chunks of a fence scroll by the same distance.
   const characterWidth =

@@ -30,15 +30,16 @@ function formatCodeLine({ text }: CodeLine): string {
 }
 
 export function layOutCodeChunk(
-  { lines, language, firstLineNumber }: CodeModel,
+  { lines, firstLineNumber }: CodeModel,
   { startIndex, endIndex }: Chunk,
+  language: string,
 ): CodeChunkLayout {
   const windowStart = startIndex - (startIndex % WINDOW_LINE_COUNT);
   const windowLines = lines.slice(windowStart, windowStart + WINDOW_LINE_COUNT);
   const texts = windowLines.map(formatCodeLine);
   const tokenLines = highlightLines(
     texts.slice(0, endIndex - windowStart),
-    language ?? '',
+    language,
   );
   const hasDiff = windowLines.some(
     ({ mark }) => mark === 'added' || mark === 'removed',

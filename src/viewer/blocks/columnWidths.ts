@@ -84,6 +84,22 @@ function measureColumns(table: TableNode): ColumnExtent[] {
   return cellsByColumn.map(measureColumn);
 }
 
+const extentCache = new WeakMap<
+  TableNode,
+  { rowCount: number; columns: ColumnExtent[] }
+>();
+
+/** Measures once for all chunks, and again when a slice adds sampled rows. */
+function getColumnExtents(table: TableNode): ColumnExtent[] {
+  const rowCount = Math.min(table.children.length, SAMPLE_ROW_COUNT);
+  let entry = extentCache.get(table);
+  if (entry?.rowCount !== rowCount) {
+    entry = { rowCount, columns: measureColumns(table) };
+    extentCache.set(table, entry);
+  }
+  return entry.columns;
+}
+
 export function sumWidths(widths: number[]): number {
   return widths.reduce((sum, width) => sum + width, 0);
 }
@@ -97,7 +113,7 @@ export function getColumnWidths(
   availableWidth: number,
   layoutScale: number,
 ): number[] {
-  const columns = measureColumns(table);
+  const columns = getColumnExtents(table);
   const mapWidths = (getTextWidth: (column: ColumnExtent) => number) =>
     columns.map(
       column =>

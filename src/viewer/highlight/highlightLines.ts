@@ -79,7 +79,7 @@ export function highlightLines(
   lines: readonly string[],
   language: string,
 ): CodeToken[][] {
-  const name = findLanguageName(language);
+  const name = language && findLanguageName(language);
   const tokenLines = name
     ? splitIntoLines(
         registerLanguage(name).highlight(name, omitLongLines(lines).join('\n'))

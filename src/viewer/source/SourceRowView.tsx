@@ -7,6 +7,7 @@ import NoteMarker from '../blocks/NoteMarker';
 import type { PassageControls } from '../document/viewProps';
 import CodeTokens from '../highlight/CodeTokens';
 import { highlightLines, type CodeToken } from '../highlight/highlightLines';
+import { useDeferredLanguage } from '../highlight/useDeferredLanguage';
 import { hasNote, isSelected, type Marks } from '../rows/marks';
 import type { SourceRow } from './sourceIndex';
 
@@ -53,7 +54,11 @@ export default memo(function SourceRowView({
   const styles = useStyles();
   const { line, text, isContinuation } = row;
   const passage = { relPath, startLine: line, endLine: line, hostLine: line };
-  const tokens = useMemo(() => highlightRow(text, language), [text, language]);
+  const currentLanguage = useDeferredLanguage(language, text);
+  const tokens = useMemo(
+    () => highlightRow(text, currentLanguage),
+    [text, currentLanguage],
+  );
   const state = useStore(
     controls.marks,
     useShallow(marks => ({

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MONO_CHARACTER_WIDTH_RATIO, typography } from '../../theme';
 import type { ModeViewProps } from '../document/viewProps';
@@ -13,6 +13,9 @@ import {
 } from './sourceIndex';
 import { findSourceRegions, getRowLanguage } from './sourceRegions';
 import SourceRowView from './SourceRowView';
+
+/** The fences of the text after this length are found after the first paint. */
+const FIRST_SCAN_LENGTH = 100_000;
 
 interface SourceViewProps extends ModeViewProps {
   relPath: string;
@@ -30,7 +33,8 @@ export default function SourceView({
 }: SourceViewProps) {
   const { fontScale } = useWindowDimensions();
   const { text, rowLines } = sourceIndex;
-  const regions = useMemo(() => findSourceRegions(text), [text]);
+  const scannedText = useDeferredValue(text, text.slice(0, FIRST_SCAN_LENGTH));
+  const regions = useMemo(() => findSourceRegions(scannedText), [scannedText]);
   const lastLine = rowLines.at(-1) ?? 1;
   const digitWidth =
     MONO_CHARACTER_WIDTH_RATIO *

@@ -1,5 +1,4 @@
 import { findFirstIndex } from '../../utils/findFirstIndex';
-import { findLineEnd } from '../../utils/lines';
 import { isInsideSurrogatePair } from '../../utils/surrogatePairs';
 import type { DocumentPosition } from '../position/positionStore';
 import type { RowPosition } from '../position/useRowTarget';
@@ -38,8 +37,10 @@ function findSplitOffset(text: string, offset: number): number {
 export function createSourceIndex(text: string): SourceIndex {
   const rowOffsets: number[] = [];
   const rowLines: number[] = [];
+  // On Hermes, one `split` is several times faster than `indexOf` for each line.
+  const lines = text.split('\n');
   for (let offset = 0, line = 1; offset < text.length; line++) {
-    const lineEnd = findLineEnd(text, offset);
+    const lineEnd = offset + (lines[line - 1]?.length ?? 0);
     while (lineEnd - offset > MAX_ROW_LENGTH) {
       rowOffsets.push(offset);
       rowLines.push(line);
