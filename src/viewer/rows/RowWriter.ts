@@ -68,9 +68,18 @@ export class RowWriter {
     private readonly resumeLine: number,
   ) {}
 
+  /** Counts the leading `items` whose line is before `resumeLine`. */
+  countWrittenItems<Item>(
+    items: readonly Item[],
+    getLine: (item: Item) => number,
+    scope: Scope,
+  ): number {
+    return findFirstIndex(items, item => !this.isWritten(getLine(item), scope));
+  }
+
   listUnwrittenBlocks(blocks: readonly BlockNode[], scope: Scope): BlockNode[] {
     return blocks.slice(
-      findFirstIndex(blocks, block => !this.isWritten(block.endLine, scope)),
+      this.countWrittenItems(blocks, block => block.endLine, scope),
     );
   }
 

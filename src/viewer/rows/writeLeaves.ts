@@ -1,5 +1,8 @@
 import type { FileTreeEntry } from '../../documents/components/models';
-import { getCodeModel } from '../../documents/dialects/code/getCodeModel';
+import {
+  getCodeModel,
+  type CodeLine,
+} from '../../documents/dialects/code/getCodeModel';
 import type {
   BlockNode,
   CodeNode,
@@ -11,25 +14,40 @@ import type { RowSpan, RowWriter, Scope } from './RowWriter';
 import type { Chunk, InlineSource, RowContent, TabGroup } from './types';
 
 // A block of up to twice its chunk size stays in one row.
-export const CODE_CHUNK_SIZE = 30;
-const TABLE_CHUNK_SIZE = 12;
+export const CODE_CHUNK_SIZE = 15;
+const TABLE_CHUNK_SIZE = 6;
 const FILE_TREE_CHUNK_SIZE = 20;
 
-interface ChunkedBlock {
+interface ChunkedBlock<Item> {
   span: RowSpan;
-  itemCount: number;
+  items: readonly Item[];
   chunkSize: number;
-  getItemLine: (index: number) => number | undefined;
+  getItemLine: (item: Item) => number;
   createContent: (chunk: Chunk) => RowContent;
 }
 
-function writeChunks(writer: RowWriter, block: ChunkedBlock, scope: Scope) {
-  const { span, itemCount, chunkSize, getItemLine, createContent } = block;
+function writeChunks<Item>(
+  writer: RowWriter,
+  block: ChunkedBlock<Item>,
+  scope: Scope,
+) {
+  const { span, items, chunkSize, getItemLine, createContent } = block;
+  const itemCount = items.length;
   const step = itemCount > 2 * chunkSize ? chunkSize : 2 * chunkSize;
-  let startLine = span.startLine;
-  for (let index = 0; index === 0 || index < itemCount; index += step) {
+  const getStartLine = (index: number) => {
+    const item = items[index];
+    return item === undefined ? span.endLine + 1 : getItemLine(item);
+  };
+  // A block that grows with each slice resumes at its first unwritten chunk.
+  const writtenCount = writer.countWrittenItems(items, getItemLine, scope);
+  const firstIndex = writtenCount - (writtenCount % step);
+  for (
+    let index = firstIndex;
+    index === 0 || index < itemCount;
+    index += step
+  ) {
     const endIndex = Math.min(itemCount, index + step);
-    const nextLine = getItemLine(endIndex) ?? span.endLine + 1;
+    const startLine = index === 0 ? span.startLine : getStartLine(index);
     const chunk = {
       blockKey: span.key,
       startIndex: index,
@@ -37,10 +55,9 @@ function writeChunks(writer: RowWriter, block: ChunkedBlock, scope: Scope) {
       isFirst: index === 0,
       isLast: endIndex === itemCount,
     };
-    const endLine = Math.max(startLine, nextLine - 1);
+    const endLine = Math.max(startLine, getStartLine(endIndex) - 1);
     const key = `${span.key}:${index}`;
     writer.writeRow(createContent(chunk), { key, startLine, endLine }, scope);
-    startLine = nextLine;
   }
 }
 
@@ -51,12 +68,12 @@ export function writeCode(
   tabs: TabGroup | null = null,
 ): void {
   const { lines } = getCodeModel(node);
-  const block: ChunkedBlock = {
+  const block: ChunkedBlock<CodeLine> = {
     // The tabs share a key, so that choosing one keeps the tab bar mounted.
     span: { ...node, key: tabs?.key ?? node.key },
-    itemCount: lines.length,
+    items: lines,
     chunkSize: CODE_CHUNK_SIZE,
-    getItemLine: index => lines[index]?.sourceLine,
+    getItemLine: line => line.sourceLine,
     createContent: chunk => ({ type: 'code', node, chunk, tabs }),
   };
   writeChunks(writer, block, scope);
@@ -86,11 +103,11 @@ export function writeDiagram(
 }
 
 export function writeTable(writer: RowWriter, node: TableNode, scope: Scope) {
-  const block: ChunkedBlock = {
+  const block: ChunkedBlock<BlockNode> = {
     span: node,
-    itemCount: node.children.length,
+    items: node.children,
     chunkSize: TABLE_CHUNK_SIZE,
-    getItemLine: index => node.children[index]?.startLine,
+    getItemLine: tableRow => tableRow.startLine,
     createContent: chunk => ({ type: 'table', node, chunk }),
   };
   writeChunks(writer, block, scope);
@@ -102,11 +119,11 @@ export function writeFileTree(
   entries: FileTreeEntry[],
   scope: Scope,
 ): void {
-  const block: ChunkedBlock = {
+  const block: ChunkedBlock<FileTreeEntry> = {
     span,
-    itemCount: entries.length,
+    items: entries,
     chunkSize: FILE_TREE_CHUNK_SIZE,
-    getItemLine: index => entries[index]?.line,
+    getItemLine: entry => entry.line,
     createContent: chunk => ({ type: 'fileTree', entries, chunk }),
   };
   writeChunks(writer, block, scope);
