@@ -4,7 +4,7 @@ import type { BlockNode, InlineNode } from './types';
 function getNodeText(node: InlineNode): string {
   switch (node.type) {
     case 'text':
-      return node.content.replace(/[ \t\n]+/g, ' ');
+      return node.content.replace(/[\t\n][ \t\n]*| [ \t\n]+/g, ' ');
     case 'inlineCode':
     case 'inlineMath':
     case 'expression':

@@ -1,11 +1,6 @@
 export function countLineBreaks(text: string): number {
-  let count = 0;
-  let offset = text.indexOf('\n');
-  while (offset !== -1) {
-    count += 1;
-    offset = text.indexOf('\n', offset + 1);
-  }
-  return count;
+  // On Hermes, one `split` is several times faster than `indexOf` for each line.
+  return text.includes('\n') ? text.split('\n').length - 1 : 0;
 }
 
 /** Returns the offset of the first line break from `offset` on, or the length of `text`. */

@@ -14,6 +14,8 @@ interface LineElement {
 const { abbreviation, contents, include } = DIALECT_ELEMENTS;
 
 const FIRST_CHARACTERS = '[<-:*';
+/** Spares list items and tags the patterns below. */
+const CANDIDATE_PATTERN = /^(?:\[|<[<!]|-+8|::|\*\[).+/;
 
 const LINE_ELEMENTS: readonly LineElement[] = [
   { name: contents, pattern: /^(?:\[\[_?toc_?\]\]|\[toc\])$/i, propNames: [] },
@@ -43,7 +45,12 @@ export function parseLineElement(
   _endLine: number,
   isSilent: boolean,
 ): boolean {
-  const text = matchLine(state, startLine, FIRST_CHARACTERS, /.+/)?.[0];
+  const text = matchLine(
+    state,
+    startLine,
+    FIRST_CHARACTERS,
+    CANDIDATE_PATTERN,
+  )?.[0];
   const element =
     text && LINE_ELEMENTS.find(({ pattern }) => pattern.test(text));
   if (!element || isSilent) {
