@@ -38,15 +38,10 @@ export const fonts = {
   semibold: 'Inter-SemiBold',
   semiboldItalic: 'Inter-SemiBoldItalic',
   bold: 'Inter-Bold',
+  // These two files have no ligatures, so that source shows as typed.
   mono: 'JetBrainsMono-Regular',
   monoSemibold: 'JetBrainsMono-SemiBold',
 } as const;
-
-/** Monospaced text without ligatures, so that source shows as typed. */
-export const monoFont: TextStyle = {
-  fontFamily: fonts.mono,
-  fontVariant: ['no-common-ligatures', 'no-contextual'],
-};
 
 /** The advance of every monospaced character, as a fraction of the font size. */
 export const MONO_CHARACTER_WIDTH_RATIO = 0.6;
@@ -60,5 +55,5 @@ export const typography = {
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 22 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
-  code: { ...monoFont, fontSize: 13, lineHeight: 21 },
+  code: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 21 },
 } satisfies Record<string, TextStyle>;

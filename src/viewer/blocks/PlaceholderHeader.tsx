@@ -1,6 +1,6 @@
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import { StyleSheet, Text, View } from 'react-native';
-import { createStyleHook, fonts, monoFont, space, useTheme } from '../../theme';
+import { createStyleHook, fonts, space, useTheme } from '../../theme';
 import DocumentText from '../inline/DocumentText';
 import { usePassageGestures } from '../inline/PassageContext';
 import PropText from '../inline/PropText';
@@ -43,10 +43,6 @@ const useStyles = createStyleHook(colors =>
     titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     aboveProps: { marginBottom: space.xs },
     title: { flex: 1 },
-    tag: {
-      ...monoFont,
-      fontFamily: fonts.monoSemibold,
-      color: colors.onSurface,
-    },
+    tag: { fontFamily: fonts.monoSemibold, color: colors.onSurface },
   }),
 );

@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { getComponentModel } from '../../documents/components/getComponentModel';
 import type { InlineComponentNode } from '../../documents/types';
-import { createStyleHook, fonts, monoFont, useTheme } from '../../theme';
+import { createStyleHook, fonts, useTheme } from '../../theme';
 import { createPropImageNode } from '../rows/inlineSources';
 import InlineIcon from './InlineIcon';
 import InlineImage from './InlineImage';
@@ -89,7 +89,7 @@ export default function InlineComponent({
               Component: <Text style={styles.tag}>{`<${model.tag}>`}</Text>
             </Text>
             {model.props.map((prop, index) => (
-              <Text key={index} style={monoFont}>
+              <Text key={index} style={styles.prop}>
                 {' '}
                 <PropText {...prop} />
               </Text>
@@ -127,6 +127,7 @@ const useStyles = createStyleHook(colors =>
       color: colors.onSurfaceVariant,
       backgroundColor: colors.surfaceVariant,
     },
-    tag: { ...monoFont, color: colors.onSurface },
+    prop: { fontFamily: fonts.mono },
+    tag: { fontFamily: fonts.mono, color: colors.onSurface },
   }),
 );

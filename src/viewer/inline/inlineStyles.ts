@@ -1,6 +1,6 @@
 import { Platform, type TextStyle } from 'react-native';
 import type { TextStyleName } from '../../documents/types';
-import { fonts, monoFont, type Palette } from '../../theme';
+import { fonts, type Palette } from '../../theme';
 import type { ScaledTextStyle } from './useTextStyle';
 
 const CODE_SIZE_RATIO = 0.875;
@@ -36,7 +36,6 @@ export function getCodeStyle(
   const isBold =
     base.fontFamily !== fonts.regular || styleNames.includes('strong');
   return {
-    ...monoFont,
     fontFamily: isBold ? fonts.monoSemibold : fonts.mono,
     fontStyle: 'normal',
     fontSize: base.fontSize * CODE_SIZE_RATIO,

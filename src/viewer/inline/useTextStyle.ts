@@ -1,5 +1,5 @@
 import { PixelRatio, type TextStyle } from 'react-native';
-import { fonts, monoFont, useTheme, type ColorRole } from '../../theme';
+import { useTheme, type ColorRole } from '../../theme';
 import { useRenderEnvironment } from '../rows/RenderContext';
 import { TEXT_VARIANTS, type TextVariant } from './textVariants';
 
@@ -31,13 +31,11 @@ export function useTextStyle(
   const { textScale } = useRenderEnvironment();
   const { fontSize, lineHeight, fontFamily, color } = TEXT_VARIANTS[variant];
   const scaledSize = scaleFontSize(fontSize, textScale);
-  const isMono = fontFamily === fonts.mono || fontFamily === fonts.monoSemibold;
   return {
     fontSize: scaledSize,
     // A whole number leaves no seam between the rows of one frame.
     lineHeight: Math.round((lineHeight * scaledSize) / fontSize),
     fontFamily,
-    fontVariant: isMono ? monoFont.fontVariant : undefined,
     color: colors[colorRole ?? color],
   };
 }
