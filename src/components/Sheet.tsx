@@ -51,7 +51,11 @@ export default function Sheet({
   });
   const requestClose = useCallback(() => onCloseRef.current(), []);
   useBackHandler(true, requestClose);
-  useEffect(() => () => Keyboard.dismiss(), []);
+  useEffect(() => {
+    // The sheet rises only above a keyboard that one of its own fields opened.
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, []);
 
   const marginHorizontal = Math.max(
     (width - MAX_WIDTH) / 2,

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
@@ -29,6 +30,8 @@ export default function SelectionBar({
 }: SelectionBarProps) {
   const { desktop } = useServices();
   useBackHandler(true, onCancel);
+  // The keyboard of the find bar would cover this bar.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <BottomBar label="Selection">
       <View style={styles.summary}>
