@@ -29,12 +29,7 @@ export default function Dialog({
           onPress={onDismiss}
           style={styles.scrim}
         />
-        <View
-          role="alertdialog"
-          aria-label={title}
-          onAccessibilityEscape={onDismiss}
-          style={styles.dialog}
-        >
+        <View role="alertdialog" aria-label={title} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 interface OverlayProps {
-  /** Called on Android's Back. */
+  /** Called on Android's Back and VoiceOver's escape gesture. */
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -20,7 +20,16 @@ export default function Overlay({ onDismiss, children }: OverlayProps) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onDismiss}
     >
-      {children}
+      {/* A flattened view would not be a native ancestor of the focused element. */}
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onDismiss}
+        style={styles.content}
+      >
+        {children}
+      </View>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -48,10 +48,7 @@ export default function ZoomView({ content, onClose }: ZoomViewProps) {
   return (
     <Overlay onDismiss={onClose}>
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView
-        onAccessibilityEscape={onClose}
-        style={[styles.screen, safeAreaPadding]}
-      >
+      <GestureHandlerRootView style={[styles.screen, safeAreaPadding]}>
         <Header
           title={content.label}
           leading={<IconButton icon="close" label="Close" onPress={onClose} />}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import BackgroundContent from '../components/BackgroundContent';
 import type { Folder } from '../database/entities';
 import type { FolderTree } from '../folders/useFolderTree';
 import NoteEditor from '../notes/editor/NoteEditor';
@@ -75,7 +76,7 @@ export default function Viewer({
         onOpenChange={layout.setIsDrawerOpen}
         panel={<FilesPanel {...panelProps} />}
       >
-        <View style={styles.panes} aria-hidden={hasSheet}>
+        <BackgroundContent isCovered={hasSheet} style={styles.panes}>
           {layout.hasTreePane && (
             <View style={[styles.treePane, treePaneInsets]}>
               <FilesPanel {...panelProps} onBack={navigation.goBack} />
@@ -94,7 +95,7 @@ export default function Viewer({
               onShowOutline={setOutlineSource}
             />
           </View>
-        </View>
+        </BackgroundContent>
       </Drawer>
       {outlineSource && (
         <OutlineSheet
@@ -110,7 +111,7 @@ export default function Viewer({
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
-    panes: { flex: 1, flexDirection: 'row' },
+    panes: { flexDirection: 'row' },
     treePane: { backgroundColor: colors.background },
     documentPane: { flex: 1 },
   }),

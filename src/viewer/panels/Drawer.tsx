@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import BackgroundContent from '../../components/BackgroundContent';
 import { useBackHandler } from '../../components/useBackHandler';
 import { createStyleHook, layout, radius } from '../../theme';
 import { useDrawerGesture } from './useDrawerGesture';
@@ -51,12 +52,11 @@ export default function Drawer({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View style={styles.container}>
-        <View style={styles.container} aria-hidden={isOpen}>
-          {children}
-        </View>
+        <BackgroundContent isCovered={isOpen}>{children}</BackgroundContent>
         {isVisible && (
           <View
             style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
+            collapsable={false}
             aria-hidden={!isOpen}
             onAccessibilityEscape={closeDrawer}
           >
