@@ -42,6 +42,19 @@ describe('front matter', () => {
       'thematicBreak 5-5',
     ]);
   });
+
+  it('hides no prose when its closing line is missing', () => {
+    expect(describeBlocks('---\ntitle: A\n\nProse.\n\n---\n\nMore.')).toContain(
+      'paragraph 4-4 Prose.',
+    );
+  });
+
+  it('may have empty lines between its entries', () => {
+    expect(
+      parseText('---\ntags:\n\n- a\n\n# Comment\n\ntitle: A\n---\n')
+        .frontMatter,
+    ).toEqual({ tags: ['a'], title: 'A' });
+  });
 });
 
 describe('readDocumentMetadata', () => {

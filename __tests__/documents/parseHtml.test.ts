@@ -21,6 +21,28 @@ describe.each(['md', 'mdx'] as const)('HTML in .%s', kind => {
     ]);
   });
 
+  it.each(['script', 'style'])('shows nothing of a <%s> of 200 KB', name => {
+    const html = `<${name}>\n${'alert(1);\n\n'.repeat(20_000)}</${name}>`;
+
+    expect(describeBlocks(`Before\n\n${html}\n\nAfter`, kind)).toEqual([
+      'paragraph 1-1 Before',
+      'paragraph 40006-40006 After',
+    ]);
+  });
+
+  it('keeps the prose between an unclosed iframe and the next one', () => {
+    expect(
+      describeBlocks(
+        '<iframe src="a">\n\nProse\n\n<iframe src="b"></iframe>',
+        kind,
+      ),
+    ).toEqual(['paragraph 3-3 Prose']);
+  });
+
+  it('keeps a comparison that looks like an unclosed tag', () => {
+    expect(describeInline('if a<b and c>d', kind)).toBe('if a<b and c>d');
+  });
+
   it('removes a script from inside a line', () => {
     expect(describeInline('a <script>alert(1)</script>b', kind)).toBe('a b');
   });

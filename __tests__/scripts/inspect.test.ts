@@ -39,6 +39,15 @@ describe('inspectFile', () => {
     });
   });
 
+  it.each([
+    [':::tip[A **hot** pipe]\n:::', 'A hot pipe'],
+    ['<Badge text="New" />', 'New'],
+  ])('gives the visible text of %j', async (source, text) => {
+    const { blocks } = await inspectFile(writeFile('a.mdx', source));
+
+    expect(blocks).toMatchObject([{ text }]);
+  });
+
   it('rejects a file that is not UTF-8', async () => {
     const filePath = writeFile('a.md', Buffer.from([0xff, 0xfe, 0x23, 0x00]));
 

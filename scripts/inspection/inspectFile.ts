@@ -3,10 +3,14 @@ import { getDocumentKind } from '../../src/directories/fileTypes';
 import { getComponentModel } from '../../src/documents/components/getComponentModel';
 import type { ComponentModel } from '../../src/documents/components/models';
 import { getCodeModel } from '../../src/documents/dialects/code/getCodeModel';
-import { getVisibleText } from '../../src/documents/getVisibleText';
+import {
+  getInlineText,
+  getVisibleText,
+} from '../../src/documents/getVisibleText';
+import { parseInlineContent } from '../../src/documents/inline/getInlineNodes';
 import { parseDocument } from '../../src/documents/parseDocument';
 import { readDocumentMetadata } from '../../src/documents/readDocumentMetadata';
-import type { BlockNode } from '../../src/documents/types';
+import type { BlockNode, ComponentNode } from '../../src/documents/types';
 import { walkBlocks } from '../../src/documents/walkBlocks';
 import { readDiskText } from './diskFolderAccess';
 
@@ -15,22 +19,30 @@ type BlockSummary = Pick<BlockNode, 'type' | 'startLine' | 'endLine'> & {
 };
 
 /** Lists the text that a component shows besides its children. */
-function listModelTexts(model: ComponentModel): (string | null)[] {
+function listModelTexts(
+  model: ComponentModel,
+  node: ComponentNode,
+): (string | null)[] {
+  const renderText = (markdown: string | null) =>
+    markdown && getInlineText(parseInlineContent(markdown, node.origin));
   switch (model.kind) {
     case 'accordion':
     case 'card':
     case 'section':
-      return [model.title, model.description];
+      return [model.title, model.description].map(renderText);
     case 'callout':
-      return [model.title];
+      return [renderText(model.title)];
+    case 'badge':
+    case 'link':
+      return node.children.length === 0 ? [model.label] : [];
     case 'field':
       return [model.name, model.type, model.description];
     case 'fieldList':
       return model.fields.flatMap(field =>
-        listModelTexts({ kind: 'field', ...field }),
+        listModelTexts({ kind: 'field', ...field }, node),
       );
     case 'frame':
-      return [model.title, model.caption];
+      return [model.title, model.caption].map(renderText);
     case 'generatedBlock':
       return [getBlockText(model.node)];
     case 'placeholder':
@@ -52,7 +64,9 @@ function getBlockText(node: BlockNode): string {
         .lines.map(line => line.text)
         .join('\n');
     case 'component':
-      return listModelTexts(getComponentModel(node)).filter(Boolean).join('\n');
+      return listModelTexts(getComponentModel(node), node)
+        .filter(Boolean)
+        .join('\n');
     default:
       return getVisibleText(node);
   }

@@ -3,6 +3,9 @@ import { parse } from 'yaml';
 /** A longer block is hidden but not parsed, since YAML parsing is slow. */
 const MAX_YAML_LENGTH = 20_000;
 
+/** An unindented line after an empty one that is no key, list item or comment. */
+const PARAGRAPH_PATTERN = /\n[ \t]*\n[^\s#\]}"'-][^:\n]*\n/;
+
 export interface FrontMatterBlock {
   yaml: string;
   /** The number of characters, with both delimiter lines. */
@@ -31,10 +34,13 @@ export function findFrontMatter(text: string): FrontMatterBlock | null {
   return isMapping(yaml) ? { yaml, length: closingPattern.lastIndex } : null;
 }
 
-/** Tells front matter from prose between two thematic breaks. */
+/** Tells front matter from prose that a thematic break follows. */
 function isMapping(yaml: string): boolean {
   const firstEntry = /^[ \t]*[^\s#].*/m.exec(yaml)?.[0];
-  return firstEntry === undefined || /[:{]/.test(firstEntry);
+  return (
+    firstEntry === undefined ||
+    (/[:{]/.test(firstEntry) && !PARAGRAPH_PATTERN.test(yaml))
+  );
 }
 
 /** Returns the entries of `yaml`, or none if it is invalid or too large. */

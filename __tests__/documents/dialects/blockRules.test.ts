@@ -133,6 +133,11 @@ describe('MkDocs blocks', () => {
       'tabs(section(B)), C, tabs(section(E))',
     ],
     [
+      'starts a new tab group at "===!"',
+      '=== "A"\n    B\n\n===! "C"\n    D\n\n=== "E"\n    F',
+      'tabs(section(B)), tabs(section(D), section(F))',
+    ],
+    [
       'groups slash tabs',
       '//// tab | A\nB\n////\n\n//// tab | C\nD\n////',
       'tabs(section(B), section(D))',

@@ -1,4 +1,4 @@
-import { getStringProp } from '../props';
+import { getPropValue, getStringProp } from '../props';
 import type { BlockNode } from '../types';
 import { DIALECT_ELEMENTS } from './elementNames';
 
@@ -27,4 +27,11 @@ export function getGroupName(node: BlockNode): string | null {
     default:
       return null;
   }
+}
+
+/** Whether `node` refuses to join the group of the node before it. */
+export function startsGroup(node: BlockNode): boolean {
+  return (
+    node.type === 'component' && getPropValue(node, 'startsGroup') === true
+  );
 }

@@ -14,7 +14,7 @@ import { parseKeys } from './inline/keys';
 import { parseMark } from './inline/mark';
 import { parseShortcode } from './inline/shortcode';
 
-export { getGroupName } from './getGroupName';
+export { getGroupName, startsGroup } from './getGroupName';
 export { splitHeadingId } from './splitHeadingId';
 
 /** A rule with these options needs no blank line before its marker. */

@@ -18,6 +18,9 @@ const LOOKAHEAD_LINE_COUNT = 4;
 /** The number of nested cuts to try in a window before it is widened. */
 const MAX_CUT_ATTEMPT_COUNT = 4;
 
+/** The last script or style sheet of a text, if it is not closed. */
+const OPEN_SCRIPT_PATTERN = /<(script|style)\b(?![^]*?<\/?\1)/i;
+
 /** The block tokens of some lines. Containers may stay open between slices. */
 export interface Slice {
   tokens: Token[];
@@ -72,7 +75,7 @@ export class Slicer {
       const window = tokenizeWindow(this.markdown, this.origin, {
         prefixLines: this.prefixLines,
         text: this.text.slice(this.index, end),
-        followingText: this.text.slice(end, end + MAX_MARKUP_LENGTH),
+        followingText: this.text.slice(end, this.findLookaheadEnd(end)),
         openTagNames: this.openTagNames,
       });
       const cut = end < this.text.length ? this.chooseCut(window) : null;
@@ -80,6 +83,14 @@ export class Slicer {
         return this.advance(window, cut);
       }
     }
+  }
+
+  /** Returns the index by which all markup that starts before `end` is closed. */
+  private findLookaheadEnd(end: number): number {
+    const windowText = this.text.slice(this.index, end);
+    return OPEN_SCRIPT_PATTERN.test(windowText)
+      ? this.text.length
+      : end + MAX_MARKUP_LENGTH;
   }
 
   private chooseCut(window: Window): Cut | undefined {

@@ -36,10 +36,12 @@ export class BoundedSearch {
 
   findClosingTagEnd(name: string, start: number, max: number): number {
     return this.search(name, start, max, limit => {
-      const match = new RegExp(`</${name}\\s*>`, 'i').exec(
+      // Frames do not nest, so an unclosed one must not reach the next one's end.
+      const nextFrame = name === 'iframe' ? '|<iframe\\s' : '';
+      const match = new RegExp(`(</${name}\\s*>)${nextFrame}`, 'i').exec(
         this.text.slice(start, limit),
       );
-      return match ? start + match.index + match[0].length : -1;
+      return match?.[1] ? start + match.index + match[0].length : -1;
     });
   }
 

@@ -3,6 +3,8 @@ import { MAX_MARKUP_LENGTH } from '../limits';
 import type { Origin } from '../types';
 import type { MarkupScanner } from './MarkupScanner';
 
+const SCRIPT_LINE_PATTERN = /^<(?:script|style)\b/i;
+
 /** The state of the block pass over one window of lines. */
 export interface BlockEnvironment extends Env {
   origin: Origin;
@@ -64,7 +66,8 @@ export function findLine(
 
 /**
  * Returns the index by which markup that starts on `line` must end. It is after
- * the window if the container of the line reaches the end of the window.
+ * the window if the container of the line reaches the end of the window. Only a
+ * script or style sheet may exceed `MAX_MARKUP_LENGTH`, since it must not show.
  */
 export function getMarkupLimit(
   state: StateBlock,
@@ -77,9 +80,12 @@ export function getMarkupLimit(
     return lineEnd;
   }
   const containerEnd = getLineEnd(state, endLine - 1);
+  const maxLength = SCRIPT_LINE_PATTERN.test(getLineText(state, line))
+    ? Infinity
+    : MAX_MARKUP_LENGTH;
   return Math.min(
     containerEnd + 1 >= state.src.length ? scanner.text.length : containerEnd,
-    Math.max(lineEnd, getLineStart(state, line) + MAX_MARKUP_LENGTH),
+    Math.max(lineEnd, getLineStart(state, line) + maxLength),
   );
 }
 

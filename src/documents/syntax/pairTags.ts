@@ -1,4 +1,4 @@
-import { isVoidTag } from '../html/tagNames';
+import { getTagCategory, isVoidTag } from '../html/tagNames';
 import type { Tag } from './tokens';
 
 /** Maps the index of each opening tag to that of its closing tag, and the reverse. */
@@ -23,10 +23,17 @@ export function pairTags(tags: readonly (Tag | null)[]): Map<number, number> {
   return counterparts;
 }
 
-/** Whether an HTML tag with no counterpart is prose, as in "clone <source>". */
+/** Whether an HTML tag with no counterpart is prose, as in "clone <source>" or "a<b and c>d". */
 export function isProseTag({ kind, name, props, source }: Tag): boolean {
-  if (kind === 'close' || props.length > 0 || source === undefined) {
+  if (kind === 'close' || source === undefined || source.includes('=')) {
     return false;
+  }
+  if (props.length > 0) {
+    return (
+      kind === 'open' &&
+      getTagCategory(name) === 'phrasing' &&
+      !/^(?:video|audio)$/.test(name)
+    );
   }
   return (
     kind === 'open' ||

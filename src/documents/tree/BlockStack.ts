@@ -1,4 +1,4 @@
-import { getGroupName } from '../dialects';
+import { getGroupName, startsGroup } from '../dialects';
 import { MAX_NESTING_DEPTH } from '../limits';
 import type { Tag } from '../syntax/tokens';
 import type { BlockNode, DocumentTree } from '../types';
@@ -160,7 +160,7 @@ function belongsIn(
 ): boolean {
   switch (wrapper.type) {
     case 'component':
-      return wrapper.name === groupName;
+      return wrapper.name === groupName && !startsGroup(node);
     case 'tableRow':
       return node.type !== 'tableRow';
     case 'tableCell':

@@ -6,7 +6,7 @@ import { matchLine } from './lines';
 
 const MARKER_PATTERN = /^===([!+]{0,2}) +(["'])(.*)\2$/;
 
-/** MkDocs' `=== "Label"`. `===+` selects the tab. */
+/** MkDocs' `=== "Label"`. `===+` selects the tab, and `===!` starts a new group. */
 export function parseContentTab(
   state: StateBlock,
   startLine: number,
@@ -18,7 +18,11 @@ export function parseContentTab(
     return match !== null;
   }
   const [, flags = '', , label = ''] = match;
-  const props = createProps({ label, default: flags.includes('+') });
+  const props = createProps({
+    label,
+    default: flags.includes('+'),
+    startsGroup: flags.includes('!'),
+  });
   pushIndentedElement(state, DIALECT_ELEMENTS.tab, props, startLine, endLine);
   return true;
 }
