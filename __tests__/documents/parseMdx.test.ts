@@ -33,6 +33,15 @@ describe.each(['md', 'mdx'] as const)('components in .%s', kind => {
     ]);
   });
 
+  it('reads a tag with an empty line between its props', () => {
+    const text = '<Card\n  title="A"\n\n  href="/a"\n>\n  Body\n</Card>';
+
+    expect(describeBlocks(text, kind)).toEqual([
+      '<Card> 1-7',
+      '  paragraph 6-6 Body',
+    ]);
+  });
+
   it('keeps a component inside prose inline', () => {
     expect(describeInline('A <Badge>*new*</Badge> API', kind)).toBe(
       'A Badge(emphasis(new)) API',
@@ -201,4 +210,8 @@ describe('getImports', () => {
       d: './d',
     });
   });
+});
+
+it('reads JSX props that no space separates', () => {
+  expect(parseComponent('<Card a="1"b={2}c />').props).toHaveLength(3);
 });

@@ -117,6 +117,7 @@ describe('MkDocs blocks', () => {
       '!!! note\n\n    A\n\n        b()\n\nC',
       'callout(A, code(b())), C',
     ],
+    ['reads a type in any script', '!!! 注意 "A"\n    B', 'callout(B)'],
     [
       'nests blocks',
       '!!! note\n    === "A"\n        B\n    === "C"\n        D\n\nE',

@@ -25,6 +25,7 @@ describe('inline dialects', () => {
     'C++ and C++, or i++j++',
     'If a == b and c == d, or a==b==c',
     'Use {name} or {x=1}',
+    'See issue {#12}',
     'Write {#id} after the heading',
   ])('leaves %j unchanged', text => {
     expect(parseInline(text)).toMatchObject([{ type: 'text', content: text }]);

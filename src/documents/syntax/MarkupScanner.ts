@@ -18,8 +18,9 @@ const TAG_NAME_PATTERN = /[A-Za-z][\w$-]*(?:\.[A-Za-z][\w$]*)*/y;
 /** Also accepts Vue's `:prop`, `@event` and `#slot`, as VitePress pages do. */
 const PROP_NAME_PATTERN = /[A-Za-z_:@#$][\w:.$-]*/y;
 const UNQUOTED_VALUE_PATTERN = /(?:[^\s"'=<>`/]|\/(?!>))+/y;
-/** Whitespace with at most one line break: a blank line ends a tag. */
-const SPACE_PATTERN = /[ \t]*(?:\n[ \t]*)?/y;
+/** A blank line ends a tag, unless an indented prop or "/>" follows it. */
+const SPACE_PATTERN =
+  /[ \t]*(?:\n[ \t]*(?:\n(?:[ \t]+(?=[\w-]+=["'{])|[ \t]*(?=\/>)))?)?/y;
 const TAG_END_PATTERN = /\/?[ \t]*>/y;
 const DECLARATION_PATTERN = /<!doctype[^<>]*>|<\?xml[^<>]*\?>/iy;
 const ENTITY_PATTERN = /&#?\w+;/g;
@@ -119,8 +120,11 @@ export class MarkupScanner {
           ? { type: 'tag', start, end, tag: { kind, name, props, source } }
           : null;
       }
-      index =
-        isClosing || next === index ? -1 : this.scanProp(next, max, props);
+      // JSX needs no space after a quoted value or an expression.
+      const isSeparated =
+        next > index ||
+        (this.kind === 'mdx' && `"'}`.includes(text.charAt(index - 1)));
+      index = !isClosing && isSeparated ? this.scanProp(next, max, props) : -1;
     }
     return null;
   }

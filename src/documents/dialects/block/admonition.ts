@@ -4,7 +4,7 @@ import { DIALECT_ELEMENTS } from '../elementNames';
 import { getBodyIndent, pushIndentedElement } from './indentedBody';
 import { matchLine } from './lines';
 
-const MARKER_PATTERN = /^(!!!|\?\?\?\+?) *([a-z][\w-]*)(.*)$/i;
+const MARKER_PATTERN = /^(!!!|\?\?\?\+?) *(\p{L}[\p{L}\w-]*)(.*)$/u;
 
 const LAYOUT_CLASSES_PATTERN = /^(\s+(inline|end|annotate)\b)+/;
 

@@ -26,7 +26,8 @@ export function parseInlineAttributes(
   const isAttached =
     isAfterElement ||
     /[*_]/.test(state.src.charAt(state.pos - 1)) ||
-    /^\n?$/.test(state.src.charAt(endOffset));
+    // A number such as `{#12}` or `{.5}` after text is prose.
+    (/^\n?$/.test(state.src.charAt(endOffset)) && !/^[.#]\d+$/.test(content));
   // In MDX, `{width=1}` is an expression; in Markdown, `{name}` is prose.
   const hasValues =
     getOrigin(state.env).kind === 'md' &&
