@@ -2,6 +2,7 @@ import { browserServices } from '../browser/browserServices';
 import { mountApp, showNotice } from '../browser/mountApp';
 import { createWorkerDatabases } from '../browser/workerDatabases';
 import type { Services } from '../src/services';
+import { addTimeouts } from '../src/services/addTimeouts';
 import { desktopFolderAccess } from './desktopFolderAccess';
 import { saveReport } from './pickers';
 import { shortcuts, subscribeToShortcuts } from './shortcuts';
@@ -14,7 +15,7 @@ function subscribeToWindowFocus(listener: () => void): () => void {
 function createServices(): Services {
   return {
     ...browserServices,
-    folderAccess: desktopFolderAccess,
+    folderAccess: addTimeouts(desktopFolderAccess),
     databases: createWorkerDatabases(),
     shareReport: async report => void (await saveReport(report)),
     desktop: {

@@ -22,6 +22,12 @@ export function findSourceLine(line: number) {
   return screen.findByLabelText(new RegExp(`^Line ${line}:`));
 }
 
+export async function selectLines(startLine: number, endLine: number) {
+  await selectMode('Source');
+  await fireEvent(await findSourceLine(startLine), 'longPress');
+  await fireEvent.press(await findSourceLine(endLine));
+}
+
 export async function pressLink(name: string) {
   await fireEvent.press(await screen.findByRole('link', { name }));
 }

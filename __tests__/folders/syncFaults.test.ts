@@ -6,6 +6,7 @@ import { removeFolder, repickFolder } from '../../src/folders/folderActions';
 import { openLibrary } from '../../src/folders/openLibrary';
 import { FolderAccessError } from '../../src/services/folderAccess';
 import { addNoteOnQuote } from '../../test/noteFixtures';
+import { interceptServiceCalls } from '../../test/interceptServiceCalls';
 import { openTestLibrary } from '../../test/openTestLibrary';
 
 const FILES = {
@@ -43,19 +44,6 @@ async function openEditedFolder() {
   context.directory.renameFile('renamed.md', 'guides/moved.md');
   context.directory.deleteFile('deleted.md');
   return context;
-}
-
-/** Calls `onCall` before each provider call, SQL statement and hash. */
-function interceptServiceCalls(services, onCall) {
-  const hashText = services.hashText.getMockImplementation();
-  services.folderAccess.beforeCall = () =>
-    onCall(new FolderAccessError('READ_FAILED', ''));
-  services.databases.beforeStatement = () =>
-    onCall(new Error('SQLITE_IOERR: disk I/O error'));
-  services.hashText.mockImplementation(async text => {
-    onCall(new Error('Hashing failed'));
-    return hashText(text);
-  });
 }
 
 /** Runs a rescan in which the service calls selected by `shouldFail(callIndex)` fail. */

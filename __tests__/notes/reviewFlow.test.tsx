@@ -1,16 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createLines } from '../../test/noteFixtures';
 import { pressButton, rescanFolder } from '../../test/renderApp';
-import { findSourceLine, openViewer, selectMode } from '../../test/viewer';
+import { openViewer, selectLines } from '../../test/viewer';
 
 const guide = createLines(14, 'Step');
 const guideWithoutPassage = guide.replace(/Step 1[012] .*\n/g, '');
-
-async function selectLines(startLine, endLine) {
-  await selectMode('Source');
-  await fireEvent(await findSourceLine(startLine), 'longPress');
-  await fireEvent.press(await findSourceLine(endLine));
-}
 
 async function saveNote(body?) {
   const input = await screen.findByLabelText('Note');

@@ -150,6 +150,24 @@ it('says what the depth limit left out', async () => {
   ).toBeOnTheScreen();
 });
 
+it('says what the limit of 5,000 documents left out', async () => {
+  const services = createServices();
+  const relPaths = Array.from({ length: 5001 }, (_, index) => `${index}.md`);
+  const directory = services.folderAccess.addDirectory(
+    'docs',
+    Object.fromEntries(relPaths.map(relPath => [relPath, ''])),
+  );
+  relPaths.forEach(relPath => directory.setAvailability(relPath, 'remote'));
+  await renderApp(services);
+
+  await pressButton('Open folder');
+
+  expect(
+    await screen.findByText(/^Only the first 5,000 documents/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('5,000 files')).toBeOnTheScreen();
+});
+
 it('keeps the last tree when a rescan fails', async () => {
   const { services } = await openFolder({ 'a.md': 'A' });
   services.folderAccess.beforeCall = () => {

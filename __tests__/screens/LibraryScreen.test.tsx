@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listFolders } from '../../src/database/folders';
 import { FolderAccessError } from '../../src/services/folderAccess';
 import { createServices } from '../../test/createServices';
+import { openFolderWithNotes } from '../../test/noteScreens';
 import {
   getLibrary,
   openFolder,
@@ -10,6 +11,7 @@ import {
   restartApp,
   waitForSync,
 } from '../../test/renderApp';
+import { openViewer } from '../../test/viewer';
 
 const FILES = { 'README.md': '# Home', 'guide.md': 'Text' };
 
@@ -78,6 +80,27 @@ it('shows an error and adds no folder when the write fails', async () => {
   expect(screen.getByText('No folders yet')).toBeOnTheScreen();
 });
 
+it('continues reading the last document after a restart', async () => {
+  const { services } = await openViewer({ 'pumps.md': '# Pumps\n\nPrime it.' });
+  await waitForSync();
+  await restartApp(services);
+
+  await pressButton('Continue reading Pumps');
+
+  expect(await screen.findByText('Prime it.')).toBeOnTheScreen();
+});
+
+it('counts the notes of a folder, as the tree does for each file', async () => {
+  await openFolderWithNotes({}, { startLine: 2 });
+  await screen.findByRole('button', { name: /^guide\.md.*2 notes/ });
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: /^docs,.*2 notes$/ }),
+  ).toBeOnTheScreen();
+});
+
 describe('removing a folder', () => {
   async function requestRemoval() {
     const context = await openFolder(FILES);
@@ -89,6 +112,22 @@ describe('removing a folder', () => {
     await screen.findByText('Remove “docs”?');
     return context;
   }
+
+  it('says how many notes go, and that the files stay', async () => {
+    await openFolderWithNotes({}, { startLine: 2 });
+    await pressButton('Back');
+
+    await fireEvent(
+      await screen.findByRole('button', { name: /^docs,/ }),
+      'longPress',
+    );
+
+    expect(
+      await screen.findByText(
+        'Its 2 notes will be deleted. Your files stay where they are.',
+      ),
+    ).toBeOnTheScreen();
+  });
 
   it('keeps the folder on Cancel', async () => {
     await requestRemoval();

@@ -301,3 +301,14 @@ describe('files that are not local', () => {
     expect(screen.getByText(/Go online to download/)).toBeOnTheScreen();
   });
 });
+
+it('limits a query to 200 characters', async () => {
+  await openFolder(FILES);
+
+  await pressButton('Search');
+
+  expect(await screen.findByLabelText('Search this folder')).toHaveProp(
+    'maxLength',
+    200,
+  );
+});

@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { darkPalette } from '../../src/theme/colors';
-import { pressButton, renderApp, restartApp } from '../../test/renderApp';
+import {
+  openDocument,
+  openFolder,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../test/renderApp';
 
 async function openSettings() {
   const services = await renderApp();
@@ -107,4 +114,21 @@ it('shows the privacy statement', async () => {
   expect(
     screen.getByText(/No account, no analytics, no sync/),
   ).toBeOnTheScreen();
+});
+
+it('loads a remote image without a tap once its switch is on', async () => {
+  jest
+    .spyOn(Image, 'getSize')
+    .mockImplementation((_uri, onSuccess) => onSuccess(200, 100));
+  await openFolder({ 'a.md': '![Pump](https://example.com/pump.png)' });
+  await pressButton('Back');
+  await pressButton('Settings');
+
+  await fireEvent.press(await screen.findByRole('switch'));
+  await screen.findByRole('switch', { checked: true });
+  await pressButton('Back');
+  await pressButton(/^docs,/);
+  await openDocument('a.md');
+
+  expect(await screen.findByRole('button', { name: 'Pump' })).toBeOnTheScreen();
 });

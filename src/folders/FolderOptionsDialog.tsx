@@ -15,12 +15,14 @@ const SORT_SEGMENTS: Segment<SortOrder>[] = [
 interface FolderOptionsDialogProps {
   folder: Folder;
   onRescan: () => void;
+  onRepick: () => void;
   onClose: () => void;
 }
 
 export default function FolderOptionsDialog({
   folder,
   onRescan,
+  onRepick,
   onClose,
 }: FolderOptionsDialogProps) {
   const siteRanks = useSiteRanks(folder.id, true);
@@ -30,8 +32,8 @@ export default function FolderOptionsDialog({
   );
   const lacksSiteOrder = siteRanks?.size === 0 && folder.sortOrder === 'name';
 
-  function rescanAndClose() {
-    onRescan();
+  function runAndClose(action: () => void) {
+    action();
     onClose();
   }
 
@@ -45,7 +47,7 @@ export default function FolderOptionsDialog({
             variant="text"
             icon="refresh"
             label="Rescan"
-            onPress={rescanAndClose}
+            onPress={() => runAndClose(onRescan)}
           />
           <Button label="Done" onPress={onClose} />
         </>
@@ -63,6 +65,15 @@ export default function FolderOptionsDialog({
         {lacksSiteOrder
           ? 'Files are in name order. This folder has no navigation file that gives the order of its site.'
           : 'Site order follows the navigation of the published site. Previous and next follow your choice.'}
+      </AppText>
+      <Button
+        variant="tonal"
+        icon="folderOpen"
+        label="Choose folder again"
+        onPress={() => runAndClose(onRepick)}
+      />
+      <AppText color="onSurfaceVariant">
+        Wrong folder, or a newer copy? Your notes move to the one you choose.
       </AppText>
     </Dialog>
   );

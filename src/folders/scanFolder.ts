@@ -26,7 +26,8 @@ function reloadChangedFiles(
     queryKey,
     predicate: query =>
       query.state.status === 'error' ||
-      changedPaths.has(query.queryKey[queryKey.length]),
+      changedPaths.has(query.queryKey[queryKey.length]) ||
+      (changedPaths.size > 0 && query.meta?.readsSeveralFiles === true),
   });
 }
 

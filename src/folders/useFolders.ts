@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useLibrary } from '../context/LibraryContext';
 import { queryKeys } from '../context/queryClient';
 import { useSnackbar } from '../context/SnackbarContext';
+import { useExclusiveMutate } from '../context/useExclusiveMutate';
 import type { Folder } from '../database/entities';
 import { listFolders } from '../database/folders';
 import { getNoteCounts } from '../database/notes';
@@ -71,10 +72,12 @@ export function useFolderMutation<Result, Argument = void>(
 /** Returns the action of "Choose folder again". */
 export function useRepickFolder(folderId: string): () => void {
   const folder = useFolder(folderId);
-  const { mutate, isPending } = useFolderMutation(repickFolder);
+  const startPicking = useExclusiveMutate(
+    useFolderMutation(repickFolder).mutate,
+  );
   return () => {
-    if (folder && !isPending) {
-      mutate(folder);
+    if (folder) {
+      startPicking(folder);
     }
   };
 }

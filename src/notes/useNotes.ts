@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useLibrary } from '../context/LibraryContext';
 import { queryKeys } from '../context/queryClient';
 import { useSnackbar } from '../context/SnackbarContext';
@@ -16,14 +17,27 @@ export const SAVE_FAILURE_MESSAGE =
 
 export const NO_NOTES: Note[] = [];
 
+/** Tells the user that the notes on the screen are missing or outdated. */
+function useLoadFailureMessage(hasFailed: boolean): void {
+  const showMessage = useSnackbar();
+  useEffect(() => {
+    if (hasFailed) {
+      showMessage('Notes could not be loaded. They are still saved.');
+    }
+  }, [hasFailed, showMessage]);
+}
+
 /** The notes of a folder, ordered by path and line. */
 export function useFolderNotes(folderId: string) {
   const { database } = useLibrary();
-  return useQuery({
+  const query = useQuery({
     queryKey: [...queryKeys.notes, 'folder', folderId],
     queryFn: () => getFolderNotes(database, folderId),
     staleTime: Infinity,
   });
+  // A screen shows the failure of the first load in place of its notes.
+  useLoadFailureMessage(query.isRefetchError);
+  return query;
 }
 
 /** The notes that have a marker in the files at `relPaths`. */
@@ -32,7 +46,7 @@ export function useUnresolvedNotes(
   relPaths: string[],
 ): Note[] {
   const { database } = useLibrary();
-  const { data } = useQuery({
+  const { data, isError } = useQuery({
     queryKey: [...queryKeys.notes, 'unresolved', folderId, relPaths],
     queryFn: async () => {
       const notesByFile = await Promise.all(
@@ -42,6 +56,7 @@ export function useUnresolvedNotes(
     },
     staleTime: Infinity,
   });
+  useLoadFailureMessage(isError);
   return data ?? NO_NOTES;
 }
 

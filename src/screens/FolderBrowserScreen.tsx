@@ -10,7 +10,11 @@ import EmptyFolderState from '../folders/EmptyFolderState';
 import FolderOptionsDialog from '../folders/FolderOptionsDialog';
 import ScanNotices from '../folders/ScanNotices';
 import SyncProgress from '../folders/SyncProgress';
-import { useFolder, useSyncStatus } from '../folders/useFolders';
+import {
+  useFolder,
+  useRepickFolder,
+  useSyncStatus,
+} from '../folders/useFolders';
 import { useFolderSession } from '../folders/useFolderSession';
 import { useFolderTree } from '../folders/useFolderTree';
 import type { ScreenProps } from '../navigation/routes';
@@ -29,6 +33,7 @@ export default function FolderBrowserScreen({
   const folder = useFolder(folderId);
   const tree = useFolderTree(folderId);
   const rescan = useFolderSession(folderId);
+  const repickFolder = useRepickFolder(folderId);
   const phase = useSyncStatus(folderId, status => status.phase);
   const fileFieldRef = useRef<TextInputInstance>(null);
   const [isPulled, setIsPulled] = useState(false);
@@ -118,6 +123,7 @@ export default function FolderBrowserScreen({
         <FolderOptionsDialog
           folder={folder}
           onRescan={rescan}
+          onRepick={repickFolder}
           onClose={() => setAreOptionsOpen(false)}
         />
       )}

@@ -9,6 +9,7 @@ import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
 import SectionLabel from '../components/SectionLabel';
 import { useListPadding } from '../components/useListPadding';
+import { useExclusiveMutate } from '../context/useExclusiveMutate';
 import type { RecentDocument } from '../database/readingPositions';
 import { pickFolder } from '../folders/folderActions';
 import { sumNoteCounts } from '../folders/sumNoteCounts';
@@ -24,11 +25,13 @@ import { useRemoveFolder } from '../library/useRemoveFolder';
 import type { ScreenProps } from '../navigation/routes';
 
 export default function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
-  const { data: folders, isError, refetch } = useFolders();
+  const { data, isError, refetch } = useFolders();
+  // After a failed refresh, the previous list may hold a removed folder.
+  const folders = isError ? undefined : data;
   const { data: recentDocument, isPending: isRecentPending } =
     useRecentDocument();
   const { data: noteCounts } = useNoteCounts();
-  const picker = useFolderMutation(pickFolder);
+  const startPicking = useExclusiveMutate(useFolderMutation(pickFolder).mutate);
   const removeFolder = useRemoveFolder();
   const listPadding = useListPadding({ hasFloatingButton: true });
   const [now, setNow] = useState(Date.now);
@@ -41,9 +44,7 @@ export default function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   }
 
   function openPicker() {
-    if (!picker.isPending) {
-      picker.mutate(undefined, { onSuccess: openFolder });
-    }
+    startPicking(undefined, openFolder);
   }
 
   function continueReading({ folderId, relPath }: RecentDocument) {
@@ -60,12 +61,12 @@ export default function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           onPress={() => navigation.navigate('Settings')}
         />
       </Header>
-      {!folders && isError && (
+      {isError && (
         <EmptyState
           icon="database"
           tone="error"
           title="Your folders could not be loaded"
-          message="Nothing was deleted. Try again."
+          message="They are still saved on this device. Try again."
         >
           <Button label="Retry" onPress={() => void refetch()} />
         </EmptyState>

@@ -53,7 +53,7 @@ export default function NotesScreen({
   function openNote(note: Note) {
     const { relPath, startLine } = note;
     if (!isAccessLost && documentsByPath?.has(relPath)) {
-      navigation.push('Viewer', { folderId, relPath, line: startLine });
+      navigation.navigate('Viewer', { folderId, relPath, line: startLine });
     } else {
       editNote(note);
     }
@@ -63,7 +63,7 @@ export default function NotesScreen({
     const hasFile = documentsByPath?.has(relPath);
     setNoteWithoutFile(hasFile ? null : note);
     if (hasFile) {
-      navigation.push('Viewer', {
+      navigation.navigate('Viewer', {
         folderId,
         relPath,
         line: note.startLine,

@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
+import FilesLoadState from '../folders/FilesLoadState';
 import { useFolderTree } from '../folders/useFolderTree';
 import type { ScreenProps } from '../navigation/routes';
 import { MIN_QUERY_LENGTH, type MatchTarget } from '../search/matcher';
@@ -30,6 +31,7 @@ export default function SearchScreen({
     },
     [navigation, folderId],
   );
+  const isQueryValid = target.query.length >= MIN_QUERY_LENGTH;
 
   return (
     <Screen>
@@ -45,17 +47,20 @@ export default function SearchScreen({
           }
           onBack={() => navigation.goBack()}
         />
-        {tree && (
+        {tree ? (
           <CoverageNotices folderId={folderId} documents={tree.documents} />
+        ) : (
+          <FilesLoadState folderId={folderId} label="Loading files" />
         )}
-        {tree && target.query.length >= MIN_QUERY_LENGTH ? (
+        {tree && isQueryValid && (
           <SearchResultsView
             folderId={folderId}
             tree={tree}
             target={target}
             onOpenResult={openResult}
           />
-        ) : (
+        )}
+        {tree && !isQueryValid && (
           <EmptyState
             icon="search"
             title="Search every document"

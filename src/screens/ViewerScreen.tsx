@@ -1,6 +1,6 @@
 import Header from '../components/Header';
-import LoadingState from '../components/LoadingState';
 import Screen from '../components/Screen';
+import FilesLoadState from '../folders/FilesLoadState';
 import { useFolder } from '../folders/useFolders';
 import { useFolderTree } from '../folders/useFolderTree';
 import type { ScreenProps } from '../navigation/routes';
@@ -18,7 +18,7 @@ export default function ViewerScreen(props: ScreenProps<'Viewer'>) {
     return (
       <Screen>
         <Header title={getBaseName(relPath)} onBack={navigation.goBack} />
-        <LoadingState label="Opening document" />
+        <FilesLoadState folderId={folderId} label="Opening document" />
       </Screen>
     );
   }

@@ -1,6 +1,9 @@
 import { useState } from 'react';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import { useFolderNotes } from '../useNotes';
 import type { Note, NoteEditorRequest, Passage } from '../types';
+import EditorSheet from './EditorSheet';
 import NoteChooser from './NoteChooser';
 import NoteForm, { type NoteFormProps } from './NoteForm';
 
@@ -43,8 +46,22 @@ function ReattachForm({
   noteId,
   ...props
 }: SharedProps & { noteId: string; passage: Passage }) {
-  const { data, isPending } = useFolderNotes(props.folderId);
-  // If the note was deleted meanwhile, the passage gets a new one.
-  const note = data?.find(({ id }) => id === noteId);
-  return isPending ? null : <NoteForm {...props} note={note} />;
+  const { data, isError, refetch } = useFolderNotes(props.folderId);
+  if (data) {
+    // If the note was deleted meanwhile, the passage gets a new one.
+    return <NoteForm {...props} note={data.find(({ id }) => id === noteId)} />;
+  }
+  return (
+    isError && (
+      <EditorSheet label="Re-attach note" onClose={props.onClose}>
+        <Banner
+          icon="error"
+          tone="error"
+          message="The note could not be loaded."
+        >
+          <Button variant="text" label="Retry" onPress={() => void refetch()} />
+        </Banner>
+      </EditorSheet>
+    )
+  );
 }

@@ -5,6 +5,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useSnackbar } from '../../context/SnackbarContext';
+import { useExclusiveMutate } from '../../context/useExclusiveMutate';
 import { deleteNote } from '../../database/notes';
 import { space } from '../../theme';
 import LineRangeLabel from '../LineRangeLabel';
@@ -53,6 +54,7 @@ export default function NoteForm({
   const [isOpen, setIsOpen] = useState(false);
   const selection = usePassageSelection(passage);
   const saving = useNotesMutation(saveNote);
+  const startSaving = useExclusiveMutate(saving.mutate);
   const deletion = useNotesMutation(({ database }, noteId: string) =>
     deleteNote(database, noteId),
   );
@@ -63,16 +65,11 @@ export default function NoteForm({
   const editedNote = passage ? undefined : note;
 
   function saveDraft(resolvedAt: number | null, onSuccess?: () => void) {
-    saving.mutate(
-      { folderId, note, selection, body, resolvedAt },
-      {
-        onSuccess: () => {
-          onSaved?.();
-          onClose();
-          onSuccess?.();
-        },
-      },
-    );
+    startSaving({ folderId, note, selection, body, resolvedAt }, () => {
+      onSaved?.();
+      onClose();
+      onSuccess?.();
+    });
   }
 
   function toggleResolved(target: Note) {

@@ -42,8 +42,10 @@ export async function saveNote(
     ? updateNote(database, note.id, { ...changes, location })
     : insertNotes(database, [{ ...location, ...changes, folderId }]));
 
-  // The file changed while the editor was open, so the note is on its old text.
-  if (document?.contentHash !== contentHash) {
+  // The file may have been deleted or edited while the editor was open.
+  if (!document) {
+    void library.folderSync.rescan(folderId);
+  } else if (document.contentHash !== contentHash) {
     recheckFileNotes(library, folderId, relPath).then(
       () => queryClient.invalidateQueries({ queryKey: queryKeys.notes }),
       // The note is saved, and the next successful read re-anchors it.

@@ -1,5 +1,6 @@
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
+import { useExclusiveMutate } from '../../context/useExclusiveMutate';
 import { listDocuments } from '../../database/documents';
 import type { Library } from '../../folders/openLibrary';
 import { FolderAccessError } from '../../services/folderAccess';
@@ -27,14 +28,17 @@ async function importIntoFolder(
       ? 'That report has no notes.'
       : 'Every note in that report is already here.';
   }
-  const uncheckedCount = await recheckFolderNotes(library, folderId);
+  // The notes are stored at this point, so a failed check is no failed import.
+  const uncheckedCount = await recheckFolderNotes(library, folderId).catch(
+    () => addedCount,
+  );
   const summary = `Imported ${formatCount(addedCount, 'note')}.`;
   return uncheckedCount === 0
     ? summary
     : `${summary} Some show as stale until their files can be read.`;
 }
 
-function getFailureMessage(error: Error): string {
+function getFailureMessage(error: unknown): string {
   if (error instanceof ReportFormatError) {
     return error.line === null
       ? 'That file is not a Pilcrow report. A report starts with “Review notes”.'
@@ -53,16 +57,18 @@ export function useImportReport(folderId: string) {
   const services = useServices();
   const showMessage = useSnackbar();
   const { mutate, isPending } = useNotesMutation(async library => {
-    const reportText = await services.pickReport();
-    if (reportText !== null) {
-      showMessage(await importIntoFolder(library, folderId, reportText));
+    try {
+      const reportText = await services.pickReport();
+      if (reportText !== null) {
+        showMessage(await importIntoFolder(library, folderId, reportText));
+      }
+    } catch (error) {
+      showMessage(getFailureMessage(error));
     }
   });
+  const startImport = useExclusiveMutate(mutate);
   return {
     isImporting: isPending,
-    startImport: () =>
-      mutate(undefined, {
-        onError: error => showMessage(getFailureMessage(error)),
-      }),
+    startImport: () => startImport(),
   };
 }

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Button from '../../components/Button';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
+import { useExclusiveMutate } from '../../context/useExclusiveMutate';
 import type { ReportFile } from '../../services';
 
 interface ExportButtonProps {
@@ -31,12 +32,13 @@ export default function ExportButton({
         `The report could not be ${desktop ? 'saved' : 'shared'}. Try again, or copy it.`,
       ),
   });
+  const startExport = useExclusiveMutate(mutate);
   return (
     <Button
       icon={desktop ? 'download' : 'share'}
       label={desktop ? 'Save file' : 'Share'}
       disabled={disabled || isPending}
-      onPress={mutate}
+      onPress={() => startExport()}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { Services } from '..';
+import { addTimeouts } from '../addTimeouts';
 import { AndroidFolderAccess } from './AndroidFolderAccess';
 import { commonServices } from './commonServices';
 import { fetchIsConnected } from './connectivity';
@@ -8,7 +9,7 @@ const folderAccess = new AndroidFolderAccess(fetchIsConnected);
 
 export const services: Services = {
   ...commonServices,
-  folderAccess,
+  folderAccess: addTimeouts(folderAccess),
   pickReport: () => folderAccess.pickReport(),
   // AndroidManifest.xml excludes all of the app's files from backup.
   databases: new NitroDatabases(),

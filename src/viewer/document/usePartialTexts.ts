@@ -47,6 +47,7 @@ export function usePartialTexts(
     queryFn: () => session && readPartials(library, folderId, session, lookup),
     enabled: session === parsedSession,
     structuralSharing: false,
+    meta: { readsSeveralFiles: true },
   });
 
   useEffect(() => {

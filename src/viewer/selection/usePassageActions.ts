@@ -26,8 +26,12 @@ export function usePassageActions(
     ...partialTexts.keys(),
   ]);
   useEffect(() => marks.setState({ notes }), [marks, notes]);
+  const includedText = useMemo(
+    () => [...partialTexts.values()].join(),
+    [partialTexts],
+  );
   // Selected lines mean another passage in another document, or once the text has changed.
-  useEffect(() => clearSelection, [text, clearSelection]);
+  useEffect(() => clearSelection, [text, includedText, clearSelection]);
 
   const openNotes = useLatestCallback((noteIds: string[]) =>
     noteActions.openEditorForNotes(
