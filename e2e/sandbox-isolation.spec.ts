@@ -1,9 +1,7 @@
-import { expect, test } from '@playwright/test';
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { expect } from '@playwright/test';
 import type { RenderRequest } from '../src/services/sandbox';
 import { SandboxPage } from '../test/SandboxPage';
+import { test } from './loopbackServer';
 import { lightDiagramTheme } from './sandboxFixture';
 
 const SCRIPT = 'window.hasScriptRun=true';
@@ -44,47 +42,32 @@ function createRequests(url: string): RenderRequest[] {
   ];
 }
 
-let server: Server;
-let serverUrl: string;
-let connectionCount: number;
-
-test.beforeEach(async () => {
-  connectionCount = 0;
-  server = createServer((_request, response) => response.end());
-  server.on('connection', () => (connectionCount += 1));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  serverUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-});
-
-test.afterEach(() => {
-  server.closeAllConnections();
-  server.close();
-});
-
 test('links, images and directives cause no request and run no script', async ({
   page,
+  server,
 }) => {
   const sandbox = await SandboxPage.open(page);
   const pageUrl = page.url();
 
-  for (const request of createRequests(serverUrl)) {
+  for (const request of createRequests(server.url)) {
     const result = await sandbox.render(request);
     expect(result.status, request.source).toBe('rendered');
     // The app would fetch a URL in a prop. Visible text may hold one.
     const props = JSON.stringify(result, (key, value) =>
       key === 'text' ? '' : value,
     );
-    expect(props, request.source).not.toContain(serverUrl);
+    expect(props, request.source).not.toContain(server.url);
   }
   await page.waitForLoadState('networkidle');
 
-  expect(connectionCount).toBe(0);
+  expect(server.connectionCount).toBe(0);
   expect(await page.evaluate('window.hasScriptRun')).toBeUndefined();
   expect(page.url()).toBe(pageUrl);
 });
 
 test('the policy of the page blocks markup that reaches it unfiltered', async ({
   page,
+  server,
 }) => {
   await SandboxPage.open(page);
 
@@ -94,16 +77,17 @@ test('the policy of the page blocks markup that reaches it unfiltered', async ({
         document.body.innerHTML = html;
         document.images[0].addEventListener('error', resolve);
       }),
-    `<img src="${serverUrl}/a.png" onerror="${SCRIPT}">`,
+    `<img src="${server.url}/a.png" onerror="${SCRIPT}">`,
   );
 
-  expect(connectionCount).toBe(0);
+  expect(server.connectionCount).toBe(0);
   expect(await page.evaluate('window.hasScriptRun')).toBeUndefined();
 });
 
 test('the test server notices a request from an ordinary page', async ({
   page,
+  server,
 }) => {
-  await page.goto(serverUrl);
-  expect(connectionCount).toBeGreaterThan(0);
+  await page.goto(server.url);
+  expect(server.connectionCount).toBeGreaterThan(0);
 });

@@ -92,7 +92,7 @@ it('continues reading the last document after a restart', async () => {
 
 it('counts the notes of a folder, as the tree does for each file', async () => {
   await openFolderWithNotes({}, { startLine: 2 });
-  await screen.findByRole('button', { name: /^guide\.md.*2 notes/ });
+  await screen.findByRole('button', { name: /guide\.md, 2 notes/ });
 
   await pressButton('Back');
 

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -28,6 +29,8 @@ export default function FolderCard({
   onRemove,
 }: FolderCardProps) {
   const styles = useStyles();
+  // The mouse button's release at the end of a swipe is also a press.
+  const isSwipingRef = useRef(false);
   const isAccessLost = folder.scanError === 'ACCESS_LOST';
   const summary = isAccessLost
     ? 'Access lost'
@@ -59,6 +62,7 @@ export default function FolderCard({
     <Swipeable
       renderRightActions={renderRemoveAction}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       containerStyle={styles.container}
     >
       <Touchable
@@ -73,7 +77,8 @@ export default function FolderCard({
           { name: 'remove', label: 'Remove from Library' },
         ]}
         onAccessibilityAction={onRemove}
-        onPress={onOpen}
+        onPressIn={() => (isSwipingRef.current = false)}
+        onPress={() => !isSwipingRef.current && onOpen()}
         onLongPress={onRemove}
         style={styles.card}
       >

@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { renderDocument } from '../../../test/renderDocument';
 
@@ -105,6 +110,22 @@ describe('remote images', () => {
     expect(screen.getByText('Usage · cdn.example.com')).toBeOnTheScreen();
     expect(Image.getSize).not.toHaveBeenCalled();
   });
+
+  test.each([
+    ['block', remoteImage],
+    ['inline image', `See ${remoteImage} here`],
+    ['badge', `[${remoteImage}](a.md) [${remoteImage}](b.md)`],
+  ])(
+    'a long press on a withheld %s selects it and loads nothing',
+    async (_, text) => {
+      const { onPassageLongPress } = await renderDocument(text);
+
+      await userEvent.longPress(screen.getAllByRole('button')[0]);
+
+      expect(onPassageLongPress).toHaveBeenCalled();
+      expect(Image.getSize).not.toHaveBeenCalled();
+    },
+  );
 
   test('a tap loads the image', async () => {
     await renderDocument(remoteImage);

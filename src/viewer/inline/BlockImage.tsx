@@ -8,6 +8,7 @@ import { ColumnWidthContext } from './ColumnWidthContext';
 import DocumentText from './DocumentText';
 import ImageView from './ImageView';
 import Notice from './Notice';
+import { usePassage, usePassageGestures } from './PassageContext';
 import { useImage } from './useImage';
 
 interface BlockImageProps {
@@ -28,6 +29,7 @@ export default function BlockImage({
   const styles = useStyles();
   const columnWidth = useContext(ColumnWidthContext);
   const state = useImage(node);
+  const { selectPassage } = usePassageGestures(usePassage());
   const label = node.alt || 'Image';
   const getWidth = (aspectRatio: number, naturalWidth: number) =>
     Math.min(
@@ -62,6 +64,7 @@ export default function BlockImage({
           aria-label={state.message}
           accessibilityHint={label}
           onPress={state.onPress}
+          onLongPress={selectPassage}
           style={styles.badgeButton}
         >
           <Icon name="cloudDownload" color="primary" size={16} />

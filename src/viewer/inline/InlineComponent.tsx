@@ -9,6 +9,7 @@ import InlineIcon from './InlineIcon';
 import InlineImage from './InlineImage';
 import InlineLink from './InlineLink';
 import { SMALL_SIZE_RATIO } from './inlineStyles';
+import { usePassage, usePassageGestures } from './PassageContext';
 import PropText from './PropText';
 import { getBadgeColors } from './toneAppearances';
 import type { ScaledTextStyle } from './useTextStyle';
@@ -30,6 +31,7 @@ export default function InlineComponent({
   const styles = useStyles();
   const { colors } = useTheme();
   const showMessage = useSnackbar();
+  const { selectPassage } = usePassageGestures(usePassage());
   const model = getComponentModel(node);
   const smallSize = { fontSize: base.fontSize * SMALL_SIZE_RATIO };
 
@@ -75,6 +77,7 @@ export default function InlineComponent({
           role="button"
           accessibilityHint={model.tip}
           onPress={() => showMessage(model.tip)}
+          onLongPress={selectPassage}
           style={styles.tooltip}
         >
           {children}

@@ -6,6 +6,7 @@ import { ColumnWidthContext } from './ColumnWidthContext';
 import ImageView from './ImageView';
 import { BASELINE_SHIFT_RATIO } from './InlineIcon';
 import { SMALL_SIZE_RATIO } from './inlineStyles';
+import { usePassage, usePassageGestures } from './PassageContext';
 import { useImage } from './useImage';
 import type { ScaledTextStyle } from './useTextStyle';
 
@@ -23,6 +24,7 @@ export default function InlineImage({ node, href, base }: InlineImageProps) {
   const styles = useStyles();
   const columnWidth = useContext(ColumnWidthContext);
   const state = useImage(node);
+  const { selectPassage } = usePassageGestures(usePassage());
   const label = node.alt || 'Image';
   const height = base.fontSize * PixelRatio.getFontScale() * HEIGHT_RATIO;
   const transform = [{ translateY: height * BASELINE_SHIFT_RATIO }];
@@ -37,6 +39,7 @@ export default function InlineImage({ node, href, base }: InlineImageProps) {
         <Text
           role={state.onPress && 'button'}
           onPress={state.onPress}
+          onLongPress={selectPassage}
           style={[
             styles.notice,
             { fontSize: base.fontSize * SMALL_SIZE_RATIO },
