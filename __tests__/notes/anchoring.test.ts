@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { simulateEdits } from '../../scripts/corpus/simulateEdits';
 import { createAnchor } from '../../src/notes/anchoring/createAnchor';
-import { reanchor } from '../../src/notes/anchoring/reanchor';
+import { reanchorPassage } from '../../src/notes/anchoring/reanchorPassage';
 import { buildTextIndex } from '../../src/notes/anchoring/textIndex';
 import { formatLineRange } from '../../src/notes/lineRange';
 import { anchorMarkedText, createLines } from '../../test/noteFixtures';
@@ -10,7 +10,7 @@ import { anchorMarkedText, createLines } from '../../test/noteFixtures';
 async function followEdits(markedText, ...versions) {
   let result = { status: 'open', anchor: await anchorMarkedText(markedText) };
   for (const version of versions) {
-    result = reanchor(await buildTextIndex(version), result.anchor);
+    result = reanchorPassage(await buildTextIndex(version), result.anchor);
   }
   return `${result.status} ${formatLineRange(result.anchor)}`;
 }
@@ -78,7 +78,7 @@ describe('createAnchor', () => {
   });
 });
 
-describe('reanchor', () => {
+describe('reanchorPassage', () => {
   test.each([
     [
       'moves with inserted lines',
@@ -210,7 +210,7 @@ describe('reanchor', () => {
   });
 });
 
-describe('reanchor among sections with identical context', () => {
+describe('reanchorPassage among sections with identical context', () => {
   test.each([
     [
       'keeps its section after an edit above',
@@ -231,7 +231,7 @@ describe('reanchor among sections with identical context', () => {
   });
 });
 
-describe('reanchor with a passage over 500 characters', () => {
+describe('reanchorPassage with a passage over 500 characters', () => {
   test.each([
     [
       'moves both ends',

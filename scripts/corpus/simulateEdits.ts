@@ -1,5 +1,5 @@
 import { createAnchor } from '../../src/notes/anchoring/createAnchor';
-import { reanchor } from '../../src/notes/anchoring/reanchor';
+import { reanchorPassage } from '../../src/notes/anchoring/reanchorPassage';
 import {
   buildTextIndex,
   getLineSpan,
@@ -95,7 +95,7 @@ async function simulateEdit(
     line => pickPassage(index, line, random) ?? [],
   )) {
     const anchor = createAnchor(index, span);
-    const outcome = reanchor(editedIndex, anchor);
+    const outcome = reanchorPassage(editedIndex, anchor);
     const isOpen = outcome.status === 'open';
     result.noteCount += 1;
     if (isUntouched(segments, anchor, span)) {

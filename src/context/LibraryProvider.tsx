@@ -17,7 +17,7 @@ import { LibraryContext } from './LibraryContext';
 import { queryKeys } from './queryClient';
 import { useServices } from './ServicesContext';
 
-/** Themes the frames before the database opens. The database has the last word. */
+/** Applies the theme before the database opens. Stored settings take precedence. */
 async function applyCachedSettings(
   { settingsCache }: Services,
   queryClient: QueryClient,

@@ -9,7 +9,7 @@ interface EmptyFolderStateProps {
   onRescan: () => void;
 }
 
-/** Takes the place of a tree without documents: still scanning, failed or empty. */
+/** Replaces a tree without documents: still scanning, failed or empty. */
 export default function EmptyFolderState({
   folderId,
   onRescan,

@@ -12,7 +12,7 @@ import {
 } from './syncStatus';
 
 /**
- * Keeps the library in step with the files. A folder has one run at a time: a
+ * Synchronises the library with the files. A folder has one run at a time: a
  * new run aborts the previous one, and continues from its stored progress.
  * Runs never reject; their failures are part of the folder and its status.
  */

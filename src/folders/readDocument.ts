@@ -27,7 +27,7 @@ export async function readFolderFile(
 }
 
 /**
- * Brings a document's notes, row and search entry in step with `text`, which
+ * Updates a document's notes, row and search entry from `text`, which
  * was just read. Resolves to undefined for a path that the scan did not list.
  */
 export async function recordDocumentText(

@@ -31,7 +31,7 @@ interface GraphicViewProps {
   color: string;
   /** In dp for each unit. Without it, the graphic fills its parent. */
   scale?: number;
-  /** The room around the graphic, in its units, for parts that reach outside. */
+  /** The margin around the graphic, in its units, for parts that reach outside. */
   overhang?: number;
 }
 

@@ -13,7 +13,7 @@ interface InlineFormulaProps {
   color: string;
 }
 
-/** Leaves room for the document's margins and a list's indent. */
+/** Leaves space for the document's margins and a list's indent. */
 const MAX_WIDTH_RATIO = 0.8;
 
 /** Roughly the glyphs that TeX source draws, so that the line wraps much as it will. */

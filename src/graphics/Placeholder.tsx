@@ -8,7 +8,7 @@ interface PlaceholderProps {
   height: number;
 }
 
-/** Reserves the room of a block until the sandbox has drawn it. */
+/** Reserves the height of a block until the sandbox has drawn it. */
 export default function Placeholder({ ref, label, height }: PlaceholderProps) {
   const styles = useStyles();
   return (

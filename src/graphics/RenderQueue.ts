@@ -32,7 +32,7 @@ interface Job {
   attemptCount: number;
 }
 
-export function getRequestKey(request: RenderRequest): string {
+function getRequestKey(request: RenderRequest): string {
   const isDark = request.kind === 'diagram' && request.theme.isDark;
   return `${request.kind} ${isDark ? 'dark' : 'light'} ${request.source}`;
 }

@@ -7,7 +7,7 @@ import {
 import type { SqlDatabase } from '../services/sql';
 import { groupBy } from '../utils/groupBy';
 import { mapInSlices } from '../utils/mapInSlices';
-import { reanchor } from './anchoring/reanchor';
+import { reanchorPassage } from './anchoring/reanchorPassage';
 import { buildTextIndex, type TextIndex } from './anchoring/textIndex';
 import type { Note } from './types';
 
@@ -20,7 +20,7 @@ function reanchorNote(
   if (note.anchoredHash === contentHash) {
     return { ...note, ...checkedFields, status: 'open' };
   }
-  const { status, anchor } = reanchor(index, note);
+  const { status, anchor } = reanchorPassage(index, note);
   const anchoredHash = status === 'open' ? contentHash : note.anchoredHash;
   return { ...note, ...anchor, ...checkedFields, status, anchoredHash };
 }

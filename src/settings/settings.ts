@@ -1,8 +1,10 @@
+export type ViewMode = 'rendered' | 'source';
+
 export interface Settings {
   theme: 'system' | 'light' | 'dark';
   /** A percentage, from `MIN_TEXT_SCALE` to `MAX_TEXT_SCALE`. */
   textScale: number;
-  defaultMode: 'rendered' | 'source';
+  defaultMode: ViewMode;
   allowRemoteImages: boolean;
 }
 

@@ -5,12 +5,12 @@ import {
 } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { alignRow } from '../components/alignRow';
 import Card from '../components/Card';
 import EmptyState from '../components/EmptyState';
 import type { TreeNode, TreeRow } from '../directories/tree';
 import type { FolderTree } from '../folders/useFolderTree';
 import { space } from '../theme';
-import { alignRow } from '../viewer/list/alignRow';
 import TreeRowView from './TreeRowView';
 import { useNoteCountsByPath } from './useNoteCountsByPath';
 import { useTreeRows } from './useTreeRows';

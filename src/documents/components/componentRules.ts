@@ -61,13 +61,13 @@ export interface ComponentRule {
   readonly propNames: Readonly<Partial<Record<PropRole, readonly string[]>>>;
 }
 
-type Row = [
+type RuleRow = [
   tag: string,
   renderer: Renderer,
   propNames?: ComponentRule['propNames'],
 ];
 
-const ROWS: readonly Row[] = [
+const RULE_ROWS: readonly RuleRow[] = [
   // Callouts
   ['Callout', 'callout'],
   ['Admonition', 'callout'],
@@ -213,5 +213,8 @@ const ROWS: readonly Row[] = [
 
 /** The built-in rules, by tag. Every other tag becomes a placeholder. */
 export const COMPONENT_RULES: ReadonlyMap<string, ComponentRule> = new Map(
-  ROWS.map(([tag, renderer, propNames = {}]) => [tag, { renderer, propNames }]),
+  RULE_ROWS.map(([tag, renderer, propNames = {}]) => [
+    tag,
+    { renderer, propNames },
+  ]),
 );

@@ -18,19 +18,51 @@ export { getGroupName, startsGroup } from './getGroupName';
 export { splitHeadingId } from './splitHeadingId';
 
 /** A rule with these options needs no blank line before its marker. */
-const INTERRUPTING = { alt: ['paragraph', 'reference', 'blockquote', 'list'] };
+const INTERRUPTING_OPTIONS = {
+  alt: ['paragraph', 'reference', 'blockquote', 'list'],
+};
 
 /** Adds the syntax of documentation frameworks that is not JSX. */
 export function applyDialects(markdown: MarkdownIt): void {
   const blockRules = markdown.block.ruler;
-  blockRules.before('fence', 'api_reference', parseApiReference, INTERRUPTING);
-  blockRules.before('fence', 'container', parseContainer, INTERRUPTING);
-  blockRules.before('fence', 'slash_block', parseSlashBlock, INTERRUPTING);
-  blockRules.before('fence', 'admonition', parseAdmonition, INTERRUPTING);
-  blockRules.before('fence', 'content_tab', parseContentTab, INTERRUPTING);
-  blockRules.before('fence', 'line_element', parseLineElement, INTERRUPTING);
+  blockRules.before(
+    'fence',
+    'api_reference',
+    parseApiReference,
+    INTERRUPTING_OPTIONS,
+  );
+  blockRules.before('fence', 'container', parseContainer, INTERRUPTING_OPTIONS);
+  blockRules.before(
+    'fence',
+    'slash_block',
+    parseSlashBlock,
+    INTERRUPTING_OPTIONS,
+  );
+  blockRules.before(
+    'fence',
+    'admonition',
+    parseAdmonition,
+    INTERRUPTING_OPTIONS,
+  );
+  blockRules.before(
+    'fence',
+    'content_tab',
+    parseContentTab,
+    INTERRUPTING_OPTIONS,
+  );
+  blockRules.before(
+    'fence',
+    'line_element',
+    parseLineElement,
+    INTERRUPTING_OPTIONS,
+  );
   blockRules.before('fence', 'mdx_code_block', parseMdxCodeBlock);
-  blockRules.before('fence', 'definition', parseDefinition, INTERRUPTING);
+  blockRules.before(
+    'fence',
+    'definition',
+    parseDefinition,
+    INTERRUPTING_OPTIONS,
+  );
   markdown.use(addDefinitionLists);
 
   const inlineRules = markdown.inline.ruler;

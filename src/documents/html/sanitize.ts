@@ -28,7 +28,7 @@ const ALLOWED_ATTRIBUTES: Record<string, string[]> = {
 
 const NO_ATTRIBUTES: HtmlAttributes = {};
 
-function sanitize(html: string, allowedTags: string[]) {
+function parseSanitizedHtml(html: string, allowedTags: string[]) {
   return parseHtml(
     sanitizeHtml(html, {
       allowedTags,
@@ -63,11 +63,13 @@ export function sanitizeAttributes(tag: Tag): HtmlAttributes {
   if (attributes === '') {
     return NO_ATTRIBUTES;
   }
-  const [element] = sanitize(`<${tag.name}${attributes}>`, [tag.name]).children;
+  const [element] = parseSanitizedHtml(`<${tag.name}${attributes}>`, [
+    tag.name,
+  ]).children;
   return element && 'attribs' in element ? element.attribs : NO_ATTRIBUTES;
 }
 
 /** Returns the text of an HTML fragment, without that of removed elements. */
 export function extractHtmlText(html: string): string {
-  return DomUtils.textContent(sanitize(html, []));
+  return DomUtils.textContent(parseSanitizedHtml(html, []));
 }

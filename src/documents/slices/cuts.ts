@@ -22,9 +22,7 @@ export function isCodeType(type: string | undefined): boolean {
 }
 
 /** Returns the containers from the outermost to `container`. */
-export function listContainers(
-  container: OpenContainer | null,
-): OpenContainer[] {
+function listContainers(container: OpenContainer | null): OpenContainer[] {
   return container ? [...listContainers(container.parent), container] : [];
 }
 

@@ -1,9 +1,9 @@
 import { findBefore, findBracketEnd } from './scanJavaScript';
 
 /** The characters, beyond the text's length, that failed searches may cover. */
-const FAILURE_ALLOWANCE = 50_000;
+const FAILURE_BUDGET = 50_000;
 
-/** The reach of a search once that allowance is spent. */
+/** The length of a search once that budget is exceeded. */
 const REDUCED_SEARCH_LENGTH = 2_000;
 
 /**
@@ -21,7 +21,7 @@ export class BoundedSearch {
   constructor(private readonly text: string) {}
 
   findEnd(delimiter: string, start: number, max: number): number {
-    return this.search(delimiter, start, max, limit => {
+    return this.runSearch(delimiter, start, max, limit => {
       const index = findBefore(this.text, delimiter, start, limit);
       return index < 0 ? -1 : index + delimiter.length;
     });
@@ -29,13 +29,13 @@ export class BoundedSearch {
 
   /** `start` is the index of a JavaScript bracket or backtick. */
   findBracketEnd(start: number, max: number): number {
-    return this.search('}', start, max, limit =>
+    return this.runSearch('}', start, max, limit =>
       findBracketEnd(this.text, start, limit),
     );
   }
 
   findClosingTagEnd(name: string, start: number, max: number): number {
-    return this.search(name, start, max, limit => {
+    return this.runSearch(name, start, max, limit => {
       // Frames do not nest, so an unclosed one must not reach the next one's end.
       const nextFrame = name === 'iframe' ? '|<iframe\\s' : '';
       const match = new RegExp(`(</${name}\\s*>)${nextFrame}`, 'i').exec(
@@ -45,7 +45,7 @@ export class BoundedSearch {
     });
   }
 
-  private search(
+  private runSearch(
     delimiter: string,
     start: number,
     max: number,
@@ -60,12 +60,12 @@ export class BoundedSearch {
       return -1;
     }
     const failedLength = this.failedLengths.get(delimiter) ?? 0;
-    const overdraft = failedLength - this.text.length - FAILURE_ALLOWANCE;
-    if (overdraft > this.text.length + FAILURE_ALLOWANCE) {
+    const excessLength = failedLength - this.text.length - FAILURE_BUDGET;
+    if (excessLength > this.text.length + FAILURE_BUDGET) {
       return -1;
     }
     const limit =
-      overdraft > 0 ? Math.min(max, start + REDUCED_SEARCH_LENGTH) : max;
+      excessLength > 0 ? Math.min(max, start + REDUCED_SEARCH_LENGTH) : max;
     const end = find(limit);
     if (end < 0) {
       this.lastFailure = { delimiter, start, max };

@@ -79,7 +79,8 @@ export function selectBlockMarkup(
 
   function selectComponent(index: number, depth: number) {
     const closeIndex = counterparts.get(index) ?? index;
-    isSelected[index] = isSelected[closeIndex] = true;
+    isSelected[index] = true;
+    isSelected[closeIndex] = true;
     if (closeIndex > index && depth < MAX_NESTING_DEPTH) {
       selectBetween(index + 1, closeIndex, depth + 1);
     }
@@ -93,21 +94,20 @@ export function selectBlockMarkup(
       hasProse ||= getTextBefore(scanned, index).trim() !== '';
       const markup = markups[index];
       const closeIndex = counterparts.get(index) ?? index;
-      const isWhole =
+      const isBalanced =
         markup?.type === 'tag' &&
         (markup.tag.kind === 'selfClosing' ||
           (closeIndex > index && closeIndex < endIndex));
-      const isElement = isWhole && isComponent(markup) && index < endIndex;
+      const isElement = isBalanced && isComponent(markup) && index < endIndex;
       const holdsBlock =
         isElement && isBoundary.slice(index, closeIndex).includes(true);
 
       if (index === endIndex || isBoundary[index] || holdsBlock) {
         const blockIndexes = hasProse ? [] : componentIndexes;
-        for (const blockIndex of holdsBlock
-          ? [...blockIndexes, index]
-          : blockIndexes) {
-          selectComponent(blockIndex, depth);
+        if (holdsBlock) {
+          blockIndexes.push(index);
         }
+        blockIndexes.forEach(blockIndex => selectComponent(blockIndex, depth));
         componentIndexes = [];
         hasProse = false;
       } else if (isElement) {

@@ -2,11 +2,12 @@ import { countLineBreaks, findLineEnd, skipLines } from '../../utils/lines';
 import type { Span } from '../anchoring/textIndex';
 import type { LineRange, Passage } from '../types';
 
-/** More words than this are slow to draw as buttons, and too many to search by eye. */
+/** More words than this are slow to draw as buttons, and too many to choose from. */
 const MAX_WORD_COUNT = 300;
 
 /** Chinese and Japanese have no spaces, so each of their characters is a word. */
-const WORD = /[\u3001-\u30FF\u4E00-\u9FFF]|[^\s\u3001-\u30FF\u4E00-\u9FFF]+/g;
+const WORD_PATTERN =
+  /[\u3001-\u30FF\u4E00-\u9FFF]|[^\s\u3001-\u30FF\u4E00-\u9FFF]+/g;
 
 /** Part of a document, as both lines and offsets. */
 interface TextRange extends Span, LineRange {}
@@ -29,7 +30,9 @@ export function splitIntoWords(text: string, range: TextRange): TextRange[] {
   const words: TextRange[] = [];
   let line = range.startLine;
   let end = range.start;
-  for (const match of text.slice(range.start, range.end).matchAll(WORD)) {
+  for (const match of text
+    .slice(range.start, range.end)
+    .matchAll(WORD_PATTERN)) {
     if (words.length === MAX_WORD_COUNT) {
       return [];
     }

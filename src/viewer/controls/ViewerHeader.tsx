@@ -2,9 +2,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import SegmentedControl from '../../components/SegmentedControl';
+import type { ViewMode } from '../../settings/settings';
 import { layout as layoutTokens, space } from '../../theme';
 import { getBaseName, getDirectoryPath } from '../../utils/paths';
-import type { DocumentView, ViewMode } from '../document/useDocumentView';
+import type { DocumentView } from '../document/useDocumentView';
 import type { ViewerLayout } from '../useViewerLayout';
 import ActionButtons, {
   type ActionName,
@@ -25,7 +26,7 @@ const MODE_ICON_SEGMENTS = [
 /** Below this width, at the default font scale, the toggle's labels leave too little for the title. */
 const LABELLED_TOGGLE_WIDTH = 340;
 
-/** From this width, the header also has room for previous and next. */
+/** From this width, the header also fits previous and next. */
 const FULL_HEADER_WIDTH = 700;
 
 /** A wide screen has no toolbar, so the header takes its actions. */

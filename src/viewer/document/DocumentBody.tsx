@@ -24,7 +24,7 @@ interface DocumentBodyProps {
   onBack: () => void;
 }
 
-/** The document in its current mode, or the state that takes its place. */
+/** The document in its current mode, or its loading, empty or error state. */
 export default function DocumentBody({
   view,
   links: { folderEnvironment, previous, next },

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
+import type { ViewMode } from '../../settings/settings';
 import { useShortcuts } from '../../shortcuts/useShortcuts';
 import type { ViewerActions } from '../controls/ActionButtons';
 import ViewerHeader from '../controls/ViewerHeader';
 import ViewerToolbar from '../controls/ViewerToolbar';
-import NoteStepper from '../stepper/NoteStepper';
 import FindBar from '../find/FindBar';
 import { useFindInPage } from '../find/useFindInPage';
 import type { FolderLinks } from '../navigation/useFolderLinks';
@@ -15,9 +15,10 @@ import ReattachBanner from '../selection/ReattachBanner';
 import SelectionBar from '../selection/SelectionBar';
 import type { NoteActions } from '../selection/useNoteActions';
 import { usePassageActions } from '../selection/usePassageActions';
+import NoteStepper from '../stepper/NoteStepper';
 import { OUTLINE_PANE_WIDTH, type ViewerLayout } from '../useViewerLayout';
 import DocumentBody from './DocumentBody';
-import { useDocumentView, type ViewMode } from './useDocumentView';
+import { useDocumentView } from './useDocumentView';
 import { usePartialTexts } from './usePartialTexts';
 
 interface DocumentPaneProps {

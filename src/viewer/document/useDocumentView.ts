@@ -1,21 +1,18 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useSnackbar } from '../../context/SnackbarContext';
+import { useMemo, useState } from 'react';
 import { MAX_RENDERED_BYTES } from '../../directories/readText';
 import { readFrontMatter } from '../../documents/frontMatter';
 import { toTrimmedText } from '../../documents/readDocumentMetadata';
 import { useDocumentText } from '../../folders/useDocumentText';
 import { useStoredLine } from '../../folders/useReadingPosition';
-import type { Settings } from '../../settings/settings';
+import type { ViewMode } from '../../settings/settings';
 import { getBaseName } from '../../utils/paths';
-import { resolveLocation } from '../navigation/resolveLocation';
 import type { ViewerLocation } from '../navigation/useViewerHistory';
-import { createPositionStore, jumpTo } from '../position/positionStore';
+import { createPositionStore } from '../position/positionStore';
 import { usePositionPersistence } from '../position/usePositionPersistence';
 import { createSourceIndex } from '../source/sourceIndex';
 import type { ParseSession } from './ParseSession';
+import { useLocationJump } from './useLocationJump';
 import { useParseSession } from './useParseSession';
-
-export type ViewMode = Settings['defaultMode'];
 
 export type DocumentView = ReturnType<typeof useDocumentView>;
 
@@ -36,7 +33,7 @@ export function useDocumentView(
   setPreferredMode: (mode: ViewMode) => void,
 ) {
   const { relPath } = location;
-  const showMessage = useSnackbar();
+
   const textQuery = useDocumentText(folderId, relPath);
   const storedLineQuery = useStoredLine(folderId, relPath);
   const storedLine = storedLineQuery.isFetching
@@ -49,43 +46,11 @@ export function useDocumentView(
   const [positionStore] = useState(createPositionStore);
   usePositionPersistence(folderId, relPath, positionStore);
 
-  const [resolvedLocation, setResolvedLocation] = useState<ViewerLocation>();
-  const [isSourceForced, setIsSourceForced] = useState(false);
-  useEffect(() => {
-    if (
-      text === undefined ||
-      storedLine === undefined ||
-      location === resolvedLocation
-    ) {
-      return;
-    }
-    let isCancelled = false;
-    void resolveLocation(location, { text, session, storedLine }).then(
-      ({ position, needsSourceMode }) => {
-        if (isCancelled) {
-          return;
-        }
-        if (position) {
-          jumpTo(positionStore, position);
-        } else {
-          showMessage(`This page has no section “${location.anchor}”.`);
-        }
-        setIsSourceForced(needsSourceMode);
-        setResolvedLocation(location);
-      },
-    );
-    return () => {
-      isCancelled = true;
-    };
-  }, [
+  const { isReady, isSourceForced, releaseSourceMode } = useLocationJump(
     location,
-    resolvedLocation,
-    text,
-    session,
-    storedLine,
     positionStore,
-    showMessage,
-  ]);
+    { text, session, storedLine },
+  );
 
   const mode: ViewMode =
     isSourceOnly || isSourceForced ? 'source' : preferredMode;
@@ -109,14 +74,14 @@ export function useDocumentView(
     mode,
     isSourceOnly,
     /** False until the first position is known. */
-    isReady: resolvedLocation !== undefined,
+    isReady,
     /** Null for a document that is too large to render. */
     session,
     /** Null in Rendered mode. */
     sourceIndex,
     positionStore,
     setMode: (nextMode: ViewMode) => {
-      setIsSourceForced(false);
+      releaseSourceMode();
       setPreferredMode(nextMode);
     },
   };

@@ -6,7 +6,7 @@ import {
   type MatchTarget,
 } from '../../search/matcher';
 import type { DocumentView } from '../document/useDocumentView';
-import { jumpTo } from '../position/positionStore';
+import { jumpToPosition } from '../position/positionStore';
 import type { MarkStore } from '../rows/marks';
 import { useLatestCallback } from '../useLatestCallback';
 import { findRenderedMatches } from './renderedMatches';
@@ -43,7 +43,7 @@ export function useFindInPage(
     const match = nextResult.matches[nextResult.currentIndex];
     setResult(nextResult);
     if (match) {
-      jumpTo(positionStore, { ...match.position, hasContext: true });
+      jumpToPosition(positionStore, { ...match.position, hasContext: true });
     }
   }
 

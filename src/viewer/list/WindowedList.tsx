@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { getMaxScrollOffset, type RowTarget } from '../../components/alignRow';
 import { space } from '../../theme';
 import { useLatestCallback } from '../useLatestCallback';
-import { getMaxScrollOffset, type RowTarget } from './alignRow';
 import { getTopPosition } from './getTopPosition';
 import { useRowAlignment } from './useRowAlignment';
 import { useRowWindow } from './useRowWindow';

@@ -6,13 +6,13 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import { useLatestCallback } from '../useLatestCallback';
 import {
   alignRow,
   getTargetOffset,
   isAtTarget,
   type RowTarget,
-} from './alignRow';
+} from '../../components/alignRow';
+import { useLatestCallback } from '../useLatestCallback';
 
 /** A target this close to the visible rows is already measured, so the list scrolls to it. */
 const NEAR_ROW_COUNT = 1;

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import AppText from '../../components/AppText';
 import { layout, space, typography } from '../../theme';
 import type { ParseSession } from '../document/ParseSession';
-import { jumpTo, type PositionStore } from '../position/positionStore';
+import { jumpToPosition, type PositionStore } from '../position/positionStore';
 import {
   findCurrentHeadingIndex,
   listOutlineEntries,
@@ -67,7 +67,7 @@ export function useOutlineList(
         isCurrent={index === currentIndex}
         isCompact={isCompact}
         onPress={() => {
-          jumpTo(positionStore, item.position);
+          jumpToPosition(positionStore, item.position);
           onJump?.();
         }}
       />

@@ -36,7 +36,10 @@ export function createPositionStore(): PositionStore {
   }));
 }
 
-export function jumpTo(store: PositionStore, position: DocumentPosition): void {
+export function jumpToPosition(
+  store: PositionStore,
+  position: DocumentPosition,
+): void {
   store.setState(({ jumpCount }) => ({ position, jumpCount: jumpCount + 1 }));
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import type { RowTarget } from '../list/alignRow';
+import type { RowTarget } from '../../components/alignRow';
 import type { DocumentPosition, PositionStore } from './positionStore';
 
 const CONTEXT_HEIGHT = 72;

@@ -30,7 +30,7 @@ export function markFootnoteLine(
  */
 export function parseFootnoteReference(
   state: StateInline,
-  silent: boolean,
+  isSilent: boolean,
 ): boolean {
   const [source, label] = matchReference(state.src, state.pos) ?? [];
   if (!source || !label || state.pos + source.length > state.posMax) {
@@ -41,7 +41,7 @@ export function parseFootnoteReference(
   ) {
     return false;
   }
-  if (!silent) {
+  if (!isSilent) {
     state.push('footnote_ref', '', 0).content = label.toLowerCase();
   }
   state.pos += source.length;

@@ -13,15 +13,15 @@ function getScanner(state: StateInline): MarkupScanner {
   return scanner;
 }
 
-function parseInlineMarkup(state: StateInline, silent: boolean): boolean {
+function parseInlineMarkup(state: StateInline, isSilent: boolean): boolean {
   const { src, pos } = state;
   const markup = getScanner(state).scan(pos, state.posMax);
   if (!markup) {
     return false;
   }
-  if (!silent && markup.type === 'tag') {
+  if (!isSilent && markup.type === 'tag') {
     pushInlineTag(state, markup.tag);
-  } else if (!silent) {
+  } else if (!isSilent) {
     state.push(markup.type, '', 0).content = src.slice(pos, markup.end);
   }
   state.pos = markup.end;
@@ -29,14 +29,14 @@ function parseInlineMarkup(state: StateInline, silent: boolean): boolean {
 }
 
 /** A tag, a comment or a removed element inside a line of text. */
-export function parseInlineTag(state: StateInline, silent: boolean): boolean {
-  return state.src[state.pos] === '<' && parseInlineMarkup(state, silent);
+export function parseInlineTag(state: StateInline, isSilent: boolean): boolean {
+  return state.src[state.pos] === '<' && parseInlineMarkup(state, isSilent);
 }
 
 /** An MDX expression or comment inside a line of text. */
 export function parseInlineExpression(
   state: StateInline,
-  silent: boolean,
+  isSilent: boolean,
 ): boolean {
-  return state.src[state.pos] === '{' && parseInlineMarkup(state, silent);
+  return state.src[state.pos] === '{' && parseInlineMarkup(state, isSilent);
 }

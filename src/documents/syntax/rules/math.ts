@@ -49,7 +49,7 @@ export function parseMathBlock(
   state: StateBlock,
   startLine: number,
   endLine: number,
-  silent: boolean,
+  isSilent: boolean,
 ): boolean {
   if (
     !state.src.startsWith('$$', getLineStart(state, startLine)) ||
@@ -68,7 +68,7 @@ export function parseMathBlock(
     false,
   );
   const content = source.trim().slice(2, -2).trim();
-  if (content !== '' && !silent) {
+  if (content !== '' && !isSilent) {
     state.line = closingLine + 1;
     const token = state.push('math_block', '', 0);
     token.content = content;
@@ -95,7 +95,10 @@ function findDelimiter(
  * dollar sign, and no digit after the closing one. Also `$$...$$`, and GitHub's
  * form with backticks inside the dollar signs.
  */
-export function parseInlineMath(state: StateInline, silent: boolean): boolean {
+export function parseInlineMath(
+  state: StateInline,
+  isSilent: boolean,
+): boolean {
   const { src, pos } = state;
   // Pending text that ends with a dollar sign is the start of an unclosed `$$`.
   if (src[pos] !== '$' || (src[pos - 1] === '$' && state.pending !== '')) {
@@ -120,7 +123,7 @@ export function parseInlineMath(state: StateInline, silent: boolean): boolean {
   ) {
     return false;
   }
-  if (!silent) {
+  if (!isSilent) {
     const token = state.push('math_inline', '', 0);
     token.content = content.trim();
     token.markup = delimiter;

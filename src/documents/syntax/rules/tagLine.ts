@@ -30,7 +30,7 @@ export function parseTagLine(
   state: StateBlock,
   startLine: number,
   endLine: number,
-  silent: boolean,
+  isSilent: boolean,
 ): boolean {
   if (getRelativeIndent(state, startLine) >= 4 && hasIndentedCode(state)) {
     return false;
@@ -43,7 +43,7 @@ export function parseTagLine(
   const { openTagNames } = getBlockEnvironment(state);
   const isBlock =
     isWholeLine && !markups.some(markup => isInline(markup, openTagNames));
-  if (silent) {
+  if (isSilent) {
     return isBlock || isBlockHtml(markups[0]);
   }
   if (isBlock) {

@@ -117,7 +117,7 @@ function isPlausibleMatch(
 }
 
 /** Chooses among several matches, or a single match of a repeated quote. */
-function disambiguate(
+function disambiguateMatches(
   index: TextIndex,
   anchor: Anchor,
   selector: Selector,
@@ -164,7 +164,10 @@ interface ReanchorResult {
  * Finds the passage of `anchor` in a changed document. The result describes the
  * passage as it is now, or keeps the old lines when it is absent or ambiguous.
  */
-export function reanchor(index: TextIndex, anchor: Anchor): ReanchorResult {
+export function reanchorPassage(
+  index: TextIndex,
+  anchor: Anchor,
+): ReanchorResult {
   const selector = createSelector(anchor);
   const { starts, matchCount } = findMatches(index, selector);
   const spans = starts.flatMap(
@@ -173,7 +176,7 @@ export function reanchor(index: TextIndex, anchor: Anchor): ReanchorResult {
   const match =
     matchCount === 1 && anchor.initialMatchCount === 1
       ? spans.find(span => isPlausibleMatch(index, anchor, selector, span))
-      : disambiguate(index, anchor, selector, spans, matchCount);
+      : disambiguateMatches(index, anchor, selector, spans, matchCount);
   if (match) {
     const span = toPaddedSpan(index, anchor, match);
     return { status: 'open', anchor: createAnchor(index, span) };
