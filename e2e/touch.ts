@@ -6,6 +6,8 @@ interface Point {
 }
 
 const STEP_COUNT = 12;
+/** A rest before the release prevents a fling, during which Chromium ignores taps. */
+const REST_DURATION_MS = 200;
 
 /** Moves one touch point along each path, all at the same time. */
 export async function dragTouches(page: Page, ...paths: [Point, Point][]) {
@@ -20,6 +22,7 @@ export async function dragTouches(page: Page, ...paths: [Point, Point][]) {
       })),
     });
   }
+  await page.waitForTimeout(REST_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
