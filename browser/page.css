@@ -1,6 +1,8 @@
 html {
   /* Each face is its own family, as on the phone. */
   font-synthesis: none;
+  /* This colour and the focus ring's show on the surfaces of both themes. */
+  scrollbar-color: #7a879a80 transparent;
 }
 
 html,
@@ -15,6 +17,13 @@ body,
   overflow: clip;
 }
 
+/* Inset, because cards and lists clip their rows. */
+:focus-visible {
+  outline: 2px solid #4a86c5;
+  outline-offset: -2px;
+}
+
+[tabindex='-1']:focus,
 input:focus,
 textarea:focus {
   outline: none;

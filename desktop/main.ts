@@ -5,6 +5,7 @@ import type { Services } from '../src/services';
 import { addTimeouts } from '../src/services/addTimeouts';
 import { desktopFolderAccess } from './desktopFolderAccess';
 import { saveReport } from './pickers';
+import { installScrollKeys } from './scrollKeys';
 import { shortcuts, subscribeToShortcuts } from './shortcuts';
 
 function subscribeToWindowFocus(listener: () => void): () => void {
@@ -30,6 +31,7 @@ function createServices(): Services {
 if ('showDirectoryPicker' in window) {
   // Without this, the browser may evict the notes when the disk is nearly full.
   void navigator.storage.persist();
+  installScrollKeys();
   void mountApp(createServices);
 } else {
   void showNotice(

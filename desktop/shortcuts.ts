@@ -18,6 +18,7 @@ const KEY_BINDINGS: KeyBinding[] = [
   { command: 'previousNote', key: 'K' },
   { command: 'resolveNote', key: 'R' },
   { command: 'addNote', key: 'N' },
+  { command: 'saveNote', key: 'Enter', hasModifier: true },
   { command: 'copyLocation', key: 'Y' },
   { command: 'toggleMode', key: 'S' },
 ];

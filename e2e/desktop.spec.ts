@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createSections } from '../test/generateText';
 import { addNote, getButton, openDocument, openFolder } from './app';
 import {
   importReport,
@@ -137,4 +138,32 @@ test('the keyboard opens a file, and copies the location of a clicked passage', 
   await expect
     .poll(() => desktopPage.evaluate(() => navigator.clipboard.readText()))
     .toBe('pumps.md:6');
+});
+
+test('Page Down scrolls a document that was just opened', async ({
+  desktopPage,
+}) => {
+  await openDesktopFolder(desktopPage, { 'long.md': createSections(40) });
+  await openDocument(desktopPage, 'long.md');
+  const firstParagraph = desktopPage.getByText('Body 1', { exact: true });
+  await expect(firstParagraph).toBeInViewport();
+
+  await desktopPage.keyboard.press('PageDown');
+
+  await expect(firstParagraph).not.toBeInViewport();
+});
+
+test('the keyboard writes and saves a note', async ({ desktopPage }) => {
+  await openDesktopFolder(desktopPage, { 'pumps.md': GUIDE });
+  await openDocument(desktopPage, 'pumps.md');
+  await desktopPage.getByText('Drain it in winter.').click();
+  await desktopPage.keyboard.press('n');
+  await expect(
+    desktopPage.getByRole('textbox', { name: 'Note' }),
+  ).toBeFocused();
+
+  await desktopPage.keyboard.type('Which valve?');
+  await desktopPage.keyboard.press('Control+Enter');
+
+  await expect(getButton(desktopPage, 'Note on L6')).toBeVisible();
 });

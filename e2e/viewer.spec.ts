@@ -136,6 +136,14 @@ test('the find field keeps its focus when the list jumps to a match', async ({
   await expect(page.getByLabel('Find on this page')).toBeFocused();
 });
 
+test('a heading reports its level', async ({ page }) => {
+  await openText(page, '### Valves');
+
+  await expect(
+    page.getByRole('heading', { name: 'Valves', level: 3 }),
+  ).toBeVisible();
+});
+
 test('the toggle keeps the heading that the user scrolled to, both ways', async ({
   page,
 }) => {

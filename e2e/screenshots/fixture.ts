@@ -48,6 +48,8 @@ export const test = base.extend<VariantOptions & SceneFixtures>({
       await enlargeText(page);
     }
     await runScene(async name => {
+      // A touch screen has no hover state.
+      await page.mouse.move(0, 0);
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_DELAY_MS);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -14,7 +14,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
 }
 
-/** The base of every control: a button with a pressed and a disabled state. */
+/** The base of every control: a button with hovered, pressed and disabled states. */
 export default function Touchable({
   style,
   children,
@@ -22,17 +22,22 @@ export default function Touchable({
   ...pressableProps
 }: TouchableProps) {
   const styles = useStyles();
+  const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
       role="button"
       {...pressableProps}
       disabled={disabled}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
       style={[styles.root, style, disabled && styles.disabled]}
     >
       {({ pressed }) => (
         <>
           {children}
-          {pressed && <View style={styles.stateLayer} />}
+          {(pressed || (isHovered && !disabled)) && (
+            <View style={[styles.stateLayer, !pressed && styles.hovered]} />
+          )}
         </>
       )}
     </Pressable>
@@ -43,6 +48,7 @@ const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     root: { overflow: 'hidden' },
     disabled: { opacity: 0.38 },
+    hovered: { opacity: 0.5 },
     stateLayer: {
       position: 'absolute',
       inset: 0,

@@ -8,6 +8,7 @@ import Header from '../components/Header';
 import IconButton from '../components/IconButton';
 import LoadingState from '../components/LoadingState';
 import Screen from '../components/Screen';
+import { useServices } from '../context/ServicesContext';
 import { useFolderFiles } from '../folders/useFolderFiles';
 import { useFolder, useRepickFolder } from '../folders/useFolders';
 import type { ScreenProps } from '../navigation/routes';
@@ -27,6 +28,7 @@ export default function NotesScreen({
   route,
 }: ScreenProps<'Notes'>) {
   const { folderId } = route.params;
+  const { desktop } = useServices();
   const folder = useFolder(folderId);
   const notesQuery = useFolderNotes(folderId);
   const filesQuery = useFolderFiles(folderId);
@@ -94,7 +96,7 @@ export default function NotesScreen({
           icon="note"
           tone="note"
           title="No notes yet"
-          message="Touch and hold a passage in any document, then choose “Add note”."
+          message={`${desktop ? 'Click' : 'Touch and hold'} a passage in any document, then choose “Add note”.`}
         >
           <Button
             variant="tonal"

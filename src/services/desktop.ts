@@ -8,6 +8,7 @@ export type ShortcutCommand =
   | 'previousNote'
   | 'resolveNote'
   | 'addNote'
+  | 'saveNote'
   | 'copyLocation'
   | 'toggleMode';
 

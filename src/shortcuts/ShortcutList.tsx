@@ -15,6 +15,7 @@ const COMMAND_LABELS: Record<ShortcutCommand, string> = {
   previousNote: 'Previous note',
   resolveNote: 'Resolve the current note',
   addNote: 'Add a note to the selection',
+  saveNote: 'Save the note',
   copyLocation: 'Copy path and line',
   toggleMode: 'Switch between Rendered and Source',
 };

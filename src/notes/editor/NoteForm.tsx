@@ -7,6 +7,7 @@ import { useConfirm } from '../../context/ConfirmContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useExclusiveMutate } from '../../context/useExclusiveMutate';
 import { deleteNote } from '../../database/notes';
+import { useShortcuts } from '../../shortcuts/useShortcuts';
 import { space } from '../../theme';
 import LineRangeLabel from '../LineRangeLabel';
 import { isValidBody, normalizeBody } from '../noteBody';
@@ -107,6 +108,8 @@ export default function NoteForm({
     }
   }
 
+  const submitDraft = () => saveDraft(note?.resolvedAt ?? null);
+  useShortcuts(canSave ? { saveNote: submitDraft } : {});
   usePreventRemove(hasUnsavedText, () => void requestClose());
 
   return (
@@ -180,11 +183,7 @@ export default function NoteForm({
             label="Cancel"
             onPress={() => void requestClose()}
           />
-          <Button
-            label="Save"
-            disabled={!canSave}
-            onPress={() => saveDraft(note?.resolvedAt ?? null)}
-          />
+          <Button label="Save" disabled={!canSave} onPress={submitDraft} />
         </View>
       </View>
     </EditorSheet>

@@ -13,7 +13,7 @@ import { listLeaves } from './listLeaves';
 import { usePassage, usePassageGestures } from './PassageContext';
 import { renderInlineNodes } from './renderInlineNodes';
 import { splitAtImages } from './splitAtImages';
-import type { TextVariant } from './textVariants';
+import { getHeadingLevel, type TextVariant } from './textVariants';
 import { useMatch } from './useMatch';
 import { useTextStyle } from './useTextStyle';
 
@@ -83,7 +83,10 @@ export default function InlineText({
     const isReversed = isRightToLeft(textNodes);
     const textProps: TextProps = {
       ...accessibilityProps,
-      role: isHeading ? 'heading' : undefined,
+      ...(isHeading && {
+        role: 'heading',
+        'aria-level': getHeadingLevel(variant),
+      }),
       style: [
         base,
         isReversed && styles.rightToLeft,

@@ -50,7 +50,12 @@ const HEADING_VARIANTS: TextVariant[] = [
   'heading3',
   'heading4',
   'heading5',
+  'heading6',
 ];
+
+export function getHeadingLevel(variant: TextVariant): number | undefined {
+  return HEADING_VARIANTS.indexOf(variant) + 1 || undefined;
+}
 
 export function getHeadingVariant(level: number): TextVariant {
   return HEADING_VARIANTS[level - 1] ?? 'heading6';
