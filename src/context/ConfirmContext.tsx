@@ -1,4 +1,10 @@
-import { createContext, useCallback, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Dialog from '../components/Dialog';
@@ -31,6 +37,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     options => new Promise(resolve => setRequest({ ...options, resolve })),
     [],
   );
+
+  // A request that is replaced or unmounted counts as declined.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function closeDialog(isConfirmed: boolean) {
     setRequest(null);

@@ -22,7 +22,8 @@ export function createQueryClient(): QueryClient {
         refetchOnWindowFocus: false,
         gcTime: 0,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending mutation without an observer is polled at this interval.
+      mutations: { networkMode: 'always', gcTime: 250 },
     },
   });
 }

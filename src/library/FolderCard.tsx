@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -29,8 +28,6 @@ export default function FolderCard({
   onRemove,
 }: FolderCardProps) {
   const styles = useStyles();
-  // The mouse button's release at the end of a swipe is also a press.
-  const isSwipingRef = useRef(false);
   const isAccessLost = folder.scanError === 'ACCESS_LOST';
   const summary = isAccessLost
     ? 'Access lost'
@@ -62,7 +59,6 @@ export default function FolderCard({
     <Swipeable
       renderRightActions={renderRemoveAction}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       containerStyle={styles.container}
     >
       <Touchable
@@ -77,8 +73,7 @@ export default function FolderCard({
           { name: 'remove', label: 'Remove from Library' },
         ]}
         onAccessibilityAction={onRemove}
-        onPressIn={() => (isSwipingRef.current = false)}
-        onPress={() => !isSwipingRef.current && onOpen()}
+        onPress={onOpen}
         onLongPress={onRemove}
         style={styles.card}
       >
