@@ -30,6 +30,22 @@ describe.each(['md', 'mdx'] as const)('HTML in .%s', kind => {
     ]);
   });
 
+  it.each([
+    [
+      'of 200 KB in a line',
+      `<div><script>${'alert(1);\n\n'.repeat(20_000)}</script></div>`,
+    ],
+    [
+      'of two paragraphs in a quote',
+      '> <script>\n> alert(1)\n>\n> alert(2)\n> </script>',
+    ],
+  ])('shows nothing of a script %s', (_, html) => {
+    const description = describeBlocks(`${html}\n\nAfter`, kind).join();
+
+    expect(description).not.toContain('alert');
+    expect(description).toContain('After');
+  });
+
   it('keeps the prose between an unclosed iframe and the next one', () => {
     expect(
       describeBlocks(

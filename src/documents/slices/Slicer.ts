@@ -54,6 +54,7 @@ function skipLines(text: string, start: number, lineCount: number): number {
 export class Slicer {
   private prefixLines: string[] = [];
   private openTagNames: readonly string[] = [];
+  private lastScriptEnd?: number;
 
   constructor(
     private readonly markdown: MarkdownIt,
@@ -87,10 +88,16 @@ export class Slicer {
 
   /** Returns the index by which all markup that starts before `end` is closed. */
   private findLookaheadEnd(end: number): number {
-    const windowText = this.text.slice(this.index, end);
-    return OPEN_SCRIPT_PATTERN.test(windowText)
-      ? this.text.length
-      : end + MAX_MARKUP_LENGTH;
+    const { text } = this;
+    if (!OPEN_SCRIPT_PATTERN.test(text.slice(this.index, end))) {
+      return end + MAX_MARKUP_LENGTH;
+    }
+    this.lastScriptEnd ??= Math.max(
+      ...['</script>', '</style>'].map(
+        tag => text.lastIndexOf(tag) + tag.length,
+      ),
+    );
+    return Math.max(end + MAX_MARKUP_LENGTH, this.lastScriptEnd);
   }
 
   private chooseCut(window: Window): Cut | undefined {

@@ -3,7 +3,7 @@ import { MAX_MARKUP_LENGTH } from '../limits';
 import type { Origin } from '../types';
 import type { MarkupScanner } from './MarkupScanner';
 
-const SCRIPT_LINE_PATTERN = /^<(?:script|style)\b/i;
+const SCRIPT_LINE_PATTERN = /<(?:script|style)\b/i;
 
 /** The state of the block pass over one window of lines. */
 export interface BlockEnvironment extends Env {

@@ -69,10 +69,9 @@ export function skipScript(
     getLineStart(state, line) + match[0].length,
     getMarkupLimit(state, line, endLine),
   );
-  return Math.max(
-    line,
-    markup ? findMarkupLastLine(state, line, line, markup) : -1,
-  );
+  return markup && fitsInWindow(state, line, markup.end)
+    ? findLine(state, line, markup.end)
+    : line;
 }
 
 export function scanLeadingMarkup(
