@@ -43,7 +43,6 @@ function splitLeaves(
   return new Map(leaves.map((leaf, index) => [leaf, segments[index] ?? []]));
 }
 
-/** Inline Markdown, with its images, formulas and matches. */
 /** Returns the index of the current match in `source`, or 'all' when only its passage is known. */
 function getCurrentMatch(
   { currentIndex, currentBlockKey }: ReturnType<typeof useMatch>,
@@ -57,6 +56,7 @@ function getCurrentMatch(
   return isWholePassage || currentIndex === null ? currentIndex : 'all';
 }
 
+/** Inline Markdown, with its images, formulas and matches. */
 export default function InlineText({
   source,
   variant,
@@ -77,9 +77,9 @@ export default function InlineText({
   const segmentsByNode = matcher && splitLeaves(leaves, matcher, current);
 
   function renderText(textNodes: InlineNode[], key?: number) {
-    const formulaSources = listLeaves(textNodes).flatMap(leaf =>
-      leaf.type === 'inlineMath' ? leaf.content : [],
-    );
+    const formulaSources = listLeaves(textNodes)
+      .filter(leaf => leaf.type === 'inlineMath')
+      .map(leaf => leaf.content);
     const isReversed = isRightToLeft(textNodes);
     const textProps: TextProps = {
       ...accessibilityProps,

@@ -13,10 +13,12 @@ import type { TextVariant } from '../inline/textVariants';
 import type { RowSpan, RowWriter, Scope } from './RowWriter';
 import type { Chunk, InlineSource, RowContent, TabGroup } from './types';
 
-// A block of up to twice its chunk size stays in one row.
+/** Small enough that mounting a few chunks is a short task on Hermes. */
 export const CODE_CHUNK_SIZE = 15;
 const TABLE_CHUNK_SIZE = 6;
-const FILE_TREE_CHUNK_SIZE = 20;
+const FILE_TREE_CHUNK_SIZE = 15;
+/** A block of up to this many chunks stays in one row, which scrolls sideways as one. */
+const MAX_UNDIVIDED_CHUNK_COUNT = 3;
 
 interface ChunkedBlock<Item> {
   span: RowSpan;
@@ -33,7 +35,8 @@ function writeChunks<Item>(
 ) {
   const { span, items, chunkSize, getItemLine, createContent } = block;
   const itemCount = items.length;
-  const step = itemCount > 2 * chunkSize ? chunkSize : 2 * chunkSize;
+  const maxUndividedCount = MAX_UNDIVIDED_CHUNK_COUNT * chunkSize;
+  const step = itemCount > maxUndividedCount ? chunkSize : maxUndividedCount;
   const getStartLine = (index: number) => {
     const item = items[index];
     return item === undefined ? span.endLine + 1 : getItemLine(item);
