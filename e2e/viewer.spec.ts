@@ -1,6 +1,6 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { createSections, joinLines } from '../test/generateText';
-import { getButton, openText } from './app';
+import { getButton, openDocument, openFolder, openText } from './app';
 
 /** Rows of very different heights, so that the list's estimates are wrong. */
 const UNEVEN_TEXT = joinLines(
@@ -317,3 +317,26 @@ for (const [name, text] of [
     });
   });
 }
+
+test('after a link, the panes of a tablet show the current file and heading', async ({
+  page,
+}) => {
+  const files = Object.fromEntries(
+    Array.from({ length: 60 }, (_, index) => [`page-${index}.md`, 'Text']),
+  );
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openFolder(page, {
+    files: {
+      ...files,
+      'a.md': '[far](z.md#section-30)',
+      'z.md': createSections(60),
+    },
+  });
+  await openDocument(page, 'a.md');
+
+  await page.getByRole('link', { name: 'far' }).click();
+
+  await expect(getButton(page, /z\.md$/)).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Section 30')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Section 27')).toBeInViewport({ ratio: 1 });
+});

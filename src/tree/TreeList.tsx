@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { alignRow } from '../components/alignRow';
 import Card from '../components/Card';
@@ -15,7 +15,7 @@ import TreeRowView from './TreeRowView';
 import { useNoteCountsByPath } from './useNoteCountsByPath';
 import { useTreeRows } from './useTreeRows';
 
-/** Keeps four rows visible above the current file when the list opens. */
+/** Keeps four rows visible above the current file after a scroll to it. */
 const CURRENT_ROW_INSET = 208;
 
 interface TreeListProps extends Pick<
@@ -57,18 +57,37 @@ export default function TreeList({
     [toggleDirectory, onOpenDocument],
   );
 
+  const currentIndex = isFiltered
+    ? -1
+    : rows.findIndex(({ node }) => node.relPath === currentRelPath);
+
   function scrollToCurrentRow() {
-    const rowIndex = rows.findIndex(
-      ({ node }) => node.relPath === currentRelPath,
-    );
-    if (listRef.current && !isFiltered && rowIndex !== -1) {
+    if (listRef.current && currentIndex !== -1) {
       void alignRow(
         listRef.current,
-        { rowIndex, rowFraction: 0, topInset: CURRENT_ROW_INSET },
+        { rowIndex: currentIndex, rowFraction: 0, topInset: CURRENT_ROW_INSET },
         () => listRef.current === null,
       );
     }
   }
+
+  // A row that was just pressed is visible, and must not move under the finger.
+  const revealCurrentRow = useEffectEvent(() => {
+    const range = listRef.current?.computeVisibleIndices();
+    if (
+      range &&
+      (currentIndex < range.startIndex || currentIndex > range.endIndex)
+    ) {
+      scrollToCurrentRow();
+    }
+  });
+  const previousRelPathRef = useRef(currentRelPath);
+  useEffect(() => {
+    if (previousRelPathRef.current !== currentRelPath) {
+      previousRelPathRef.current = currentRelPath;
+      revealCurrentRow();
+    }
+  }, [currentRelPath]);
 
   function renderRow({
     item: { node, depth },

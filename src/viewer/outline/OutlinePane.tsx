@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import SectionLabel from '../../components/SectionLabel';
 import { useListPadding } from '../../components/useListPadding';
@@ -17,17 +17,20 @@ export default function OutlinePane({ source }: OutlinePaneProps) {
   const { listProps, currentIndex, emptyMessage } = useOutlineList(source, {
     isCompact: true,
   });
+  const hasHeadings = listProps.data.length > 0;
   const { paddingBottom } = useListPadding();
+  // Centring a row needs the list's height.
+  const [listHeight, setListHeight] = useState(0);
 
   useEffect(() => {
-    if (currentIndex > 0) {
+    if (listHeight > 0 && hasHeadings) {
       listRef.current?.scrollToIndex({
         index: currentIndex,
         viewPosition: 0.5,
         animated: false,
       });
     }
-  }, [currentIndex]);
+  }, [currentIndex, hasHeadings, listHeight]);
 
   return (
     <View role="navigation" aria-label="Outline" style={styles.pane}>
@@ -38,6 +41,7 @@ export default function OutlinePane({ source }: OutlinePaneProps) {
       <FlatList
         ref={listRef}
         {...listProps}
+        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom }}
       />
