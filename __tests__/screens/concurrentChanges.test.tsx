@@ -162,6 +162,30 @@ describe('a partial that is edited while its page is open', () => {
   });
 });
 
+test('the markers and the selection of a page stay when its partial arrives', async () => {
+  const { services, folderId } = await openFolder({
+    'page.mdx': "import Part from './part.md';\n\nIntro.\n\n<Part />",
+    'part.md': 'Shared text.',
+  });
+  await storeNotes(folderId, [
+    { relPath: 'page.mdx', startLine: 3, endLine: 3 },
+  ]);
+  let resolveRead;
+  const read = new Promise(resolve => (resolveRead = resolve));
+  services.folderAccess.beforeCall = ({ relPath }) =>
+    relPath === 'part.md' ? read : undefined;
+  await openDocument('page.mdx');
+  const marker = await screen.findByRole('button', { name: 'Note on L3' });
+  await fireEvent(screen.getByText('Intro.'), 'longPress');
+
+  resolveRead();
+  await screen.findByText('Shared text.');
+  await waitForSync();
+
+  expect(marker).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add note' })).toBeOnTheScreen();
+});
+
 test('notes return when the right folder is chosen after a wrong one', async () => {
   const { services, directory, folderId } = await openFolderWithNotes(
     {},

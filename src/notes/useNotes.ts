@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useLibrary } from '../context/LibraryContext';
 import { queryKeys } from '../context/queryClient';
@@ -54,6 +54,8 @@ export function useUnresolvedNotes(
       );
       return notesByFile.flat().filter(note => note.resolvedAt === null);
     },
+    // The markers of a page stay while the paths of its partials are added.
+    placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
   useLoadFailureMessage(isError);

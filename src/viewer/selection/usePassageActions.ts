@@ -31,7 +31,12 @@ export function usePassageActions(
     [partialTexts],
   );
   // Selected lines mean another passage in another document, or once the text has changed.
-  useEffect(() => clearSelection, [text, includedText, clearSelection]);
+  useEffect(() => clearSelection, [text, clearSelection]);
+  useEffect(() => {
+    if (marks.getState().selection?.relPath !== relPath) {
+      clearSelection();
+    }
+  }, [includedText, marks, relPath, clearSelection]);
 
   const openNotes = useLatestCallback((noteIds: string[]) =>
     noteActions.openEditorForNotes(
