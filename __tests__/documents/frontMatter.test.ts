@@ -66,6 +66,7 @@ describe('readDocumentMetadata', () => {
     ['# The `<Tabs>` **block** [API](a.md) {#api}', 'The <Tabs> block API'],
     ['# snake_case_name ##', 'snake_case_name'],
     ['```sh\n# comment\n```\n\nTitle\n=====', 'Title'],
+    ['export const a = `~~~js\nb\n~~~`\n\n# Title', 'Title'],
     ['## Not a title', null],
   ])('finds the title of %j', (text, title) => {
     expect(readDocumentMetadata(text).title).toBe(title);

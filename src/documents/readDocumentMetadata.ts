@@ -9,8 +9,9 @@ const HEADING_SEARCH_LENGTH = 4_000;
 const METADATA_ENTRY_PATTERN =
   /^(?:title|slug|id|sidebar_position|nav_order|sidebar)[ \t]*:.*(?:\n+[ \t].*)*/gm;
 
+/** A fence marker with a backtick after it ends a template literal of an export. */
 const FENCE_OR_TITLE_PATTERN =
-  /^ {0,3}(?:(`{3,}|~{3,}).*|#[ \t]+(.+)|(\S.*)\n {0,3}=+[ \t]*$)/gm;
+  /^ {0,3}(?:(`{3,}|~{3,})[^`\n]*$|#[ \t]+(.+)|(\S.*)\n {0,3}=+[ \t]*$)/gm;
 
 /** Returns a YAML string or number as text, and null if it is blank or neither. */
 export function toTrimmedText(value: unknown): string | null {
