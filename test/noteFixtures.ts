@@ -1,3 +1,4 @@
+import type { Anchor, Note } from '../src/database/entities';
 import { getFolderNotes } from '../src/database/notes';
 import type { Library } from '../src/folders/openLibrary';
 import { readFolderFile } from '../src/folders/readDocument';
@@ -6,7 +7,6 @@ import { buildTextIndex, getLineRange } from '../src/notes/anchoring/textIndex';
 import { getPassageRange } from '../src/notes/editor/passageWords';
 import { saveNote } from '../src/notes/editor/saveNote';
 import { formatLineRange } from '../src/notes/lineRange';
-import type { Anchor, Note } from '../src/notes/types';
 import { joinLines } from './generateText';
 
 export function createLines(lineCount: number, prefix: string): string {

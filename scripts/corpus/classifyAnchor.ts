@@ -1,10 +1,10 @@
+import type { Anchor } from '../../src/database/entities';
 import {
   getLineRange,
   collapseWhitespace,
   type Span,
   type TextIndex,
 } from '../../src/notes/anchoring/textIndex';
-import type { Anchor } from '../../src/notes/types';
 import { mapOffset, type Segment } from './randomEdits';
 
 /**

@@ -1,3 +1,4 @@
+import type { Anchor } from '../../src/database/entities';
 import { createAnchor } from '../../src/notes/anchoring/createAnchor';
 import { reanchorPassage } from '../../src/notes/anchoring/reanchorPassage';
 import {
@@ -8,7 +9,6 @@ import {
 } from '../../src/notes/anchoring/textIndex';
 import { splitIntoWords } from '../../src/notes/editor/passageWords';
 import { formatLineRange } from '../../src/notes/lineRange';
-import type { Anchor } from '../../src/notes/types';
 import { classifyAnchor } from './classifyAnchor';
 import {
   applyEdit,

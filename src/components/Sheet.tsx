@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
   Keyboard,
   Pressable,
@@ -14,6 +14,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, radius, space } from '../theme';
 import { useBackHandler } from './useBackHandler';
+import { useLatestCallback } from './useLatestCallback';
 
 const MAX_WIDTH = 640;
 
@@ -45,11 +46,7 @@ export default function Sheet({
     opacity: Math.min(1, animatedIndex.get() + 1),
   }));
 
-  const onCloseRef = useRef(onClose);
-  useEffect(() => {
-    onCloseRef.current = onClose;
-  });
-  const requestClose = useCallback(() => onCloseRef.current(), []);
+  const requestClose = useLatestCallback(() => onClose());
   useBackHandler(true, requestClose);
   useEffect(() => {
     // The sheet rises only above a keyboard that one of its own fields opened.

@@ -58,3 +58,58 @@ export interface AssetFile {
   relPath: string;
   modifiedAt: number | null;
 }
+
+/** 1-based and inclusive. */
+export interface LineRange {
+  startLine: number;
+  endLine: number;
+}
+
+/**
+ * The context that distinguished a passage from the other matches of its quote.
+ * `unknown`: the anchor came from a report, which holds no context.
+ */
+export type UniqueContext = 'eitherSide' | 'bothSides' | 'none' | 'unknown';
+
+/** Describes a passage as it was when last found. Strings are source slices. */
+export interface Anchor extends LineRange {
+  /** The passage, or its first 500 characters. */
+  quote: string;
+  /** The end of a passage that is longer than `quote`. */
+  quoteSuffix: string | null;
+  /** The length with whitespace collapsed, or 0 when unknown. */
+  passageLength: number;
+  contextBefore: string;
+  contextAfter: string;
+  /** The number of times that `quote` occurred in the document. */
+  initialMatchCount: number;
+  uniqueContext: UniqueContext;
+  /** Used when `uniqueContext` is `none`. See `getPositionKeys`. */
+  positionFromStart: string | null;
+  positionFromEnd: string | null;
+}
+
+export type NoteStatus = 'open' | 'stale';
+
+/** The fields that re-anchoring and re-attaching replace. */
+export interface NoteLocation extends Anchor {
+  /** Null while the file is missing. */
+  fileId: string | null;
+  relPath: string;
+  status: NoteStatus;
+  /** The content hash of the text that the anchor describes. */
+  anchoredHash: string | null;
+  /** The content hash of the text from which `status` was computed. */
+  checkedHash: string | null;
+}
+
+export interface Note extends NoteLocation {
+  id: string;
+  folderId: string;
+  body: string;
+  /** Incremented by each location update, to detect a concurrent one. */
+  locationVersion: number;
+  resolvedAt: number | null;
+  createdAt: number;
+  updatedAt: number;
+}

@@ -1,5 +1,5 @@
-import type { Note, NoteLocation } from '../notes/types';
 import type { SqlDatabase, SqlValue } from '../services/sql';
+import type { Note, NoteLocation } from './entities';
 
 const LOCATION_COLUMNS = [
   'fileId',

@@ -7,6 +7,7 @@ import { useExclusiveMutate } from '../context/useExclusiveMutate';
 import type { Folder } from '../database/entities';
 import { listFolders } from '../database/folders';
 import { getNoteCounts } from '../database/notes';
+import { SAVE_FAILURE_MESSAGE } from '../database/saveFailureMessage';
 import { FolderAccessError } from '../services/folderAccess';
 import { DuplicateFolderError, repickFolder } from './folderActions';
 import type { Library } from './openLibrary';
@@ -52,7 +53,7 @@ function getFailureMessage(error: Error): string {
   }
   return error instanceof FolderAccessError
     ? 'That folder could not be opened. Try another location.'
-    : 'The change could not be saved. Check that the device has free storage.';
+    : SAVE_FAILURE_MESSAGE;
 }
 
 /** Runs a change to the library, then refreshes the folders or shows the failure. */

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../components/AppText';
+import type { LineRange } from '../database/entities';
 import { fonts } from '../theme';
 import { formatLineRange } from './lineRange';
-import type { LineRange } from './types';
 
 interface LineRangeLabelProps {
   range: LineRange;

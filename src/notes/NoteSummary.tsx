@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Badge from '../components/Badge';
 import Touchable from '../components/Touchable';
+import type { Note } from '../database/entities';
 import { space } from '../theme';
 import { formatLineRange } from './lineRange';
 import LineRangeLabel from './LineRangeLabel';
 import NoteQuote from './NoteQuote';
 import { getNoteState, type NoteState } from './noteState';
-import type { Note } from './types';
 
 const BADGES: Record<NoteState, ComponentProps<typeof Badge>> = {
   open: { label: 'Open', tone: 'primary' },

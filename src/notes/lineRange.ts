@@ -1,4 +1,4 @@
-import type { LineRange } from './types';
+import type { LineRange } from '../database/entities';
 
 /** Returns "L10-L12", or "L12" for one line. */
 export function formatLineRange({ startLine, endLine }: LineRange): string {

@@ -1,5 +1,5 @@
+import type { Note, NoteStatus } from '../database/entities';
 import { groupBy } from '../utils/groupBy';
-import type { Note, NoteStatus } from './types';
 
 /** What the user sees as a note's status. Resolving leaves `status` as it is. */
 export type NoteState = NoteStatus | 'resolved';

@@ -1,4 +1,4 @@
-import type { DocumentFile } from '../database/entities';
+import type { DocumentFile, Note } from '../database/entities';
 import {
   getDocumentNotes,
   getFolderNotes,
@@ -9,7 +9,6 @@ import { groupBy } from '../utils/groupBy';
 import { mapInSlices } from '../utils/mapInSlices';
 import { reanchorPassage } from './anchoring/reanchorPassage';
 import { buildTextIndex, type TextIndex } from './anchoring/textIndex';
-import type { Note } from './types';
 
 function reanchorNote(
   note: Note,

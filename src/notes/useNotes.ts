@@ -3,17 +3,15 @@ import { useEffect } from 'react';
 import { useLibrary } from '../context/LibraryContext';
 import { queryKeys } from '../context/queryClient';
 import { useSnackbar } from '../context/SnackbarContext';
+import type { Note } from '../database/entities';
 import {
   getDocumentNotes,
   getFolderNotes,
   updateNote,
 } from '../database/notes';
+import { SAVE_FAILURE_MESSAGE } from '../database/saveFailureMessage';
 import type { Library } from '../folders/openLibrary';
 import { toggleResolvedAt } from './noteState';
-import type { Note } from './types';
-
-export const SAVE_FAILURE_MESSAGE =
-  'The change could not be saved. Check that the device has free storage.';
 
 export const NO_NOTES: Note[] = [];
 

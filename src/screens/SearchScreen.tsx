@@ -6,7 +6,7 @@ import Screen from '../components/Screen';
 import FilesLoadState from '../folders/FilesLoadState';
 import { useFolderTree } from '../folders/useFolderTree';
 import type { ScreenProps } from '../navigation/routes';
-import { MIN_QUERY_LENGTH, type MatchTarget } from '../search/matcher';
+import { createMatchTarget, MIN_QUERY_LENGTH } from '../search/matcher';
 import CoverageNotices from '../search/ui/CoverageNotices';
 import type { OpenResult } from '../search/ui/ResultList';
 import SearchForm from '../search/ui/SearchForm';
@@ -19,11 +19,7 @@ export default function SearchScreen({
   const { folderId, query = '' } = route.params;
   const tree = useFolderTree(folderId);
   const insets = useSafeAreaInsets();
-  const [target, setTarget] = useState<MatchTarget>({
-    query,
-    isCaseSensitive: false,
-    isWholeWord: false,
-  });
+  const [target, setTarget] = useState(createMatchTarget(query));
   const openResult: OpenResult = useCallback(
     ({ relPath, line }, match) => {
       Keyboard.dismiss();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackgroundContent from '../components/BackgroundContent';
+import { useLatestCallback } from '../components/useLatestCallback';
 import type { Folder } from '../database/entities';
 import type { FolderTree } from '../folders/useFolderTree';
 import NoteEditor from '../notes/editor/NoteEditor';
@@ -15,7 +16,6 @@ import type { OutlineSource } from './outline/useOutlineList';
 import Drawer from './panels/Drawer';
 import FilesPanel from './panels/FilesPanel';
 import { useNoteActions } from './selection/useNoteActions';
-import { useLatestCallback } from './useLatestCallback';
 import { TREE_PANE_WIDTH, useViewerLayout } from './useViewerLayout';
 
 interface ViewerProps {

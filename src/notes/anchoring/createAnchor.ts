@@ -1,5 +1,5 @@
+import type { Anchor, UniqueContext } from '../../database/entities';
 import { sliceCodePoints } from '../../utils/surrogatePairs';
-import type { Anchor, UniqueContext } from '../types';
 import {
   createSelector,
   findMatches,

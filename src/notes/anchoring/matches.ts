@@ -1,5 +1,5 @@
+import type { Anchor } from '../../database/entities';
 import { isWordBoundary } from '../../utils/wordBoundary';
-import type { Anchor } from '../types';
 import { collapseWhitespace, type Span, type TextIndex } from './textIndex';
 
 /** Bounds the work for a quote such as "}" in a large file. */

@@ -1,4 +1,4 @@
-import type { Anchor, NoteStatus } from '../types';
+import type { Anchor, NoteStatus } from '../../database/entities';
 import { createAnchor } from './createAnchor';
 import {
   createSelector,

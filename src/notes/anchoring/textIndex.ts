@@ -1,6 +1,6 @@
+import type { LineRange } from '../../database/entities';
 import { findFirstIndex } from '../../utils/findFirstIndex';
 import { mapInSlices } from '../../utils/mapInSlices';
-import type { LineRange } from '../types';
 
 /** Character offsets. `end` is exclusive. */
 export interface Span {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
+import type { Note } from '../../database/entities';
 import { createStyleHook, radius } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import NoteSummary from '../NoteSummary';
-import type { Note } from '../types';
 import EditorSheet from './EditorSheet';
 
 interface NoteChooserProps {

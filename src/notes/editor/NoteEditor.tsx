@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import type { Note } from '../../database/entities';
+import type { NoteEditorRequest, SourcePassage } from '../types';
 import { useFolderNotes } from '../useNotes';
-import type { Note, NoteEditorRequest, Passage } from '../types';
 import EditorSheet from './EditorSheet';
 import NoteChooser from './NoteChooser';
-import NoteForm, { type NoteFormProps } from './NoteForm';
+import NoteForm from './NoteForm';
+import type { NoteFormProps } from './useNoteForm';
 
 type SharedProps = Omit<NoteFormProps, 'note' | 'passage'>;
 
@@ -45,7 +47,7 @@ function ChosenNoteForm({ notes, ...props }: SharedProps & { notes: Note[] }) {
 function ReattachForm({
   noteId,
   ...props
-}: SharedProps & { noteId: string; passage: Passage }) {
+}: SharedProps & { noteId: string; passage: SourcePassage }) {
   const { data, isError, refetch } = useFolderNotes(props.folderId);
   if (data) {
     // If the note was deleted meanwhile, the passage gets a new one.

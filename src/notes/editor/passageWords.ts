@@ -1,6 +1,7 @@
+import type { LineRange } from '../../database/entities';
 import { countLineBreaks, findLineEnd, skipLines } from '../../utils/lines';
 import type { Span } from '../anchoring/textIndex';
-import type { LineRange, Passage } from '../types';
+import type { SourcePassage } from '../types';
 
 /** More words than this are slow to draw as buttons, and too many to choose from. */
 const MAX_WORD_COUNT = 300;
@@ -18,7 +19,7 @@ export interface WordSelection {
   last: number | null;
 }
 
-export function getPassageRange(passage: Passage): TextRange {
+export function getPassageRange(passage: SourcePassage): TextRange {
   const { text, startLine, endLine } = passage;
   const start = skipLines(text, 0, startLine - 1);
   const end = findLineEnd(text, skipLines(text, start, endLine - startLine));

@@ -1,19 +1,20 @@
 import { queryKeys } from '../../context/queryClient';
 import { findDocument } from '../../database/documents';
+import type { Note, NoteLocation } from '../../database/entities';
 import { insertNotes, updateNote } from '../../database/notes';
 import type { Library } from '../../folders/openLibrary';
 import { createAnchor } from '../anchoring/createAnchor';
 import { buildTextIndex, type Span } from '../anchoring/textIndex';
 import { normalizeBody } from '../noteBody';
 import { recheckFileNotes } from '../recheckNotes';
-import type { Note, NoteLocation, Passage } from '../types';
+import type { SourcePassage } from '../types';
 
 interface NoteDraft {
   folderId: string;
   /** Absent for a new note. */
   note?: Note;
   /** Absent when the note keeps its passage. */
-  selection?: { passage: Passage; span: Span };
+  selection?: { passage: SourcePassage; span: Span };
   body: string;
   resolvedAt: number | null;
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { Passage } from '../types';
+import type { SourcePassage } from '../types';
 import {
   getPassageRange,
   getSelectedRange,
@@ -8,7 +8,7 @@ import {
 } from './passageWords';
 
 /** The part of `passage` that the note will quote: all of it, until narrowed. */
-export function usePassageSelection(passage: Passage | undefined) {
+export function usePassageSelection(passage: SourcePassage | undefined) {
   const [wordSelection, setWordSelection] = useState<WordSelection | null>(
     null,
   );

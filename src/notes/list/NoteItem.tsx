@@ -3,11 +3,11 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { useServices } from '../../context/ServicesContext';
 import { useCopyText } from '../../context/useCopyText';
+import type { Note } from '../../database/entities';
 import { space } from '../../theme';
 import { formatEditorLocation } from '../lineRange';
 import { getNoteState } from '../noteState';
 import NoteSummary from '../NoteSummary';
-import type { Note } from '../types';
 
 export interface NoteItemActions {
   onOpen: (note: Note) => void;

@@ -2,9 +2,9 @@ import Header from '../../components/Header';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import { useBackHandler } from '../../components/useBackHandler';
+import type { Note } from '../../database/entities';
 import { useFolderTree } from '../../folders/useFolderTree';
 import TreePanel from '../../tree/TreePanel';
-import type { Note } from '../types';
 
 interface ReattachFilePickerProps {
   note: Note;

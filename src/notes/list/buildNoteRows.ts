@@ -1,6 +1,5 @@
-import type { DocumentFile } from '../../database/entities';
+import type { DocumentFile, Note } from '../../database/entities';
 import { groupNotesByPath } from '../noteState';
-import type { Note } from '../types';
 
 type NoteRow = { key: string } & (
   | { type: 'file'; relPath: string; title: string | null; isMissing: boolean }

@@ -2,13 +2,14 @@ import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useExclusiveMutate } from '../../context/useExclusiveMutate';
 import { listDocuments } from '../../database/documents';
+import { SAVE_FAILURE_MESSAGE } from '../../database/saveFailureMessage';
 import type { Library } from '../../folders/openLibrary';
 import { FolderAccessError } from '../../services/folderAccess';
 import { formatCount } from '../../utils/formatCount';
 import { recheckFolderNotes } from '../recheckNotes';
 import { importReport } from '../report/importReport';
 import { ReportFormatError } from '../report/parseReport';
-import { SAVE_FAILURE_MESSAGE, useNotesMutation } from '../useNotes';
+import { useNotesMutation } from '../useNotes';
 
 /** Resolves to the message for the user. */
 async function importIntoFolder(

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import type { Note } from '../../database/entities';
 import { space, typography } from '../../theme';
 import { formatEntry } from '../report/formatReport';
-import type { Note } from '../types';
 
 interface EntryPreviewProps {
   note: Note;

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
+import type { Note } from '../../database/entities';
 import { groupNotesByPath } from '../noteState';
-import type { Note } from '../types';
 
 export interface ReportFileChoice {
   relPath: string;

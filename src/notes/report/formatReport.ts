@@ -1,8 +1,8 @@
 import { formatISO } from 'date-fns/formatISO';
+import type { Note } from '../../database/entities';
 import type { ReportFile } from '../../services';
 import { mapInSlices } from '../../utils/mapInSlices';
 import { formatLineRange } from '../lineRange';
-import type { Note } from '../types';
 import { encodeEdgeWhitespace, escapeLines, escapeName } from './escapeText';
 
 export const HEADING_PREFIX = '# Review notes';

@@ -1,8 +1,8 @@
+import type { LineRange } from '../../database/entities';
 import { mapInSlices } from '../../utils/mapInSlices';
 import { normalizeText } from '../../utils/normalizeText';
 import { MAX_QUOTE_LENGTH, MAX_SUFFIX_LENGTH } from '../anchoring/createAnchor';
 import { isValidBody } from '../noteBody';
-import type { LineRange } from '../types';
 import { unescapeText } from './escapeText';
 import { FLAGS, HEADING_PREFIX, OMISSION_LINE } from './formatReport';
 

@@ -1,9 +1,9 @@
 import { useContext, useEffect } from 'react';
+import { useLatestCallback } from '../../components/useLatestCallback';
 import { ColumnWidthContext } from '../inline/ColumnWidthContext';
 import { getCurrentMatchIndex, type MatchMark } from '../rows/marks';
 import { useMarks, useRenderEnvironment } from '../rows/RenderContext';
 import type { RowOfType } from '../rows/types';
-import { useLatestCallback } from '../useLatestCallback';
 
 /** The horizontal extent of a match in a fence or table, in dp. */
 interface MatchExtent {

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useLatestCallback } from '../../components/useLatestCallback';
 import {
   createMatcher,
   createMatchTarget,
@@ -8,7 +9,6 @@ import {
 import type { DocumentView } from '../document/useDocumentView';
 import { jumpToPosition } from '../position/positionStore';
 import type { MarkStore } from '../rows/marks';
-import { useLatestCallback } from '../useLatestCallback';
 import { findRenderedMatches } from './renderedMatches';
 import { findSourceMatches } from './sourceMatches';
 import type { PageMatch } from './types';

@@ -12,7 +12,7 @@ import {
   isAtTarget,
   type RowTarget,
 } from '../../components/alignRow';
-import { useLatestCallback } from '../useLatestCallback';
+import { useLatestCallback } from '../../components/useLatestCallback';
 
 /** A target this close to the visible rows is already measured, so the list scrolls to it. */
 const NEAR_ROW_COUNT = 1;

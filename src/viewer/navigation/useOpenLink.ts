@@ -1,10 +1,10 @@
+import { useLatestCallback } from '../../components/useLatestCallback';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { resolveLink, type LinkLookup } from '../../documents/links';
 import { createPosition } from '../position/positionStore';
 import type { Passage } from '../rows/marks';
-import { useLatestCallback } from '../useLatestCallback';
 import { getLinkFailureMessage } from './getLinkFailureMessage';
 import type { ViewerNavigation } from './useViewerNavigation';
 

@@ -1,7 +1,7 @@
 import { useBackHandler } from '../../components/useBackHandler';
+import { useLatestCallback } from '../../components/useLatestCallback';
+import type { Note } from '../../database/entities';
 import type { ScreenProps } from '../../navigation/routes';
-import type { Note } from '../../notes/types';
-import { useLatestCallback } from '../useLatestCallback';
 import { useViewerHistory } from './useViewerHistory';
 
 export type ViewerNavigation = ReturnType<typeof useViewerNavigation>;

@@ -5,8 +5,8 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { useBackHandler } from '../../components/useBackHandler';
 import { useServices } from '../../context/ServicesContext';
+import type { LineRange } from '../../database/entities';
 import { formatLineRange } from '../../notes/lineRange';
-import type { LineRange } from '../../notes/types';
 import { fonts, space } from '../../theme';
 import BottomBar from '../controls/BottomBar';
 

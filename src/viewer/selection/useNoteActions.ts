@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { Note, NoteEditorRequest, Passage } from '../../notes/types';
+import type { Note } from '../../database/entities';
+import type { NoteEditorRequest, SourcePassage } from '../../notes/types';
 import { createMarkStore } from '../rows/marks';
 import { useSelection } from './useSelection';
 
@@ -23,7 +24,7 @@ export function useNoteActions(routeReattachNoteId: string | undefined) {
     [routeReattachNoteId],
   );
 
-  function openEditorForPassage(passage: Passage) {
+  function openEditorForPassage(passage: SourcePassage) {
     setEditorRequest(
       reattachNoteId === undefined
         ? { type: 'create', passage }

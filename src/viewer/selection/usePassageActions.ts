@@ -1,13 +1,13 @@
 import { useEffect, useMemo } from 'react';
+import { useLatestCallback } from '../../components/useLatestCallback';
 import { useCopyText } from '../../context/useCopyText';
 import { getPassageRange } from '../../notes/editor/passageWords';
 import { formatEditorLocation } from '../../notes/lineRange';
-import type { Passage } from '../../notes/types';
+import type { SourcePassage } from '../../notes/types';
 import { useUnresolvedNotes } from '../../notes/useNotes';
 import type { DocumentView } from '../document/useDocumentView';
 import type { PassageControls } from '../document/viewProps';
 import type { FolderEnvironment } from '../rendered/RenderedView';
-import { useLatestCallback } from '../useLatestCallback';
 import type { NoteActions } from './useNoteActions';
 
 /** Marks the notes of the open document and its partials, and acts on the selection. */
@@ -53,7 +53,7 @@ export function usePassageActions(
     [marks, startSelection, extendSelection, openNotes],
   );
 
-  function getSelectedPassage(): Passage | null {
+  function getSelectedPassage(): SourcePassage | null {
     const fileText = partialTexts.get(range?.relPath ?? relPath) ?? text;
     return range && fileText !== undefined
       ? { ...range, text: fileText }

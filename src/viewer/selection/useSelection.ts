@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useLatestCallback } from '../../components/useLatestCallback';
 import { useServices } from '../../context/ServicesContext';
 import type { MarkStore, Passage } from '../rows/marks';
-import { useLatestCallback } from '../useLatestCallback';
 
 /**
  * A long press sets the anchor, and so does a click on a computer. A tap then

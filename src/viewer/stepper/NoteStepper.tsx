@@ -4,8 +4,8 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { useBackHandler } from '../../components/useBackHandler';
 import { useSnackbar } from '../../context/SnackbarContext';
+import type { Note } from '../../database/entities';
 import NoteSummary from '../../notes/NoteSummary';
-import type { Note } from '../../notes/types';
 import {
   NO_NOTES,
   useFolderNotes,

@@ -1,5 +1,4 @@
-import type { DocumentFile } from '../../database/entities';
-import type { Note } from '../../notes/types';
+import type { DocumentFile, Note } from '../../database/entities';
 import { compareValues } from '../../utils/compareValues';
 
 /** The current note, or else the reading position. */
