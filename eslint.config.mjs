@@ -27,6 +27,17 @@ const toolingPattern = {
   message: 'The app must not import tooling or browser code.',
 };
 
+const screenPattern = {
+  regex: '^(\\.\\./)+(screens|viewer)/',
+  message: 'Only the navigator and the screens import screens and the Viewer.',
+};
+
+const featurePattern = {
+  regex:
+    '^(\\.\\./)+(context|folders|graphics|library|navigation|notes|search|settings)/',
+  message: 'A lower layer must not import a feature.',
+};
+
 const iconBarrelPath = {
   name: 'lucide-react-native',
   allowTypeImports: true,
@@ -86,8 +97,24 @@ export default defineConfig(
     rules: restrictImports(nativeLibraryPattern, toolingPattern),
   },
   {
+    files: ['src/**'],
+    ignores: ['src/{navigation,screens,viewer}/**'],
+    rules: restrictImports(nativeLibraryPattern, toolingPattern, screenPattern),
+  },
+  {
+    files: [
+      'src/{components,database,directories,documents,services,siteOrder,theme,utils}/**',
+    ],
+    rules: restrictImports(
+      nativeLibraryPattern,
+      toolingPattern,
+      screenPattern,
+      featurePattern,
+    ),
+  },
+  {
     files: ['src/services/native/**'],
-    rules: restrictImports(toolingPattern),
+    rules: restrictImports(toolingPattern, screenPattern, featurePattern),
   },
   prettierConfig,
 );

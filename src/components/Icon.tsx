@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -10,7 +9,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -36,14 +34,11 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
 import Link2 from 'lucide-react-native/icons/link-2';
 import List from 'lucide-react-native/icons/list';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
@@ -63,7 +58,6 @@ const GLYPHS = {
   book: BookOpen,
   caseSensitive: CaseSensitive,
   check: Check,
-  checkCircle: CircleCheck,
   chevronDown: ChevronDown,
   chevronLeft: ChevronLeft,
   chevronRight: ChevronRight,
@@ -95,7 +89,6 @@ const GLYPHS = {
   hourglass: Hourglass,
   imageOff: ImageOff,
   info: Info,
-  license: Scale,
   link: Link2,
   more: EllipsisVertical,
   note: MessageSquareText,
@@ -103,13 +96,10 @@ const GLYPHS = {
   panel: PanelLeft,
   privacy: ShieldCheck,
   refresh: RefreshCw,
-  reset: RotateCcw,
   search: Search,
   searchEmpty: SearchX,
   settings: Settings,
   share: Share,
-  sortName: ArrowDownAZ,
-  sortSite: ListOrdered,
   trash: Trash,
   undo: Undo2,
   warning: TriangleAlert,

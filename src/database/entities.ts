@@ -59,7 +59,6 @@ export interface AssetFile {
   modifiedAt: number | null;
 }
 
-/** 1-based and inclusive. */
 export interface LineRange {
   startLine: number;
   endLine: number;

@@ -1,10 +1,13 @@
-import { parse } from 'yaml';
+import { countLineBreaks } from '../utils/lines';
+import { parseYaml } from '../utils/parseYaml';
 
 /** A longer block is hidden but not parsed, since YAML parsing is slow. */
 const MAX_YAML_LENGTH = 20_000;
 
 /** An unindented line after an empty one that is no key, list item or comment. */
 const PARAGRAPH_PATTERN = /\n[ \t]*\n[^\s#\]}"'-][^:\n]*\n/;
+
+const DELIMITER_LINE_COUNT = 2;
 
 export interface FrontMatterBlock {
   yaml: string;
@@ -49,8 +52,7 @@ export function parseYamlMapping(yaml: string): Record<string, unknown> {
     return {};
   }
   try {
-    // The default `maxAliasCount` rejects documents that expand exponentially.
-    const data: unknown = parse(yaml, { logLevel: 'error', uniqueKeys: false });
+    const data = parseYaml(yaml);
     return typeof data === 'object' && data !== null && !Array.isArray(data)
       ? (data as Record<string, unknown>)
       : {};
@@ -66,7 +68,7 @@ export function readFrontMatter(text: string): FrontMatter {
   }
   return {
     data: parseYamlMapping(block.yaml),
-    lineCount: block.yaml.split('\n').length + 1,
+    lineCount: countLineBreaks(block.yaml) + DELIMITER_LINE_COUNT,
     length: block.length,
   };
 }

@@ -11,6 +11,7 @@ import Touchable from '../components/Touchable';
 import { useListPadding } from '../components/useListPadding';
 import type { ScreenProps } from '../navigation/routes';
 import ChoiceSetting from '../settings/ChoiceSetting';
+import { MODE_SEGMENTS } from '../settings/modeSegments';
 import TextSizeSetting from '../settings/TextSizeSetting';
 import { useSettings, useUpdateSettings } from '../settings/useSettings';
 import ShortcutList from '../shortcuts/ShortcutList';
@@ -20,11 +21,6 @@ const THEME_SEGMENTS = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
-] as const;
-
-const MODE_SEGMENTS = [
-  { value: 'rendered', label: 'Rendered' },
-  { value: 'source', label: 'Source' },
 ] as const;
 
 const PRIVACY_STATEMENT =

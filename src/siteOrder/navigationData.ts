@@ -1,12 +1,9 @@
-import { parse } from 'yaml';
+import { parseYaml } from '../utils/parseYaml';
 
 /** Parses JSON or YAML as data. Returns null for text that is neither. */
 export function parseNavigationData(relPath: string, text: string): unknown {
   try {
-    // At this log level, custom tags such as `!!python/name:` are plain values.
-    return /\.json$/i.test(relPath)
-      ? JSON.parse(text)
-      : parse(text, { logLevel: 'error', uniqueKeys: false });
+    return /\.json$/i.test(relPath) ? JSON.parse(text) : parseYaml(text);
   } catch {
     return null;
   }

@@ -1,4 +1,5 @@
 import type { MarkdownIt, Token } from 'markdown-it';
+import { skipLines } from '../../utils/lines';
 import { MAX_MARKUP_LENGTH } from '../limits';
 import { findOpenTagNames } from '../syntax/openTags';
 import type { Definitions, Origin } from '../types';
@@ -10,7 +11,7 @@ import {
   listCuts,
   type Cut,
 } from './cuts';
-import { tokenizeWindow, type Window } from './tokenizeWindow';
+import { tokenizeWindow, type LineWindow } from './tokenizeWindow';
 
 /** No rule looks further ahead than this to decide whether it matches. */
 const LOOKAHEAD_LINE_COUNT = 4;
@@ -34,15 +35,6 @@ export interface Slice {
 /** Returns the number of content lines that code has before `cut`. */
 function countCodeLinesBefore({ line, container }: Cut): number {
   return line - (container?.line ?? 0) - (container?.type === 'fence' ? 1 : 0);
-}
-
-/** Returns the index after `lineCount` more line breaks, or the end of `text`. */
-function skipLines(text: string, start: number, lineCount: number): number {
-  let index = start;
-  for (let count = 0; count < lineCount && index < text.length; count++) {
-    index = text.indexOf('\n', index) + 1 || text.length;
-  }
-  return Math.min(index, text.length);
 }
 
 /**
@@ -81,7 +73,7 @@ export class Slicer {
       });
       const cut = end < this.text.length ? this.chooseCut(window) : null;
       if (cut !== undefined) {
-        return this.advance(window, cut);
+        return this.advanceToCut(window, cut);
       }
     }
   }
@@ -100,7 +92,7 @@ export class Slicer {
     return Math.max(end + MAX_MARKUP_LENGTH, this.lastScriptEnd);
   }
 
-  private chooseCut(window: Window): Cut | undefined {
+  private chooseCut(window: LineWindow): Cut | undefined {
     const { resumeLine, undecidedLine } = window.environment;
     const maxLine = Math.min(
       window.lines.length - LOOKAHEAD_LINE_COUNT,
@@ -118,7 +110,7 @@ export class Slicer {
   }
 
   /** Parses a few lines after `cut` to confirm that its prefix reopens its containers. */
-  private canResume(window: Window, cut: Cut): boolean {
+  private canResume(window: LineWindow, cut: Cut): boolean {
     const lines = window.lines.slice(cut.line, cut.line + LOOKAHEAD_LINE_COUNT);
     const probe = tokenizeWindow(this.markdown, this.origin, {
       prefixLines: createPrefixLines(window, cut),
@@ -134,7 +126,7 @@ export class Slicer {
   }
 
   /** Moves past the part of `window` before `cut`, or past all of it. */
-  private advance(window: Window, cut: Cut | null): Slice {
+  private advanceToCut(window: LineWindow, cut: Cut | null): Slice {
     const { resumeLine, references = {} } = window.environment;
     const tokens = takeTokens(window, findResumeCut(window), cut);
     const lineOffset = this.line - resumeLine;
@@ -150,7 +142,7 @@ export class Slicer {
 
 /** Returns the tokens between two cuts. Code that a cut divides is trimmed. */
 function takeTokens(
-  { tokens }: Window,
+  { tokens }: LineWindow,
   startCut: Cut | undefined,
   endCut: Cut | null,
 ): Token[] {

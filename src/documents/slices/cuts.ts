@@ -1,5 +1,5 @@
 import type { Token } from 'markdown-it';
-import type { Window } from './tokenizeWindow';
+import type { LineWindow } from './tokenizeWindow';
 
 /** A container token that is open at a cut, with the line on which it starts. */
 export interface OpenContainer {
@@ -101,7 +101,7 @@ function getQuoteMarkers(
  * Returns the lines that reopen the containers of `cut`: the first line of
  * each, followed by an empty line that ends the paragraph on it.
  */
-export function createPrefixLines({ lines }: Window, cut: Cut): string[] {
+export function createPrefixLines({ lines }: LineWindow, cut: Cut): string[] {
   const containers = listContainers(cut.container);
   return containers.flatMap(({ type, line }, index) => {
     const nextLine = containers[index + 1]?.line ?? cut.line;
@@ -131,16 +131,16 @@ export function createPrefixLines({ lines }: Window, cut: Cut): string[] {
 export function findResumeCut({
   tokens,
   environment,
-}: Window): Cut | undefined {
+}: LineWindow): Cut | undefined {
   const cut = listCuts(tokens, environment.resumeLine).pop();
   return cut?.line === environment.resumeLine ? cut : undefined;
 }
 
 /** Whether `probe` has reopened the containers of `cut` from their first lines. */
 export function hasSameContainers(
-  window: Window,
+  window: LineWindow,
   cut: Cut,
-  probe: Window,
+  probe: LineWindow,
   probeCut: Cut,
 ): boolean {
   const containers = listContainers(cut.container);

@@ -16,7 +16,7 @@ export interface WindowInput {
 }
 
 /** The result of the block pass over some lines. Lines count from its prefix. */
-export interface Window {
+export interface LineWindow {
   lines: string[];
   tokens: Token[];
   environment: BlockEnvironment;
@@ -61,7 +61,7 @@ export function tokenizeWindow(
   markdown: MarkdownIt,
   origin: Origin,
   { prefixLines, text, followingText, openTagNames }: WindowInput,
-): Window {
+): LineWindow {
   const source = [...prefixLines, text].join('\n');
   const lines = source.split('\n');
   if (source.endsWith('\n')) {

@@ -38,7 +38,7 @@ export class MarkupScanner {
   }
 
   /** Returns the markup that starts at `start` and ends by `max`, if any. */
-  scan(start: number, max: number): Markup | null {
+  scanMarkup(start: number, max: number): Markup | null {
     if (this.text[start] === '<') {
       return this.scanAngleBracket(start, max);
     }
@@ -54,7 +54,7 @@ export class MarkupScanner {
   }
 
   /** Returns the index after the match of a sticky `pattern`, or -1. */
-  private match(pattern: RegExp, start: number): number {
+  private findMatchEnd(pattern: RegExp, start: number): number {
     pattern.lastIndex = start;
     return pattern.test(this.text) ? pattern.lastIndex : -1;
   }
@@ -87,7 +87,7 @@ export class MarkupScanner {
       return this.search.findEnd('-->', start + 2, max);
     }
     if (text[start + 1] === '!' || text[start + 1] === '?') {
-      return this.match(DECLARATION_PATTERN, start);
+      return this.findMatchEnd(DECLARATION_PATTERN, start);
     }
     const isFragment =
       text.startsWith('<>', start) || text.startsWith('</>', start);
@@ -100,18 +100,18 @@ export class MarkupScanner {
     const { text } = this;
     const isClosing = text[start + 1] === '/';
     const nameStart = start + (isClosing ? 2 : 1);
-    let index = this.match(TAG_NAME_PATTERN, nameStart);
+    let index = this.findMatchEnd(TAG_NAME_PATTERN, nameStart);
     if (index < 0) {
       return null;
     }
     const name = normalizeTagName(text.slice(nameStart, index), this.kind);
     const props: Prop[] = [];
     while (index >= 0) {
-      const next = this.match(SPACE_PATTERN, index);
+      const next = this.findMatchEnd(SPACE_PATTERN, index);
       if (next >= max) {
         return null;
       }
-      const end = this.match(TAG_END_PATTERN, next);
+      const end = this.findMatchEnd(TAG_END_PATTERN, next);
       if (end >= 0) {
         const isEmpty = text[next] === '/' || isVoidTag(name);
         const kind = isClosing ? 'close' : isEmpty ? 'selfClosing' : 'open';
@@ -135,19 +135,19 @@ export class MarkupScanner {
     if (text[start] === '{') {
       return this.scanValue('', start, max, props);
     }
-    const nameEnd = this.match(PROP_NAME_PATTERN, start);
+    const nameEnd = this.findMatchEnd(PROP_NAME_PATTERN, start);
     if (nameEnd < 0) {
       return -1;
     }
     const name = text.slice(start, nameEnd);
-    const equalsIndex = this.match(SPACE_PATTERN, nameEnd);
+    const equalsIndex = this.findMatchEnd(SPACE_PATTERN, nameEnd);
     if (text[equalsIndex] !== '=') {
       props.push({ kind: 'literal', name, value: true });
       return nameEnd;
     }
     return this.scanValue(
       name,
-      this.match(SPACE_PATTERN, equalsIndex + 1),
+      this.findMatchEnd(SPACE_PATTERN, equalsIndex + 1),
       max,
       props,
     );
@@ -175,7 +175,7 @@ export class MarkupScanner {
     const isQuoted = opener === '"' || opener === "'";
     const end = isQuoted
       ? this.search.findEnd(opener, start + 1, max)
-      : this.match(UNQUOTED_VALUE_PATTERN, start);
+      : this.findMatchEnd(UNQUOTED_VALUE_PATTERN, start);
     if (end >= 0) {
       const value = isQuoted
         ? text.slice(start + 1, end - 1)

@@ -5,6 +5,9 @@ import type { MarkupScanner } from './MarkupScanner';
 
 const SCRIPT_LINE_PATTERN = /<(?:script|style)\b/i;
 
+/** The indentation from which a line of Markdown is code. */
+export const CODE_INDENT = 4;
+
 /** The state of the block pass over one window of lines. */
 export interface BlockEnvironment extends Env {
   origin: Origin;
@@ -46,9 +49,13 @@ export function getLineText(state: StateBlock, line: number): string {
   return state.src.slice(getLineStart(state, line), getLineEnd(state, line));
 }
 
+export function getIndent(state: StateBlock, line: number): number {
+  return state.sCount[line] ?? 0;
+}
+
 /** Returns the indentation of `line` relative to its container. */
 export function getRelativeIndent(state: StateBlock, line: number): number {
-  return (state.sCount[line] ?? 0) - state.blkIndent;
+  return getIndent(state, line) - state.blkIndent;
 }
 
 /** Returns the line, from `line` on, that contains the character at `index`. */

@@ -35,7 +35,7 @@ export function listMarkup(content: string, scanner: MarkupScanner): Markup[] {
     }
     const [lexeme] = match;
     if (lexeme === '<' || lexeme === '{') {
-      const markup = scanner.scan(match.index, content.length);
+      const markup = scanner.scanMarkup(match.index, content.length);
       if (markup) {
         markups.push(markup);
         pattern.lastIndex = markup.end;

@@ -70,13 +70,13 @@ export class BlockStack {
     const groupName = this.getGroupName(node);
     while (
       this.top?.closer === 'sibling' &&
-      !belongsIn(this.top.node, node, groupName)
+      !belongsInWrapper(this.top.node, node, groupName)
     ) {
       this.pop();
     }
     this.openWrappers(node, groupName);
     this.siblings.push(node);
-    this.extend(node.endLine);
+    this.extendToLine(node.endLine);
   }
 
   open(frame: Frame): void {
@@ -86,12 +86,12 @@ export class BlockStack {
 
   pop(): Frame | undefined {
     const frame = this.frames.pop();
-    this.extend(frame?.node.endLine ?? 0);
+    this.extendToLine(frame?.node.endLine ?? 0);
     return frame;
   }
 
   /** Makes the innermost open node reach `line`. */
-  extend(line: number): void {
+  extendToLine(line: number): void {
     const node = this.top?.node;
     if (node && node.endLine < line) {
       node.endLine = line;
@@ -99,7 +99,7 @@ export class BlockStack {
   }
 
   /** Makes every open node reach the end of its children. */
-  extendAll(): void {
+  extendOpenNodes(): void {
     const line = this.top?.node.endLine ?? 0;
     for (const { node } of this.frames) {
       node.endLine = Math.max(node.endLine, line);
@@ -153,7 +153,7 @@ export class BlockStack {
   }
 }
 
-function belongsIn(
+function belongsInWrapper(
   wrapper: BlockNode,
   node: BlockNode,
   groupName: string | null,

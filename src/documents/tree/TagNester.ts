@@ -88,7 +88,7 @@ export class TagNester {
     while (stack.frames.length > index + 1) {
       this.closeFrame();
     }
-    stack.extend(endLine);
+    stack.extendToLine(endLine);
     do {
       this.closeFrame();
     } while (stack.top?.hasClosingTag);
@@ -106,7 +106,7 @@ export class TagNester {
       ) {
         frame.hasClosingTag = true;
         if (isInsideContainer) {
-          this.stack.extend(endLine);
+          this.stack.extendToLine(endLine);
         } else {
           this.closeFrames(index, endLine);
           this.closeEnclosingContainers(tag, endLine);

@@ -52,7 +52,7 @@ export class TreeBuilder {
     if (isLast) {
       this.nester.closeFrames(0);
     }
-    this.stack.extendAll();
+    this.stack.extendOpenNodes();
     return this.nester.replacedLine;
   }
 
@@ -185,7 +185,7 @@ export class TreeBuilder {
     const node = siblings[siblings.length - 1];
     if (node) {
       continueCodeNode(node, token, this.endLine);
-      this.stack.extend(this.endLine);
+      this.stack.extendToLine(this.endLine);
     }
   }
 }

@@ -31,6 +31,7 @@ export default function NoteForm(props: NoteFormProps) {
     hasUnsavedText,
     hasFailed,
     saveDraft,
+    submitDraft,
     toggleResolved,
     requestClose,
     requestDeletion,

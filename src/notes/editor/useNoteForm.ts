@@ -36,7 +36,6 @@ export function useNoteForm({
   const confirm = useConfirm();
   const showMessage = useSnackbar();
   const [body, setBody] = useState(note?.body ?? '');
-
   const selection = usePassageSelection(passage);
   const saving = useNotesMutation(saveNote);
   const startSaving = useExclusiveMutate(saving.mutate);
@@ -103,6 +102,7 @@ export function useNoteForm({
     hasUnsavedText,
     hasFailed: saving.isError || deletion.isError,
     saveDraft,
+    submitDraft,
     toggleResolved,
     requestClose,
     requestDeletion,

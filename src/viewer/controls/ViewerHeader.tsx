@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import SegmentedControl from '../../components/SegmentedControl';
+import { MODE_SEGMENTS } from '../../settings/modeSegments';
 import type { ViewMode } from '../../settings/settings';
 import { layout as layoutTokens, space } from '../../theme';
 import { getBaseName, getDirectoryPath } from '../../utils/paths';
@@ -12,11 +13,6 @@ import ActionButtons, {
   type ViewerActions,
 } from './ActionButtons';
 import ReadingProgress from './ReadingProgress';
-
-const MODE_SEGMENTS = [
-  { value: 'rendered', label: 'Rendered' },
-  { value: 'source', label: 'Source' },
-] as const;
 
 const MODE_ICON_SEGMENTS = [
   { ...MODE_SEGMENTS[0], icon: 'book' },

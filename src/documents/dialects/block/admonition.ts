@@ -2,7 +2,7 @@ import type { StateBlock } from 'markdown-it';
 import { createProps } from '../../props';
 import { DIALECT_ELEMENTS } from '../elementNames';
 import { getBodyIndent, pushIndentedElement } from './indentedBody';
-import { matchLine } from './lines';
+import { matchLine } from './matchLine';
 
 const MARKER_PATTERN = /^(!!!|\?\?\?\+?) *(\p{L}[\p{L}\w-]*)(.*)$/u;
 

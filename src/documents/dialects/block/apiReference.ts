@@ -2,7 +2,7 @@ import type { StateBlock } from 'markdown-it';
 import { createProps } from '../../props';
 import { pushTag } from '../../syntax/tokens';
 import { listOptionLines } from './indentedBody';
-import { matchLine } from './lines';
+import { matchLine } from './matchLine';
 
 const MARKER_PATTERN = /^::: +([\w.]+)$/;
 

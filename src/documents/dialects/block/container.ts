@@ -4,7 +4,7 @@ import { pushTag } from '../../syntax/tokens';
 import type { Prop } from '../../types';
 import { parseAttributeList } from '../attributes';
 import { DIALECT_ELEMENTS } from '../elementNames';
-import { matchLine } from './lines';
+import { matchLine } from './matchLine';
 
 const MARKER_PATTERN = /^(:{3,})\s*(?:([a-z][\w-]*)(.*))?$/i;
 

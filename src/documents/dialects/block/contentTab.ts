@@ -2,7 +2,7 @@ import type { StateBlock } from 'markdown-it';
 import { createProps } from '../../props';
 import { DIALECT_ELEMENTS } from '../elementNames';
 import { pushIndentedElement } from './indentedBody';
-import { matchLine } from './lines';
+import { matchLine } from './matchLine';
 
 const MARKER_PATTERN = /^===([!+]{0,2}) +(["'])(.*)\2$/;
 

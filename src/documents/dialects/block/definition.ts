@@ -1,6 +1,7 @@
 import type { StateBlock } from 'markdown-it';
+import { getIndent } from '../../syntax/environment';
 import { closeElement, openElement } from '../../syntax/tokens';
-import { getIndent, matchLine } from './lines';
+import { matchLine } from './matchLine';
 
 const MARKER_PATTERN = /^: {3}(?=\S)/;
 

@@ -1,8 +1,7 @@
 import type { StateBlock } from 'markdown-it';
-import { getLineText } from '../../syntax/environment';
+import { getIndent, getLineText } from '../../syntax/environment';
 import { closeElement, openElement } from '../../syntax/tokens';
 import type { Prop } from '../../types';
-import { getIndent } from './lines';
 
 const BODY_INDENT = 4;
 

@@ -2,7 +2,7 @@ import type { StateBlock } from 'markdown-it';
 import { createProps } from '../../props';
 import { pushTag } from '../../syntax/tokens';
 import { DIALECT_ELEMENTS } from '../elementNames';
-import { matchLine } from './lines';
+import { matchLine } from './matchLine';
 
 interface LineElement {
   name: string;

@@ -1,12 +1,11 @@
 import type { StateBlock } from 'markdown-it';
+import { CODE_INDENT, getRelativeIndent } from '../../syntax/environment';
 import { closeGroup, openGroup } from '../../syntax/tokens';
-import { getIndent, matchLine } from './lines';
+import { matchLine } from './matchLine';
 
 const OPENER_PATTERN = /^(`{3,}|~{3,}) *mdx-code-block$/;
 
 const CLOSER_PATTERN = /^(`+|~+)$/;
-
-const CODE_INDENT = 4;
 
 /** Finds the end of the fence that `marker` opens, by CommonMark's rules. */
 function findFenceEnd(
@@ -17,7 +16,7 @@ function findFenceEnd(
 ): { contentEndLine: number; isClosed: boolean } {
   let line = startLine + 1;
   for (; line < endLine; line += 1) {
-    const indent = getIndent(state, line) - state.blkIndent;
+    const indent = getRelativeIndent(state, line);
     if (indent < 0 && !state.isEmpty(line)) {
       break;
     }

@@ -3,7 +3,7 @@ import { createProps } from '../../props';
 import { pushTag } from '../../syntax/tokens';
 import { DIALECT_ELEMENTS } from '../elementNames';
 import { listOptionLines } from './indentedBody';
-import { matchLine } from './lines';
+import { matchLine } from './matchLine';
 
 const MARKER_PATTERN = /^\/{3,}(?: *([a-z][\w-]*)(?: *\|(.*))?)?$/;
 

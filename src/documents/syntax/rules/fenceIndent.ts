@@ -1,5 +1,7 @@
 import type { StateBlock } from 'markdown-it';
 import {
+  CODE_INDENT,
+  getIndent,
   getLineStart,
   getLineText,
   getOrigin,
@@ -27,11 +29,13 @@ export function alignFenceLines(
   if (marker === undefined) {
     return false;
   }
-  const markerIndent = state.sCount[startLine] ?? 0;
+  const markerIndent = getIndent(state, startLine);
   const maxClosingIndent =
-    getOrigin(state.env).kind === 'md' ? markerIndent + 3 : Infinity;
+    getOrigin(state.env).kind === 'md'
+      ? markerIndent + CODE_INDENT - 1
+      : Infinity;
   for (let line = startLine + 1; line < endLine; line++) {
-    const indent = state.sCount[line] ?? 0;
+    const indent = getIndent(state, line);
     if (getRelativeIndent(state, line) < 0 && !state.isEmpty(line)) {
       break;
     }

@@ -1,5 +1,9 @@
 import type { StateBlock } from 'markdown-it';
-import { getRelativeIndent, hasIndentedCode } from '../environment';
+import {
+  CODE_INDENT,
+  getRelativeIndent,
+  hasIndentedCode,
+} from '../environment';
 
 /** Where there is no indented code, parses an indented block as if it were not. */
 export function parseIndentedBlock(
@@ -8,7 +12,7 @@ export function parseIndentedBlock(
   endLine: number,
 ): boolean {
   const indent = getRelativeIndent(state, startLine);
-  if (indent < 4 || hasIndentedCode(state)) {
+  if (indent < CODE_INDENT || hasIndentedCode(state)) {
     return false;
   }
   state.blkIndent += indent;

@@ -15,7 +15,7 @@ function getScanner(state: StateInline): MarkupScanner {
 
 function parseInlineMarkup(state: StateInline, isSilent: boolean): boolean {
   const { src, pos } = state;
-  const markup = getScanner(state).scan(pos, state.posMax);
+  const markup = getScanner(state).scanMarkup(pos, state.posMax);
   if (!markup) {
     return false;
   }

@@ -65,7 +65,7 @@ export function skipScript(
   if (!match) {
     return line;
   }
-  const markup = getBlockEnvironment(state).scanner.scan(
+  const markup = getBlockEnvironment(state).scanner.scanMarkup(
     getLineStart(state, line) + match[0].length,
     getMarkupLimit(state, line, endLine),
   );
@@ -91,7 +91,7 @@ export function scanLeadingMarkup(
     index < getLineEnd(state, lastLine) &&
     markups.length < MAX_LEADING_MARKUP_COUNT
   ) {
-    const markup = scanner.scan(index, limit);
+    const markup = scanner.scanMarkup(index, limit);
     const markupLastLine = markup
       ? findMarkupLastLine(state, line, lastLine, markup)
       : -1;

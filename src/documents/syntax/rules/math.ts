@@ -1,5 +1,6 @@
 import type { StateBlock, StateInline } from 'markdown-it';
 import {
+  CODE_INDENT,
   findLine,
   fitsInWindow,
   getBlockEnvironment,
@@ -53,7 +54,7 @@ export function parseMathBlock(
 ): boolean {
   if (
     !state.src.startsWith('$$', getLineStart(state, startLine)) ||
-    getRelativeIndent(state, startLine) >= 4
+    getRelativeIndent(state, startLine) >= CODE_INDENT
   ) {
     return false;
   }

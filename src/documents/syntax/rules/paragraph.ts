@@ -2,7 +2,9 @@ import type { StateBlock } from 'markdown-it';
 import { MAX_PARAGRAPH_LENGTH } from '../../limits';
 import { createContentTokens } from '../contentTokens';
 import {
+  CODE_INDENT,
   getBlockEnvironment,
+  getIndent,
   getLineStart,
   getLineText,
   getRelativeIndent,
@@ -56,7 +58,11 @@ export function pushContent(
 function getSetextLevel(state: StateBlock, line: number): number {
   const marker = state.src[getLineStart(state, line)];
   const indent = getRelativeIndent(state, line);
-  if ((marker !== '=' && marker !== '-') || indent < 0 || indent > 3) {
+  if (
+    (marker !== '=' && marker !== '-') ||
+    indent < 0 ||
+    indent >= CODE_INDENT
+  ) {
     return 0;
   }
   if (!/^(?:=+|-+)[ \t]*$/.test(getLineText(state, line))) {
@@ -72,11 +78,14 @@ function startsBlock(
 ): boolean {
   const indent = getRelativeIndent(state, line);
   // A block quote has already checked the lines that it marks as negative.
-  if ((state.sCount[line] ?? 0) < 0 || (indent > 3 && hasIndentedCode(state))) {
+  if (
+    getIndent(state, line) < 0 ||
+    (indent >= CODE_INDENT && hasIndentedCode(state))
+  ) {
     return false;
   }
   const { blkIndent, parentType } = state;
-  state.blkIndent += indent > 3 ? indent : 0;
+  state.blkIndent += indent >= CODE_INDENT ? indent : 0;
   state.parentType = 'paragraph';
   const isBlock = state.md.block.ruler
     .getRules('paragraph')

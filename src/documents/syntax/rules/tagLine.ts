@@ -1,6 +1,7 @@
 import type { StateBlock } from 'markdown-it';
 import { getTagCategory } from '../../html/tagNames';
 import {
+  CODE_INDENT,
   getBlockEnvironment,
   getRelativeIndent,
   hasIndentedCode,
@@ -32,7 +33,10 @@ export function parseTagLine(
   endLine: number,
   isSilent: boolean,
 ): boolean {
-  if (getRelativeIndent(state, startLine) >= 4 && hasIndentedCode(state)) {
+  if (
+    getRelativeIndent(state, startLine) >= CODE_INDENT &&
+    hasIndentedCode(state)
+  ) {
     return false;
   }
   const leading = scanLeadingMarkup(state, startLine, endLine);

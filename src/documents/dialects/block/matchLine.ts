@@ -4,10 +4,6 @@ import { getLineStart, getLineText } from '../../syntax/environment';
 /** Longer than any real marker line; bounds the patterns' backtracking. */
 const MAX_MARKER_LINE_LENGTH = 1000;
 
-export function getIndent(state: StateBlock, line: number): number {
-  return state.sCount[line] ?? 0;
-}
-
 /** Matches `pattern` against `line`, if it starts with one of `firstCharacters`. */
 export function matchLine(
   state: StateBlock,
