@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import BackgroundContent from '../components/BackgroundContent';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
@@ -139,7 +140,7 @@ export default function NotesScreen({
   const noteCount = notes?.length ?? 0;
   return (
     <>
-      <View aria-hidden={request !== null} style={styles.screen}>
+      <BackgroundContent isCovered={request !== null}>
         <Screen>
           <Header
             title="Notes"
@@ -175,7 +176,7 @@ export default function NotesScreen({
           )}
           {renderContent()}
         </Screen>
-      </View>
+      </BackgroundContent>
       <NoteEditor
         folderId={folderId}
         request={request}
@@ -187,6 +188,5 @@ export default function NotesScreen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   banner: { marginHorizontal: space.lg, marginBottom: space.sm },
 });
