@@ -50,6 +50,7 @@ export default function NoteForm(props: NoteFormProps) {
           {editedNote && (
             <Button
               variant="text"
+              icon={editedNote.resolvedAt === null ? 'check' : 'undo'}
               label={editedNote.resolvedAt === null ? 'Resolve' : 'Reopen'}
               disabled={!canSave}
               onPress={() => toggleResolved(editedNote)}

@@ -41,7 +41,7 @@ function listHeaderActions(layout: ViewerLayout): ActionName[] {
 }
 
 /** A title that is the file name is not repeated in the subtitle. */
-function getSubtitle({ title, relPath }: DocumentView, folderName: string) {
+function getSubtitle(title: string, relPath: string, folderName: string) {
   return title === getBaseName(relPath)
     ? getDirectoryPath(relPath) || folderName
     : relPath;
@@ -88,7 +88,7 @@ export default function ViewerHeader({
     <>
       <Header
         title={title}
-        subtitle={getSubtitle(view, folderName)}
+        subtitle={getSubtitle(title, view.relPath, folderName)}
         leading={leading}
       >
         <ActionButtons names={actionNames} actions={actions} />
