@@ -14,11 +14,11 @@ import type { RowSpan, RowWriter, Scope } from './RowWriter';
 import type { Chunk, InlineSource, RowContent, TabGroup } from './types';
 
 /** Small enough that mounting a few chunks is a short task on Hermes. */
-export const CODE_CHUNK_SIZE = 15;
-const TABLE_CHUNK_SIZE = 6;
-const FILE_TREE_CHUNK_SIZE = 15;
+export const CODE_CHUNK_SIZE = 12;
+const TABLE_CHUNK_SIZE = 4;
+const FILE_TREE_CHUNK_SIZE = 10;
 /** A block of up to this many chunks stays in one row, which scrolls sideways as one. */
-const MAX_UNDIVIDED_CHUNK_COUNT = 3;
+const MAX_UNDIVIDED_CHUNK_COUNT = 4;
 
 interface ChunkedBlock<Item> {
   span: RowSpan;
