@@ -4,7 +4,7 @@ import { realpathSync } from 'node:fs';
 import path from 'node:path';
 import type { Plugin, UserConfig } from 'vite';
 
-export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
 /** Libraries publish their browser implementation as a `.web.*` file. */
 const EXTENSIONS = [

@@ -7,7 +7,7 @@ import { normalizeText } from '../src/utils/normalizeText';
 import { MemoryDirectory, type FileContents } from './MemoryFolderAccess';
 
 /** An implementation, with control over the device beneath it. */
-export interface FolderAccessHarness {
+interface FolderAccessHarness {
   folderAccess: FolderAccess;
   /** Sets what the user picks next. Null cancels the picker. */
   selectDirectory(directory: MemoryDirectory | null): void;

@@ -5,7 +5,6 @@ import {
   within,
 } from '@testing-library/react-native';
 import { createDesktopServices } from '../../test/createDesktopServices';
-import { addNote } from '../../test/noteFixtures';
 import { storeNotes } from '../../test/noteScreens';
 import {
   getLibrary,

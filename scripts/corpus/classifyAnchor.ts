@@ -12,9 +12,9 @@ import { mapOffset, type Segment } from './randomEdits';
  * `equivalent`: the edit exchanged identical text, such as two closing tags, so
  * another edit gives the same file and puts the passage where the note is.
  */
-export type AnchorAccuracy = 'exact' | 'equivalent' | 'wrong';
+type AnchorAccuracy = 'exact' | 'equivalent' | 'wrong';
 
-export interface EditedDocument {
+interface EditedDocument {
   original: TextIndex;
   edited: TextIndex;
   segments: Segment[];

@@ -26,7 +26,7 @@ export const EDIT_KINDS = [
   'duplicate',
 ] as const;
 
-export type EditKind = (typeof EDIT_KINDS)[number];
+type EditKind = (typeof EDIT_KINDS)[number];
 
 /** Applies an edit to the lines in `block`. `target` is a line start outside it. */
 export function applyEdit(

@@ -18,7 +18,7 @@ import {
   type Segment,
 } from './randomEdits';
 
-export interface SimulationResult {
+interface SimulationResult {
   editCount: number;
   noteCount: number;
   /** The notes whose passage and context the edit did not change. */

@@ -8,19 +8,19 @@ import { readDocumentMetadata } from '../../src/documents/readDocumentMetadata';
 import { collectFindings, type DocumentFindings } from './collectFindings';
 import { diskFolderAccess, readDiskText } from './diskFolderAccess';
 
-export interface DocumentReport extends DocumentFindings {
+interface DocumentReport extends DocumentFindings {
   relPath: string;
   /** The links to other documents. */
   internalLinks: { href: string; isResolved: boolean }[];
 }
 
-export interface DirectoryReport {
+interface DirectoryReport {
   /** The documents that could not be read or parsed. */
   failedPaths: string[];
   reports: DocumentReport[];
 }
 
-export interface DirectoryCounts {
+interface DirectoryCounts {
   documentCount: number;
   failedDocumentCount: number;
   componentCount: number;

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export interface PackageManifest {
+interface PackageManifest {
   name: string;
   license?: string;
   dependencies?: Record<string, string>;

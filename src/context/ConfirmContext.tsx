@@ -10,7 +10,7 @@ import Button from '../components/Button';
 import Dialog from '../components/Dialog';
 import { useRequiredContext } from './useRequiredContext';
 
-export interface ConfirmOptions {
+interface ConfirmOptions {
   title: string;
   message: string;
   confirmLabel: string;

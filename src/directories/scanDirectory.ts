@@ -37,7 +37,7 @@ export interface ScanResult {
   refreshedBookmark?: string;
 }
 
-export interface ScanProgress {
+interface ScanProgress {
   documentCount: number;
   listedDirectoryCount: number;
   knownDirectoryCount: number;

@@ -1,6 +1,6 @@
 import type { Definitions, Origin } from './types';
 
-export interface Footnote {
+interface Footnote {
   /** Null if nothing refers to the footnote. */
   number: number | null;
   line: number;

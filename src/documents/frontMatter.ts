@@ -9,13 +9,13 @@ const PARAGRAPH_PATTERN = /\n[ \t]*\n[^\s#\]}"'-][^:\n]*\n/;
 
 const DELIMITER_LINE_COUNT = 2;
 
-export interface FrontMatterBlock {
+interface FrontMatterBlock {
   yaml: string;
   /** The number of characters, with both delimiter lines. */
   length: number;
 }
 
-export interface FrontMatter {
+interface FrontMatter {
   data: Record<string, unknown>;
   lineCount: number;
   length: number;

@@ -1,7 +1,7 @@
 import type { Size } from './limitScale';
 
 /** `x` and `y` are the offset of the content's centre from the viewport's. */
-export interface ZoomTransform {
+interface ZoomTransform {
   zoom: number;
   x: number;
   y: number;

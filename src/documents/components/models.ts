@@ -25,7 +25,7 @@ export interface CalloutModel {
   isOpen: boolean;
 }
 
-export interface BlockGroup {
+interface BlockGroup {
   blocks: BlockNode[];
   startLine: number;
   endLine: number;

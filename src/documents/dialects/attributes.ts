@@ -1,4 +1,4 @@
-export interface AttributeList {
+interface AttributeList {
   id: string | null;
   classNames: string[];
   /** An attribute with no value is an empty string. */

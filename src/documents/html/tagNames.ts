@@ -30,7 +30,7 @@ const VOID_TAGS = createNameSet(
   'area base br col embed hr img input link meta param source track wbr',
 );
 
-export type TagCategory = 'block' | 'phrasing' | 'removed' | 'component';
+type TagCategory = 'block' | 'phrasing' | 'removed' | 'component';
 
 export function getTagCategory(name: string): TagCategory {
   if (BLOCK_TAGS.has(name)) {

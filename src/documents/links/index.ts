@@ -1,4 +1,4 @@
 export { createLinkLookup, type LinkLookup } from './linkLookup';
 export { getImageColorScheme, resolveImage } from './resolveImage';
 export { resolveLink } from './resolveLink';
-export type { ImageTarget, LinkTarget, ResolutionFailure } from './targets';
+export type { ImageTarget, ResolutionFailure } from './targets';

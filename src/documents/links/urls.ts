@@ -5,7 +5,7 @@ const EMBEDDED_IMAGE_PATTERN = /^data:image\/(png|gif|jpeg|webp)[;,]/i;
 /** Docusaurus marks a path in its static directory with this prefix. */
 const PATHNAME_PREFIX_PATTERN = /^pathname:(\/\/)?/;
 
-export type ParsedUrl =
+type ParsedUrl =
   | { type: 'external'; url: string }
   | { type: 'blocked'; scheme: string }
   | { type: 'local'; path: string; anchor: string | null };

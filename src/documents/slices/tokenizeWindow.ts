@@ -6,7 +6,7 @@ import type { Origin } from '../types';
 /** Bounds the empty cells that markdown-it adds to short rows in one window. */
 const MAX_PADDING_CELL_COUNT = 10_000;
 
-export interface WindowInput {
+interface WindowInput {
   /** The lines that reopen the enclosing containers. */
   prefixLines: readonly string[];
   text: string;

@@ -14,7 +14,7 @@ import {
 import type { Tag } from './tokens';
 
 /** A part of a paragraph's source. `start` and `end` are indexes into it. */
-export type Segment = { start: number; end: number } & (
+type Segment = { start: number; end: number } & (
   { type: 'tag'; tag: Tag } | { type: 'inline' | 'hidden' | 'preformatted' }
 );
 

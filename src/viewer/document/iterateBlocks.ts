@@ -1,7 +1,7 @@
 import type { PartialMap } from '../../documents/partials/types';
 import type { BlockNode } from '../../documents/types';
 
-export interface LocatedBlock {
+interface LocatedBlock {
   block: BlockNode;
   /** The line in the open file. Inside a partial, that of the including tag. */
   hostLine: number;

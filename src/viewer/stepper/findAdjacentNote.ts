@@ -2,7 +2,7 @@ import type { DocumentFile, Note } from '../../database/entities';
 import { compareValues } from '../../utils/compareValues';
 
 /** The current note, or else the reading position. */
-export type NoteOrigin = Pick<Note, 'relPath' | 'startLine'> & { id?: string };
+type NoteOrigin = Pick<Note, 'relPath' | 'startLine'> & { id?: string };
 
 /**
  * Returns the unresolved note after `origin` (`step` 1) or before it (`step` -1),

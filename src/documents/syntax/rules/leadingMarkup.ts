@@ -18,7 +18,7 @@ const MAX_LEADING_MARKUP_COUNT = 200;
 const SCRIPT_START_PATTERN = /^[^`]*?(?=<(?:script|style)(?:\s|>(?![ .,])))/i;
 
 /** The tags, comments and expressions at the start of a line. */
-export interface LeadingMarkup {
+interface LeadingMarkup {
   markups: Markup[];
   /** The line on which the last of them ends. */
   lastLine: number;
