@@ -101,8 +101,12 @@ export default function PassageField({ selection }: PassageFieldProps) {
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     narrowButton: { alignSelf: 'flex-start', marginStart: 3 },
-    instructions: { flexDirection: 'row', alignItems: 'center' },
-    prompt: { flex: 1 },
+    instructions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+    },
+    prompt: { flexGrow: 1 },
     words: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
     word: {
       minWidth: layout.touchTarget - space.xs,
