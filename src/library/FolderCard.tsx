@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -28,6 +29,8 @@ export default function FolderCard({
   onRemove,
 }: FolderCardProps) {
   const styles = useStyles();
+  // A mouse drag ends in a click, which must not open the folder.
+  const [isSwiped, setIsSwiped] = useState(false);
   const isAccessLost = folder.scanError === 'ACCESS_LOST';
   const summary = isAccessLost
     ? 'Access lost'
@@ -59,6 +62,8 @@ export default function FolderCard({
     <Swipeable
       renderRightActions={renderRemoveAction}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       containerStyle={styles.container}
     >
       <Touchable
@@ -73,8 +78,8 @@ export default function FolderCard({
           { name: 'remove', label: 'Remove from Library' },
         ]}
         onAccessibilityAction={onRemove}
-        onPress={onOpen}
-        onLongPress={onRemove}
+        onPress={isSwiped ? undefined : onOpen}
+        onLongPress={isSwiped ? undefined : onRemove}
         style={styles.card}
       >
         <IconTile
