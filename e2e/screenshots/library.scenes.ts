@@ -67,10 +67,12 @@ test('first scan', async ({ page, capture }) => {
   await failRequests(page, 'list');
   await getButton(page, 'Open folder').click();
   await getButton(page, SAMPLE_FOLDER).click();
+  await page.getByText('Folder could not be scanned').waitFor();
   await capture('folder-failed');
 
   await page.route('/directories/list?*', route => route.fulfill({ json: [] }));
   await getButton(page, 'Retry').click();
+  await page.getByText('No documents here').waitFor();
   await capture('folder-empty');
 
   await stallRequests(page, 'list');
@@ -83,6 +85,7 @@ test('indexing', async ({ page, capture }) => {
   await stallRequests(page, 'read');
   await getButton(page, 'Open folder').click();
   await getButton(page, SAMPLE_FOLDER).click();
+  await page.getByText('Indexing for search').waitFor();
   await capture('folder-indexing');
   await getButton(page, 'Search').click();
   await page.getByRole('searchbox').fill('deploy');
