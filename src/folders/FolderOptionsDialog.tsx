@@ -53,6 +53,12 @@ export default function FolderOptionsDialog({
         </>
       }
     >
+      <AppText variant="label">Order</AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {lacksSiteOrder
+          ? 'Files are in name order. This folder has no navigation file that gives the order of its site.'
+          : 'Site order follows the navigation of the published site. Previous and next follow your choice.'}
+      </AppText>
       {!lacksSiteOrder && (
         <SegmentedControl
           label="Sort order"
@@ -61,10 +67,9 @@ export default function FolderOptionsDialog({
           onChange={saveSortOrder}
         />
       )}
-      <AppText color="onSurfaceVariant">
-        {lacksSiteOrder
-          ? 'Files are in name order. This folder has no navigation file that gives the order of its site.'
-          : 'Site order follows the navigation of the published site. Previous and next follow your choice.'}
+      <AppText variant="label">Location</AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        Wrong folder, or a newer copy? Your notes move to the one you choose.
       </AppText>
       <Button
         variant="tonal"
@@ -72,9 +77,6 @@ export default function FolderOptionsDialog({
         label="Choose folder again"
         onPress={() => runAndClose(onRepick)}
       />
-      <AppText color="onSurfaceVariant">
-        Wrong folder, or a newer copy? Your notes move to the one you choose.
-      </AppText>
     </Dialog>
   );
 }
