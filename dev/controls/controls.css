@@ -64,3 +64,22 @@ textarea {
   flex-wrap: wrap;
   gap: 8px;
 }
+
+/* In a window of a phone's size the app fills it, and the controls follow below. */
+@media (width < 480px) {
+  body {
+    margin: 0;
+  }
+  main {
+    padding: 0;
+  }
+  iframe {
+    width: 100%;
+    height: 100dvh;
+    border-radius: 0;
+  }
+  aside {
+    box-sizing: border-box;
+    width: 100%;
+  }
+}
