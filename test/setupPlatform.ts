@@ -13,3 +13,15 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// @gorhom/bottom-sheet causes these at every mount: it passes dependency arrays
+// to Reanimated, and the test renderer has no native node handles.
+const LIBRARY_WARNING_PATTERN =
+  /Dependencies should only be used on the web|Couldn't find the scrollable node handle id/;
+
+const logWarning = console.warn;
+console.warn = (...values) => {
+  if (!LIBRARY_WARNING_PATTERN.test(String(values[0]))) {
+    logWarning(...values);
+  }
+};

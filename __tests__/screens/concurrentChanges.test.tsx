@@ -27,8 +27,10 @@ function expectNotes(folderId, expected) {
 /** Delivers two presses in one task, as a busy JavaScript thread receives them. */
 async function pressTwice(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    await Promise.all([fireEvent.press(button), fireEvent.press(button)]);
+  // fireEvent would render between the two presses.
+  await act(() => {
+    button.props.onClick({});
+    button.props.onClick({});
   });
 }
 
