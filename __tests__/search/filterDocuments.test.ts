@@ -51,3 +51,11 @@ test('returns every document for a blank query', () => {
     'a.md',
   ]);
 });
+
+test('keeps titles with their documents when a title contains NUL', () => {
+  const documents = [
+    { relPath: 'a.md', title: 'Valve\0seat' },
+    { relPath: 'b.md', title: 'Pump' },
+  ];
+  expect(filterDocuments(documents, 'pump')).toEqual([documents[1]]);
+});

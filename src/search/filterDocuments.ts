@@ -13,25 +13,46 @@ interface SearchFields {
   path: string;
 }
 
+const SEPARATOR = '\0';
+
 /** Folding is the slow part, and the same documents are filtered on each key. */
-const fieldsByDocument = new WeakMap<FilterableDocument, SearchFields>();
+const fieldsCache = new WeakMap<
+  readonly FilterableDocument[],
+  SearchFields[]
+>();
 
 /** Ignores case, and treats "-" and "_" as spaces. */
 function toSearchText(text: string): string {
-  // On Hermes, `normalize` calls the platform's Unicode library.
-  const foldedText = /^[ -~]*$/.test(text)
-    ? text.toLowerCase()
-    : foldCase(text.normalize('NFC'));
-  return foldedText.replace(/[-_]/g, ' ');
+  return foldCase(text.normalize('NFC'))
+    .split('-')
+    .join(' ')
+    .split('_')
+    .join(' ');
 }
 
-function getSearchFields(document: FilterableDocument): SearchFields {
-  let fields = fieldsByDocument.get(document);
+/** Converts all texts in one pass: on Hermes, each call has a high fixed cost. */
+function toSearchTexts(texts: string[]): string[] {
+  const joinedText = texts
+    .map(text =>
+      text.includes(SEPARATOR) ? text.split(SEPARATOR).join(' ') : text,
+    )
+    .join(SEPARATOR);
+  return toSearchText(joinedText).split(SEPARATOR);
+}
+
+function getSearchFields(
+  documents: readonly FilterableDocument[],
+): SearchFields[] {
+  let fields = fieldsCache.get(documents);
   if (!fields) {
-    const path = toSearchText(document.relPath);
-    const name = getBaseName(path);
-    fields = { name, path, title: toSearchText(document.title ?? '') };
-    fieldsByDocument.set(document, fields);
+    const paths = toSearchTexts(documents.map(({ relPath }) => relPath));
+    const titles = toSearchTexts(documents.map(({ title }) => title ?? ''));
+    fields = paths.map((path, index) => ({
+      name: getBaseName(path),
+      title: titles[index] ?? '',
+      path,
+    }));
+    fieldsCache.set(documents, fields);
   }
   return fields;
 }
@@ -67,13 +88,16 @@ export function filterDocuments<Document extends FilterableDocument>(
     return [...documents];
   }
   const documentsByRank = RANKING_RULES.map((): Document[] => []);
-  for (const document of documents) {
-    const fields = getSearchFields(document);
+  getSearchFields(documents).forEach((fields, index) => {
+    const document = documents[index];
     const { path, title } = fields;
-    if (terms.every(term => path.includes(term) || title.includes(term))) {
+    if (
+      document &&
+      terms.every(term => path.includes(term) || title.includes(term))
+    ) {
       const rank = RANKING_RULES.findIndex(rule => rule(fields, phrase));
       documentsByRank[rank]?.push(document);
     }
-  }
+  });
   return documentsByRank.flat();
 }
