@@ -216,6 +216,89 @@ describe('searching', () => {
   });
 });
 
+describe('searching after optimizeIndex', () => {
+  async function createOptimizedIndex(files) {
+    const context = await createIndex(files);
+    await context.index.optimizeIndex();
+    return context;
+  }
+
+  test.each([
+    ['lantern', {}],
+    ['anter', {}],
+    ['a lantern', {}],
+    ['lantern', { isCaseSensitive: true }],
+  ])(
+    'reads no text that has only the trigrams of %s with %j',
+    async (query, options) => {
+      const { databases, searchFolder } = await createOptimizedIndex({
+        'a.md': 'a lane, a plant, an intern',
+      });
+      const counter = countTextReads(databases);
+      await searchFolder(query, options);
+      expect(counter.readCount).toBe(0);
+    },
+  );
+
+  test.each([3, 300])('finds a fragment of %i words', async wordCount => {
+    const { findLocations } = await createOptimizedIndex(
+      Object.fromEntries(
+        Array.from({ length: wordCount }, (_, index) => [
+          `${index}.md`,
+          `rePump${index}`,
+        ]),
+      ),
+    );
+    expect(await findLocations('pump')).toHaveLength(wordCount);
+  });
+
+  test('finds a word that was written afterwards', async () => {
+    const { index, findLocations } = await createOptimizedIndex({
+      'a.md': 'pump',
+      'b.md': 'valve',
+    });
+    await index.writeDocuments('docs', toDocuments({ 'b.md': 'pumps' }));
+    expect(await findLocations('pump')).toEqual(['a.md:1', 'b.md:1']);
+  });
+
+  test('finds a fragment beyond the FTS5 token length limit', async () => {
+    const { findLocations } = await createOptimizedIndex({
+      'a.md': `${'x'.repeat(40_000)}pump`,
+    });
+    expect(await findLocations('pump')).toEqual(['a.md:1']);
+  });
+
+  test('finds the same lines as the matcher on the whole text', async () => {
+    const unit = fc.constantFrom(
+      ...'abABi1_ -İſ\u212Aé部\n\u0301',
+      'pump',
+      'Seal',
+    );
+    const { index, searchFolder } = await createIndex({ 'a.md': '' });
+    await fc.assert(
+      fc.asyncProperty(
+        fc.string({ unit, minLength: 20, maxLength: 60 }),
+        fc.nat(10),
+        fc.integer({ min: 4, max: 10 }),
+        fc.boolean(),
+        async (text, start, length, isCaseSensitive) => {
+          const query = text.slice(start, start + length);
+          await index.writeDocuments('docs', toDocuments({ 'a.md': text }));
+          await index.optimizeIndex();
+          const { lines } = await searchFolder(query, { isCaseSensitive });
+          const expectedLines = createMatcher(
+            createMatchTarget(query, { isCaseSensitive }),
+          ).findMatchingLines(text);
+          expect(lines.map(({ line }) => line)).toEqual(
+            expectedLines.map(({ line }) => line),
+          );
+        },
+      ),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
+
 describe('writing', () => {
   test('reports the hash of each document, empty and long ones too', async () => {
     const { index } = await createIndex({

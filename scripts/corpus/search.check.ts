@@ -91,6 +91,7 @@ async function compareSite(site: CorpusSite, targets: MatchTarget[]) {
     folderId,
     site.documents.map(document => ({ ...document, contentHash: 'unused' })),
   );
+  await index.optimizeIndex();
   const failures: string[] = [];
   for (const target of targets) {
     const expected = runRipgrep(site.directory, relPaths, target);

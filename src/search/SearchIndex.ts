@@ -7,6 +7,7 @@ import {
   type SearchRequest,
   type SearchResults,
 } from './searchChunks';
+import { rebuildVocabulary } from './vocabulary';
 import {
   createDeleteStatement,
   writeChunks,
@@ -77,7 +78,10 @@ export class SearchIndex {
 
   /** Makes queries faster after many writes. It rewrites much of the index. */
   optimizeIndex(): Promise<void> {
-    return this.connection.runOperation(mergeSegments);
+    return this.connection.runOperation(async database => {
+      await mergeSegments(database);
+      await rebuildVocabulary(database);
+    });
   }
 
   /** Rejects when `request.signal` aborts before the last page is read. */

@@ -1,5 +1,5 @@
 /** Increase after a change to the tables or to `foldCase`: the index is rebuilt. */
-export const SCHEMA_VERSION = 3;
+export const SCHEMA_VERSION = 4;
 
 const CONTENTLESS = "content='', contentless_delete=1, detail=none";
 
@@ -28,6 +28,9 @@ export const SCHEMA_STATEMENTS = [
   'CREATE VIRTUAL TABLE trigram_terms USING fts5vocab(trigrams, row)',
   `CREATE VIRTUAL TABLE words
     USING fts5(text, ${CONTENTLESS}, tokenize='ascii tokenchars _')`,
+  'CREATE VIRTUAL TABLE word_terms USING fts5vocab(words, row)',
+  // A snapshot of `word_terms` in JSON arrays. It lacks the words of later chunks.
+  'CREATE TABLE vocabulary (last_chunk_id INTEGER NOT NULL, terms TEXT NOT NULL)',
   `CREATE TRIGGER delete_chunk AFTER DELETE ON chunks BEGIN
     DELETE FROM chunk_texts WHERE id = old.id;
     DELETE FROM trigrams WHERE rowid = old.id;

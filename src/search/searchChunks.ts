@@ -1,5 +1,4 @@
 import type { SqlDatabase } from '../services/sql';
-import { groupBy } from '../utils/groupBy';
 import { createTimeSlicer } from '../utils/timeSlicer';
 import { createMatcher, type MatchTarget } from './matcher';
 import { selectCandidates, type Candidate } from './selectCandidates';
@@ -7,7 +6,7 @@ import { createSnippet, type SnippetSegment } from './snippet';
 
 export interface SearchRequest {
   folderId: string;
-  /** The documents to search, in the order of the results. */
+  /** The documents to search, in the order of the results. Never mutated. */
   relPaths: readonly string[];
   target: MatchTarget;
   signal?: AbortSignal;
@@ -36,25 +35,38 @@ export const MAX_RESULT_COUNT = 500;
 /** The number of chunks that one statement reads. */
 const PAGE_SIZE = 24;
 
+/** Successive queries pass the same array, and most have few candidates. */
+const rankCache = new WeakMap<readonly string[], Map<string, number>>();
+
+function getRanks(relPaths: readonly string[]): Map<string, number> {
+  const ranks =
+    rankCache.get(relPaths) ??
+    new Map(relPaths.map((relPath, rank) => [relPath, rank]));
+  rankCache.set(relPaths, ranks);
+  return ranks;
+}
+
 /** Returns the chunk ids in the order of `relPaths`, without other documents. */
 function orderCandidates(
   candidates: Candidate[],
   relPaths: readonly string[],
 ): number[] {
-  const candidatesByPath = groupBy(candidates, ([, relPath]) => relPath);
-  return relPaths
-    .filter(relPath => candidatesByPath.has(relPath))
-    .flatMap(relPath => candidatesByPath.get(relPath) ?? [])
-    .map(([chunkId]) => chunkId);
+  const ranks = getRanks(relPaths);
+  return candidates
+    .map(([chunkId, relPath]) => ({ chunkId, rank: ranks.get(relPath) ?? -1 }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((a, b) => a.rank - b.rank || a.chunkId - b.chunkId)
+    .map(({ chunkId }) => chunkId);
 }
 
+/** Ordering by `rowid` needs no sort, which would copy each text. */
 function readChunks(database: SqlDatabase, chunkIds: number[]) {
   return database.execute<ChunkRow>(
     `SELECT rel_path AS relPath, start_line AS startLine, text
       FROM json_each(?) AS page
       JOIN chunks ON chunks.id = page.value
       JOIN chunk_texts ON chunk_texts.id = page.value
-      ORDER BY page.key`,
+      ORDER BY page.rowid`,
     [JSON.stringify(chunkIds)],
   );
 }

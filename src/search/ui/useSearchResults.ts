@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useLibrary } from '../../context/LibraryContext';
 import { useSyncStatus } from '../../folders/useFolders';
 import type { FolderTree } from '../../folders/useFolderTree';
@@ -39,6 +39,13 @@ export function useSearchResults(
   const target = { ...typedTarget, query: useDebouncedText(typedTarget.query) };
   const indexVersion = useSyncStatus(folderId, status => status.indexVersion);
   const isIdle = useSyncStatus(folderId, status => status.phase === 'idle');
+  const relPaths = useMemo(
+    () =>
+      tree.documents
+        .filter(document => document.isLocal)
+        .map(document => document.relPath),
+    [tree],
+  );
   const isOutdated = (snapshot?: SearchSnapshot) =>
     snapshot !== undefined &&
     (snapshot.indexVersion !== indexVersion || snapshot.tree !== tree);
@@ -46,9 +53,6 @@ export function useSearchResults(
   const { data, isError, refetch } = useQuery({
     queryKey: ['search', folderId, target],
     queryFn: async ({ signal }): Promise<SearchSnapshot> => {
-      const relPaths = tree.documents
-        .filter(document => document.isLocal)
-        .map(document => document.relPath);
       const request = { folderId, relPaths, target, signal };
       const results = await searchIndex.searchFolder(request);
       return { ...results, target, tree, indexVersion };
