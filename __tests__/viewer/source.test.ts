@@ -11,7 +11,9 @@ import {
 
 function listRows(text) {
   const index = createSourceIndex(text);
-  return index.rowOffsets.map((_, rowIndex) => getSourceRow(index, rowIndex));
+  return Array.from(index.rowOffsets, (_, rowIndex) =>
+    getSourceRow(index, rowIndex),
+  );
 }
 
 test('the rows of each line join to that line', () => {

@@ -3,7 +3,7 @@
  * the rest. Returns the length of that prefix.
  */
 export function findFirstIndex<Item>(
-  items: readonly Item[],
+  items: ArrayLike<Item>,
   predicate: (item: Item) => boolean,
 ): number {
   let low = 0;

@@ -35,7 +35,7 @@ export default function SourceView({
   const { text, rowLines } = sourceIndex;
   const scannedText = useDeferredValue(text, text.slice(0, FIRST_SCAN_LENGTH));
   const regions = useMemo(() => findSourceRegions(scannedText), [scannedText]);
-  const lastLine = rowLines.at(-1) ?? 1;
+  const lastLine = rowLines[rowLines.length - 1] ?? 1;
   const digitWidth =
     MONO_CHARACTER_WIDTH_RATIO *
     typography.code.fontSize *

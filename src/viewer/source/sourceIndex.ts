@@ -5,12 +5,14 @@ import type { RowPosition } from '../position/useRowTarget';
 
 /** A longer line becomes several rows, because native text layout is not virtualised. */
 const MAX_ROW_LENGTH = 1000;
+/** Each row of a split line, except its last, is longer than this. */
+const MIN_SPLIT_ROW_LENGTH = MAX_ROW_LENGTH / 2;
 
 /** The rows of Source mode, as parallel arrays: a 20 MB file has too many for objects. */
 export interface SourceIndex {
   text: string;
-  rowOffsets: number[];
-  rowLines: number[];
+  rowOffsets: Uint32Array;
+  rowLines: Uint32Array;
 }
 
 export interface SourceRow {
@@ -27,7 +29,7 @@ export interface SourceRow {
 function findSplitOffset(text: string, offset: number): number {
   const rowText = text.slice(offset, offset + MAX_ROW_LENGTH);
   const spaceIndex = rowText.lastIndexOf(' ');
-  if (spaceIndex > MAX_ROW_LENGTH / 2) {
+  if (spaceIndex > MIN_SPLIT_ROW_LENGTH) {
     return offset + spaceIndex + 1;
   }
   const endOffset = offset + MAX_ROW_LENGTH;
@@ -35,22 +37,29 @@ function findSplitOffset(text: string, offset: number): number {
 }
 
 export function createSourceIndex(text: string): SourceIndex {
-  const rowOffsets: number[] = [];
-  const rowLines: number[] = [];
   // On Hermes, one `split` is several times faster than `indexOf` for each line.
   const lines = text.split('\n');
+  const maxRowCount =
+    lines.length + Math.ceil(text.length / MIN_SPLIT_ROW_LENGTH);
+  const rowOffsets = new Uint32Array(maxRowCount);
+  const rowLines = new Uint32Array(maxRowCount);
+  let rowCount = 0;
   for (let offset = 0, line = 1; offset < text.length; line++) {
     const lineEnd = offset + (lines[line - 1]?.length ?? 0);
     while (lineEnd - offset > MAX_ROW_LENGTH) {
-      rowOffsets.push(offset);
-      rowLines.push(line);
+      rowOffsets[rowCount] = offset;
+      rowLines[rowCount++] = line;
       offset = findSplitOffset(text, offset);
     }
-    rowOffsets.push(offset);
-    rowLines.push(line);
+    rowOffsets[rowCount] = offset;
+    rowLines[rowCount++] = line;
     offset = lineEnd + 1;
   }
-  return { text, rowOffsets, rowLines };
+  return {
+    text,
+    rowOffsets: rowOffsets.subarray(0, rowCount),
+    rowLines: rowLines.subarray(0, rowCount),
+  };
 }
 
 export function getSourceRow(
