@@ -6,6 +6,7 @@ import {
 import {
   MAX_NESTING_DEPTH,
   MAX_PARAGRAPH_LENGTH,
+  MAX_TABLE_COLUMN_COUNT,
 } from '../../src/documents/limits';
 import { walkBlocks } from '../../src/documents/walkBlocks';
 import { parseInline, parseText } from '../../test/documentTree';
@@ -185,5 +186,31 @@ describe('pathological input', () => {
     expect(parseText(text).children.map(getDescendantText).join()).toContain(
       'deep',
     );
+  });
+
+  it.each([
+    [MAX_TABLE_COLUMN_COUNT, 'table'],
+    [MAX_TABLE_COLUMN_COUNT + 1, 'paragraph'],
+  ])('parses a header of %d columns as a %s', (columnCount, expectedType) => {
+    const text = `${'|a'.repeat(columnCount)}|\n${'|-'.repeat(columnCount)}|`;
+    expect(parseText(text).children[0].type).toBe(expectedType);
+  });
+
+  it('parses a long line of nested bullets as text', () => {
+    const { children } = parseText(`${'- '.repeat(MAX_PARAGRAPH_LENGTH)}end`);
+    expect(children[0].type).toBe('paragraph');
+    expect(children.map(getDescendantText).join()).toContain('end');
+  });
+
+  it('divides a long run of blank lines into slices', () => {
+    const parser = createParser(`first${'\n'.repeat(50_000)}last`);
+    parser.parseNextSlice();
+    expect(parser.document.parsedLineCount).toBeLessThan(2_000);
+    while (!parser.document.isComplete) {
+      parser.parseNextSlice();
+    }
+    expect(parser.document.children.map(block => block.startLine)).toEqual([
+      1, 50_001,
+    ]);
   });
 });

@@ -4,8 +4,8 @@ import { getMarkdown } from './syntax/getMarkdown';
 import { TreeBuilder } from './tree/TreeBuilder';
 import type { DocumentTree, Origin, ParseOptions } from './types';
 
-/** More than a phone screen of prose. */
-const FIRST_SLICE_LENGTH = 1_500;
+/** A phone screen of prose. The slice also takes the next few lines. */
+const FIRST_SLICE_LENGTH = 1_000;
 
 const MAX_SLICE_LENGTH = 8_000;
 

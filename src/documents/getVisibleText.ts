@@ -1,10 +1,17 @@
 import { getInlineNodes } from './inline/getInlineNodes';
 import type { BlockNode, InlineNode } from './types';
 
+function collapseWhitespace(text: string): string {
+  // On Hermes, `includes` is far faster than a pattern that finds nothing.
+  return text.includes('\n') || text.includes('\t') || text.includes('  ')
+    ? text.replace(/[\t\n][ \t\n]*| [ \t\n]+/g, ' ')
+    : text;
+}
+
 function getNodeText(node: InlineNode): string {
   switch (node.type) {
     case 'text':
-      return node.content.replace(/[\t\n][ \t\n]*| [ \t\n]+/g, ' ');
+      return collapseWhitespace(node.content);
     case 'inlineCode':
     case 'inlineMath':
     case 'expression':

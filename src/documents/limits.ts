@@ -12,3 +12,6 @@ export const MAX_PARAGRAPH_LENGTH = 5_000;
  * over several lines counts as unclosed. It bounds the lookahead of a slice.
  */
 export const MAX_MARKUP_LENGTH = 64_000;
+
+/** A table with more columns shows as plain text. */
+export const MAX_TABLE_COLUMN_COUNT = 1_000;

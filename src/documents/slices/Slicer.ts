@@ -5,6 +5,7 @@ import { findOpenTagNames } from '../syntax/openTags';
 import type { Definitions, Origin } from '../types';
 import {
   createPrefixLines,
+  findBlankCut,
   findResumeCut,
   hasSameContainers,
   isCodeType,
@@ -81,7 +82,10 @@ export class Slicer {
   /** Returns the index by which all markup that starts before `end` is closed. */
   private findLookaheadEnd(end: number): number {
     const { text } = this;
-    if (!OPEN_SCRIPT_PATTERN.test(text.slice(this.index, end))) {
+    if (
+      end === text.length ||
+      !OPEN_SCRIPT_PATTERN.test(text.slice(this.index, end))
+    ) {
       return end + MAX_MARKUP_LENGTH;
     }
     this.lastScriptEnd ??= Math.max(
@@ -106,7 +110,11 @@ export class Slicer {
       return topLevelCut;
     }
     const lastCuts = cuts.slice(-MAX_CUT_ATTEMPT_COUNT).reverse();
-    return lastCuts.find(cut => this.canResume(window, cut)) ?? topLevelCut;
+    return (
+      lastCuts.find(cut => this.canResume(window, cut)) ??
+      topLevelCut ??
+      (maxLine > resumeLine ? findBlankCut(window, maxLine) : undefined)
+    );
   }
 
   /** Parses a few lines after `cut` to confirm that its prefix reopens its containers. */
@@ -133,7 +141,9 @@ export class Slicer {
     const lineCount = (cut?.line ?? window.lines.length) - resumeLine;
     this.openTagNames =
       findOpenTagNames(tokens, tokens.length) ?? this.openTagNames;
-    this.index = skipLines(this.text, this.index, lineCount);
+    this.index = cut
+      ? skipLines(this.text, this.index, lineCount)
+      : this.text.length;
     this.line += lineCount;
     this.prefixLines = cut ? createPrefixLines(window, cut) : [];
     return { tokens, lineOffset, lineCount: this.line, links: references };

@@ -83,6 +83,21 @@ export function listCuts(tokens: readonly Token[], maxLine: number): Cut[] {
   return cuts;
 }
 
+/** The last tokens of the top-level blocks that cannot continue after a blank line. */
+const FINAL_TOKEN_TYPES = new Set(['inline', 'tag', 'heading_close', 'hr']);
+
+/** Returns a cut at `line` if only blank lines follow it, and no block is open. */
+export function findBlankCut(
+  { lines, tokens }: LineWindow,
+  line: number,
+): Cut | undefined {
+  const lastToken = tokens[tokens.length - 1];
+  const isClosed = !lastToken || FINAL_TOKEN_TYPES.has(lastToken.type);
+  return isClosed && lines.slice(line).every(text => /^[ \t]*$/.test(text))
+    ? { line, tokenIndex: tokens.length, container: null }
+    : undefined;
+}
+
 /** Returns the start of `line` up to the markers of the quotes among `containers`. */
 function getQuoteMarkers(
   line: string,

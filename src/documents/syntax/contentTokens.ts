@@ -29,15 +29,14 @@ export function createContentTokens(
         setTag(token, segment.tag);
       }
       token.content = markdown.utils.asciiTrim(source);
-      const firstLine =
-        line +
-        countLineBreaks(
-          source.slice(0, source.indexOf(token.content.charAt(0))),
-        );
-      token.map = [firstLine, firstLine + countLineBreaks(token.content) + 1];
+      const contentStart = source.indexOf(token.content.charAt(0));
+      const contentEnd = contentStart + token.content.length;
+      const firstLine = line + countLineBreaks(source.slice(0, contentStart));
+      const lastLine = firstLine + countLineBreaks(token.content);
+      token.map = [firstLine, lastLine + 1];
       // Only the first token starts a Markdown block, so no slice starts later.
       token.block = index === 0;
-      line += countLineBreaks(source);
+      line = lastLine + countLineBreaks(source.slice(contentEnd));
       return token;
     },
   );

@@ -9,13 +9,18 @@ import { parseInlineExpression, parseInlineTag } from './rules/inlineMarkup';
 import { parseInlineMath, parseMathBlock } from './rules/math';
 import { parseModuleStatement } from './rules/moduleStatement';
 import { parseTooDeepLine } from './rules/nestingLimit';
+import { parseOversizedLine } from './rules/oversizedLine';
 import { parseParagraph } from './rules/paragraph';
 import { parseTagLine } from './rules/tagLine';
 
 const INTERRUPTED_BLOCKS = ['paragraph', 'blockquote'];
 
+/** Matches a part of every bare URL and email address. */
+const LINK_SYNTAX_PATTERN = /[:@]|\/\/|www\./i;
+
 function addBlockRules({ block: { ruler } }: MarkdownIt) {
   ruler.before('table', 'nesting_limit', parseTooDeepLine);
+  ruler.before('table', 'oversized_line', parseOversizedLine);
   ruler.before('code', 'fence_indent', alignFenceLines);
   ruler.before('code', 'indented_region', parseIndentedBlock);
   ruler.after('fence', 'module_statement', parseModuleStatement);
@@ -53,6 +58,12 @@ function addWwwLinks({ linkify }: MarkdownIt) {
   });
 }
 
+/** On Hermes, linkify's patterns take longer than the inline parse itself. */
+function skipTextWithoutLinks({ linkify }: MarkdownIt) {
+  const hasLink = linkify.test.bind(linkify);
+  linkify.test = text => LINK_SYNTAX_PATTERN.test(text) && hasLink(text);
+}
+
 function createMarkdown(hasDialects: boolean): MarkdownIt {
   const markdown = createMarkdownIt({
     linkify: true,
@@ -65,7 +76,11 @@ function createMarkdown(hasDialects: boolean): MarkdownIt {
   const normalizeLink = markdown.normalizeLink.bind(markdown);
   markdown.normalizeLink = url =>
     url.startsWith('data:') ? url : normalizeLink(url);
-  markdown.use(addBlockRules).use(addInlineRules).use(addWwwLinks);
+  markdown
+    .use(addBlockRules)
+    .use(addInlineRules)
+    .use(addWwwLinks)
+    .use(skipTextWithoutLinks);
   return hasDialects ? markdown.use(applyDialects) : markdown;
 }
 

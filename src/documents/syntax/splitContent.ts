@@ -20,14 +20,19 @@ type Segment = { start: number; end: number } & (
 
 const MEDIA_TAG_PATTERN = /^(?:img|video|audio)$/;
 
+/** On Hermes, `includes` rules out a character far faster than `lastIndexOf`. */
+function findLastIndex(text: string, character: string): number {
+  return text.includes(character) ? text.lastIndexOf(character) : -1;
+}
+
 /** Returns an index at which text from `start` can end without breaking a word or tag. */
 function findBreak(content: string, start: number): number {
   const text = content.slice(start, start + MAX_PARAGRAPH_LENGTH);
-  const tagStart = text.lastIndexOf('<');
+  const tagStart = findLastIndex(text, '<');
   const breakIndex = [
-    tagStart > text.lastIndexOf('>') ? tagStart : -1,
-    text.lastIndexOf('\n'),
-    text.lastIndexOf(' '),
+    tagStart > findLastIndex(text, '>') ? tagStart : -1,
+    findLastIndex(text, '\n'),
+    findLastIndex(text, ' '),
   ].find(index => index > text.length / 2);
   if (breakIndex !== undefined) {
     return start + breakIndex;
