@@ -25,21 +25,7 @@ export type TreeNode = DocumentNode | DirectoryNode;
 /** The position among its siblings of each relPath that the site orders. */
 export type SiteRanks = ReadonlyMap<string, number>;
 
-/** Versions and translations repeat names, so each key is computed once. */
-function getCachedSortKey(keysByName: Map<string, string>, name: string) {
-  let key = keysByName.get(name);
-  if (key === undefined) {
-    key = getSortKey(name);
-    keysByName.set(name, key);
-  }
-  return key;
-}
-
-function sortChildren(
-  directory: DirectoryNode,
-  keysByName: Map<string, string>,
-  ranks?: SiteRanks,
-): void {
+function sortChildren(directory: DirectoryNode, ranks?: SiteRanks): void {
   directory.children = directory.children
     .map(node => {
       const isDocument = node.type === 'document';
@@ -48,8 +34,7 @@ function sortChildren(
         node,
         rank: ranks?.get(node.relPath) ?? (isIndex ? -Infinity : Infinity),
         // Without its extension, "api.md" precedes "api-keys.md".
-        key: getCachedSortKey(
-          keysByName,
+        key: getSortKey(
           isDocument
             ? node.name.slice(0, node.name.lastIndexOf('.'))
             : node.name,
@@ -72,7 +57,6 @@ export function buildTree(
   ranks?: SiteRanks,
 ): DirectoryNode {
   const directories = new Map<string, DirectoryNode>();
-  const keysByName = new Map<string, string>();
 
   function ensureDirectory(relPath: string): DirectoryNode {
     let directory = directories.get(relPath);
@@ -93,7 +77,7 @@ export function buildTree(
   }
 
   function finishDirectory(directory: DirectoryNode): number {
-    sortChildren(directory, keysByName, ranks);
+    sortChildren(directory, ranks);
     for (const child of directory.children) {
       directory.documentCount +=
         child.type === 'document' ? 1 : finishDirectory(child);
