@@ -1,5 +1,6 @@
-import type { DocumentTree } from '../../documents/types';
+import type { BlockNode, DocumentTree } from '../../documents/types';
 import { findFirstIndex } from '../../utils/findFirstIndex';
+import { SAMPLE_ROW_COUNT } from '../blocks/columnWidths';
 import { createMarkdownSource, createPlainSource } from './inlineSources';
 import { getFrontMatterHeading } from './getFrontMatterHeading';
 import { RowWriter, type RowOptions, type Scope } from './RowWriter';
@@ -61,6 +62,16 @@ function findPreviousRow(rows: readonly Row[], line: number): Row | undefined {
   return rows[findFirstRowIndex(rows, line) - 1];
 }
 
+/** Whether `block` is a table whose sampled rows all end before `changedLine`. */
+function hasFinalColumnWidths(
+  block: BlockNode | undefined,
+  changedLine: number,
+): boolean {
+  const unsampledRow =
+    block?.type === 'table' ? block.children[SAMPLE_ROW_COUNT] : undefined;
+  return unsampledRow !== undefined && unsampledRow.startLine < changedLine;
+}
+
 /** Returns the first line whose row can differ after a change at `changedLine`. */
 function findResumeLine({ document, rows }: RowInput, changedLine: number) {
   const blocks = document.children;
@@ -69,7 +80,10 @@ function findResumeLine({ document, rows }: RowInput, changedLine: number) {
     block => block.endLine >= changedLine,
   );
   const blockLine = blocks[blockIndex]?.startLine ?? changedLine;
-  if (changedLine - blockLine <= MAX_REBUILT_LINE_COUNT) {
+  if (
+    changedLine - blockLine <= MAX_REBUILT_LINE_COUNT &&
+    !hasFinalColumnWidths(blocks[blockIndex], changedLine)
+  ) {
     return blockIndex === 0 ? 1 : Math.min(blockLine, changedLine);
   }
   // A caption can follow the last chunk of the growing block, so go back twice.
