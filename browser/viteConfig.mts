@@ -1,6 +1,5 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { realpathSync } from 'node:fs';
 import path from 'node:path';
 import type { Plugin, UserConfig } from 'vite';
 
@@ -81,15 +80,7 @@ export function createBrowserConfig(
         checks: { pluginTimings: false },
       },
     },
-    server: {
-      host: '127.0.0.1',
-      fs: {
-        allow: [
-          PROJECT_DIRECTORY,
-          realpathSync(path.join(PROJECT_DIRECTORY, 'node_modules')),
-        ],
-      },
-    },
+    server: { host: '127.0.0.1' },
     preview: { host: '127.0.0.1' },
   };
 }
