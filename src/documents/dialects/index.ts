@@ -1,13 +1,6 @@
 import type { MarkdownIt } from 'markdown-it';
 import addDefinitionLists from 'markdown-it-deflist';
-import { parseAdmonition } from './block/admonition';
-import { parseApiReference } from './block/apiReference';
-import { parseContainer } from './block/container';
-import { parseContentTab } from './block/contentTab';
-import { parseDefinition } from './block/definition';
-import { parseLineElement } from './block/lineElements';
-import { parseMdxCodeBlock } from './block/mdxCodeBlock';
-import { parseSlashBlock } from './block/slashBlock';
+import { parseDialectBlock } from './block';
 import { parseInlineAttributes } from './inline/attributeList';
 import { removeCodeLanguages } from './inline/codeLanguage';
 import { parseKeys } from './inline/keys';
@@ -27,40 +20,8 @@ export function applyDialects(markdown: MarkdownIt): void {
   const blockRules = markdown.block.ruler;
   blockRules.before(
     'fence',
-    'api_reference',
-    parseApiReference,
-    INTERRUPTING_OPTIONS,
-  );
-  blockRules.before('fence', 'container', parseContainer, INTERRUPTING_OPTIONS);
-  blockRules.before(
-    'fence',
-    'slash_block',
-    parseSlashBlock,
-    INTERRUPTING_OPTIONS,
-  );
-  blockRules.before(
-    'fence',
-    'admonition',
-    parseAdmonition,
-    INTERRUPTING_OPTIONS,
-  );
-  blockRules.before(
-    'fence',
-    'content_tab',
-    parseContentTab,
-    INTERRUPTING_OPTIONS,
-  );
-  blockRules.before(
-    'fence',
-    'line_element',
-    parseLineElement,
-    INTERRUPTING_OPTIONS,
-  );
-  blockRules.before('fence', 'mdx_code_block', parseMdxCodeBlock);
-  blockRules.before(
-    'fence',
-    'definition',
-    parseDefinition,
+    'dialect',
+    parseDialectBlock,
     INTERRUPTING_OPTIONS,
   );
   markdown.use(addDefinitionLists);

@@ -106,7 +106,7 @@ export class Slicer {
       ({ line }) => line > resumeLine,
     );
     const topLevelCut = cuts.filter(({ container }) => !container).pop();
-    if (topLevelCut && topLevelCut.line > (resumeLine + maxLine) / 2) {
+    if (topLevelCut && topLevelCut.line > (resumeLine + 3 * maxLine) / 4) {
       return topLevelCut;
     }
     const lastCuts = cuts.slice(-MAX_CUT_ATTEMPT_COUNT).reverse();

@@ -20,7 +20,18 @@ export function createContentTokens(
   startLine: number,
   { kind, markdown, openTagNames, createToken }: ContentContext,
 ): Token[] {
+  const isOneLine = !content.includes('\n');
   let line = startLine;
+
+  /** Moves `line` past `source`, and returns the lines of its trimmed `text`. */
+  function takeLines(source: string, text: string): [number, number] {
+    const textStart = source.indexOf(text.charAt(0));
+    const firstLine = line + countLineBreaks(source.slice(0, textStart));
+    const lastLine = firstLine + countLineBreaks(text);
+    line = lastLine + countLineBreaks(source.slice(textStart + text.length));
+    return [firstLine, lastLine + 1];
+  }
+
   return splitContent(content, kind, markdown, openTagNames).map(
     (segment, index) => {
       const source = content.slice(segment.start, segment.end);
@@ -29,14 +40,11 @@ export function createContentTokens(
         setTag(token, segment.tag);
       }
       token.content = markdown.utils.asciiTrim(source);
-      const contentStart = source.indexOf(token.content.charAt(0));
-      const contentEnd = contentStart + token.content.length;
-      const firstLine = line + countLineBreaks(source.slice(0, contentStart));
-      const lastLine = firstLine + countLineBreaks(token.content);
-      token.map = [firstLine, lastLine + 1];
+      token.map = isOneLine
+        ? [line, line + 1]
+        : takeLines(source, token.content);
       // Only the first token starts a Markdown block, so no slice starts later.
       token.block = index === 0;
-      line = lastLine + countLineBreaks(source.slice(contentEnd));
       return token;
     },
   );

@@ -16,7 +16,7 @@ import { parseTagLine } from './rules/tagLine';
 const INTERRUPTED_BLOCKS = ['paragraph', 'blockquote'];
 
 /** Matches a part of every bare URL and email address. */
-const LINK_SYNTAX_PATTERN = /[:@]|\/\/|www\./i;
+const LINK_SYNTAX_PATTERN = /@|\/\/|www\./i;
 
 function addBlockRules({ block: { ruler } }: MarkdownIt) {
   ruler.before('table', 'nesting_limit', parseTooDeepLine);

@@ -15,7 +15,7 @@ export function parseAdmonition(
   endLine: number,
   isSilent: boolean,
 ): boolean {
-  const match = matchLine(state, startLine, '!?', MARKER_PATTERN);
+  const match = matchLine(state, startLine, MARKER_PATTERN);
   if (!match) {
     return false;
   }

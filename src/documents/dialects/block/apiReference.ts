@@ -16,7 +16,7 @@ export function parseApiReference(
   endLine: number,
   isSilent: boolean,
 ): boolean {
-  const identifier = matchLine(state, startLine, ':', MARKER_PATTERN)?.[1];
+  const identifier = matchLine(state, startLine, MARKER_PATTERN)?.[1];
   if (identifier === undefined) {
     return false;
   }

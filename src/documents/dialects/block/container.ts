@@ -33,7 +33,7 @@ export function parseContainer(
   _endLine: number,
   isSilent: boolean,
 ): boolean {
-  const match = matchLine(state, startLine, ':', MARKER_PATTERN);
+  const match = matchLine(state, startLine, MARKER_PATTERN);
   if (!match || isSilent) {
     return match !== null;
   }

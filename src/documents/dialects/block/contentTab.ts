@@ -13,7 +13,7 @@ export function parseContentTab(
   endLine: number,
   isSilent: boolean,
 ): boolean {
-  const match = matchLine(state, startLine, '=', MARKER_PATTERN);
+  const match = matchLine(state, startLine, MARKER_PATTERN);
   if (!match || isSilent) {
     return match !== null;
   }

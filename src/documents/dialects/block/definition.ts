@@ -15,7 +15,7 @@ export function parseDefinition(
   endLine: number,
   isSilent: boolean,
 ): boolean {
-  const marker = matchLine(state, startLine, ':', MARKER_PATTERN)?.[0];
+  const marker = matchLine(state, startLine, MARKER_PATTERN)?.[0];
   if (marker === undefined || isSilent) {
     return marker !== undefined;
   }

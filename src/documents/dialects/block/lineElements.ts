@@ -13,7 +13,6 @@ interface LineElement {
 
 const { abbreviation, contents, include } = DIALECT_ELEMENTS;
 
-const FIRST_CHARACTERS = '[<-:*';
 /** Spares list items and tags the patterns below. */
 const CANDIDATE_PATTERN = /^(?:\[|<[<!]|-+8|::|\*\[).+/;
 
@@ -45,12 +44,7 @@ export function parseLineElement(
   _endLine: number,
   isSilent: boolean,
 ): boolean {
-  const text = matchLine(
-    state,
-    startLine,
-    FIRST_CHARACTERS,
-    CANDIDATE_PATTERN,
-  )?.[0];
+  const text = matchLine(state, startLine, CANDIDATE_PATTERN)?.[0];
   const element =
     text && LINE_ELEMENTS.find(({ pattern }) => pattern.test(text));
   if (!element || isSilent) {

@@ -20,7 +20,7 @@ function findFenceEnd(
     if (indent < 0 && !state.isEmpty(line)) {
       break;
     }
-    const closer = matchLine(state, line, '`~', CLOSER_PATTERN)?.[0];
+    const closer = matchLine(state, line, CLOSER_PATTERN)?.[0];
     if (indent < CODE_INDENT && closer?.startsWith(marker)) {
       return { contentEndLine: line, isClosed: true };
     }
@@ -33,9 +33,11 @@ export function parseMdxCodeBlock(
   state: StateBlock,
   startLine: number,
   endLine: number,
+  isSilent: boolean,
 ): boolean {
-  const marker = matchLine(state, startLine, '`~', OPENER_PATTERN)?.[1];
-  if (marker === undefined) {
+  const marker = matchLine(state, startLine, OPENER_PATTERN)?.[1];
+  if (marker === undefined || isSilent) {
+    // The `fence` rule decides whether the line ends a paragraph.
     return false;
   }
   const { contentEndLine, isClosed } = findFenceEnd(

@@ -21,7 +21,7 @@ export function parseSlashBlock(
   endLine: number,
   isSilent: boolean,
 ): boolean {
-  const match = matchLine(state, startLine, '/', MARKER_PATTERN);
+  const match = matchLine(state, startLine, MARKER_PATTERN);
   if (!match || isSilent) {
     return match !== null;
   }
