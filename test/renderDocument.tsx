@@ -11,15 +11,17 @@ import { loadPartials } from '../src/documents/partials/loadPartials';
 import GraphicsProvider from '../src/graphics/GraphicsProvider';
 import { DEFAULT_SETTINGS } from '../src/settings/settings';
 import DocumentRow from '../src/viewer/blocks/DocumentRow';
+import RenderProvider from '../src/viewer/rendered/RenderProvider';
 import { createMarkStore } from '../src/viewer/rows/marks';
-import { RenderContext } from '../src/viewer/rows/RenderContext';
 import { createRowStore, setPartials } from '../src/viewer/rows/rowStore';
 import { createServices } from './createServices';
 import FakeSandboxHost from './FakeSandboxHost';
 
 function AllRows({ rowStore }) {
   const rows = useStore(rowStore, state => state.rows);
-  return rows.map(row => <DocumentRow key={row.key} row={row} />);
+  return rows.map(row => (
+    <DocumentRow key={row.key} row={row} isLast={row === rows.at(-1)} />
+  ));
 }
 
 /** Renders every row of a document, without the screen and its virtualised list. */
@@ -74,9 +76,9 @@ export async function renderDocument(
       <QueryClientProvider client={queryClient}>
         <SnackbarProvider>
           <GraphicsProvider>
-            <RenderContext value={environment}>
+            <RenderProvider environment={environment}>
               <AllRows rowStore={rowStore} />
-            </RenderContext>
+            </RenderProvider>
           </GraphicsProvider>
         </SnackbarProvider>
       </QueryClientProvider>

@@ -4,7 +4,7 @@ import { space, useTheme } from '../../theme';
 import BlockImage from '../inline/BlockImage';
 import { findSiteGlyph } from '../inline/findSiteGlyph';
 import InlineText from '../inline/InlineText';
-import { usePassageGestures } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/usePassageGestures';
 import { createPropImageNode } from '../rows/inlineSources';
 import type { RowOfType } from '../rows/types';
 import { BOX_CONTROL_STYLE } from './BoxFrame';

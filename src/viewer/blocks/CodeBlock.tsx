@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useMemo } from 'react';
+import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import { useCopyText } from '../../context/useCopyText';
 import { getCodeModel } from '../../documents/dialects/code/getCodeModel';
 import {
   createStyleHook,
+  layout,
   MONO_CHARACTER_WIDTH_RATIO,
   space,
 } from '../../theme';
@@ -13,7 +14,7 @@ import DocumentText from '../inline/DocumentText';
 import { useTextStyle } from '../inline/useTextStyle';
 import { getInnerPassage } from '../rows/findRow';
 import type { RowOfType } from '../rows/types';
-import { layOutCodeChunk } from './codeLayout';
+import { layOutCodeChunk, type CodeLineLayout } from './codeLayout';
 import CodeLineView from './CodeLineView';
 import { BOX_PADDING } from './frameLayout';
 import SyncedScrollView from './SyncedScrollView';
@@ -32,6 +33,9 @@ export default function CodeBlock({ row }: CodeBlockProps) {
   const { node, chunk, tabs } = row;
   const edges = useBoxEdges(chunk.isFirst, chunk.isLast);
   const model = getCodeModel(node);
+  // The first paint has the text alone. A passage for each line costs most of
+  // a fence's mount, and React can interrupt the render that adds them.
+  const isInteractive = useDeferredValue(true, false);
   const language = useDeferredLanguage(
     model.language ?? '',
     `${row.key}:${node.key}`,
@@ -49,14 +53,35 @@ export default function CodeBlock({ row }: CodeBlockProps) {
 
   useMatchScroll(row, minWidth, ({ matcher, current }) => {
     const line = lines.find(({ sourceLine }) => sourceLine === current?.line);
-    const text = line?.tokens.map(token => token.text).join('') ?? '';
-    const range = matcher.findMatches(text)[current?.index ?? 0];
+    const range = matcher.findMatches(line?.text ?? '')[current?.index ?? 0];
     const getOffset = (column: number) =>
       BOX_PADDING + (gutterLength + column) * characterWidth;
     return range
       ? { start: getOffset(range.start), end: getOffset(range.end) }
       : null;
   });
+
+  function renderLine(line: CodeLineLayout, index: number) {
+    return (
+      <CodeLineView
+        key={index}
+        passage={getInnerPassage(row, line.sourceLine)}
+        tokens={line.tokens}
+        mark={line.mark}
+        gutterText={line.gutterText}
+        textStyle={textStyle}
+      />
+    );
+  }
+
+  function renderPlainLine(line: CodeLineLayout, index: number) {
+    // Empty text has no height.
+    return (
+      <Text key={index} style={[textStyle, styles.plainLine]}>
+        {line.gutterText + line.text || ' '}
+      </Text>
+    );
+  }
 
   return (
     <View style={[edges, styles.block]}>
@@ -72,16 +97,18 @@ export default function CodeBlock({ row }: CodeBlockProps) {
               {model.title ?? (model.language || 'text')}
             </DocumentText>
           )}
-          <View style={!tabs && styles.compactButton}>
-            <IconButton
-              icon="copy"
-              label="Copy code"
-              color="onSurfaceVariant"
-              size={17}
-              onPress={() =>
-                copyText(model.lines.map(line => line.text).join('\n'))
-              }
-            />
+          <View style={[styles.button, !tabs && styles.compactButton]}>
+            {isInteractive && (
+              <IconButton
+                icon="copy"
+                label="Copy code"
+                color="onSurfaceVariant"
+                size={17}
+                onPress={() =>
+                  copyText(model.lines.map(line => line.text).join('\n'))
+                }
+              />
+            )}
           </View>
         </View>
       )}
@@ -93,16 +120,7 @@ export default function CodeBlock({ row }: CodeBlockProps) {
             chunk.isLast && styles.lastChunk,
           ]}
         >
-          {lines.map(({ sourceLine, tokens, mark, gutterText }, index) => (
-            <CodeLineView
-              key={index}
-              passage={getInnerPassage(row, sourceLine)}
-              tokens={tokens}
-              mark={mark}
-              gutterText={gutterText}
-              textStyle={textStyle}
-            />
-          ))}
+          {lines.map(isInteractive ? renderLine : renderPlainLine)}
         </View>
       </SyncedScrollView>
     </View>
@@ -124,7 +142,9 @@ const useStyles = createStyleHook(colors =>
     },
     tabHeader: { paddingLeft: space.xs },
     title: { flex: 1, paddingVertical: space.xs },
+    button: { width: layout.touchTarget, height: layout.touchTarget },
     compactButton: { marginVertical: -space.xs },
+    plainLine: { paddingHorizontal: BOX_PADDING },
     firstChunk: { paddingTop: 10 },
     lastChunk: { paddingBottom: space.md },
   }),

@@ -3,7 +3,7 @@ import type { LineMark } from '../../documents/dialects/code/parseFenceInfo';
 import { createStyleHook } from '../../theme';
 import CodeTokens from '../highlight/CodeTokens';
 import type { CodeToken } from '../highlight/highlightLines';
-import { usePassageGestures } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/usePassageGestures';
 import { useMatch } from '../inline/useMatch';
 import type { ScaledTextStyle } from '../inline/useTextStyle';
 import type { Passage } from '../rows/marks';

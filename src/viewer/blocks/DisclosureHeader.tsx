@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import { getInlineText } from '../../documents/getVisibleText';
@@ -6,7 +7,7 @@ import InlineText from '../inline/InlineText';
 import { TONE_APPEARANCES } from '../inline/toneAppearances';
 import { readInlineSource } from '../rows/inlineSources';
 import { hasNote } from '../rows/marks';
-import { useMarks, useRenderEnvironment } from '../rows/RenderContext';
+import { NotesContext, useRenderEnvironment } from '../rows/RenderContext';
 import { setDisclosureOpen } from '../rows/rowStore';
 import type { RowOfType } from '../rows/types';
 import { BOX_CONTROL_STYLE } from './BoxFrame';
@@ -22,7 +23,8 @@ interface DisclosureHeaderProps {
 export default function DisclosureHeader({ row }: DisclosureHeaderProps) {
   const { rowStore } = useRenderEnvironment();
   const { nodeKey, title, description, tone, isOpen, range } = row;
-  const containsNote = useMarks(marks => !isOpen && hasNote(marks, range));
+  const notes = useContext(NotesContext);
+  const containsNote = !isOpen && hasNote(notes, range);
   const label = getInlineText(readInlineSource(title));
   const color = tone ? TONE_APPEARANCES[tone].color : undefined;
   const hasBody = row.nextSharedCount === row.frames.length;

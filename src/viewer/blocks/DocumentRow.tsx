@@ -1,9 +1,12 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useContext, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { useStore } from 'zustand';
-import { ColumnWidthContext } from '../inline/ColumnWidthContext';
 import { useLayoutScale } from '../inline/useTextStyle';
-import { useRenderEnvironment } from '../rows/RenderContext';
+import {
+  BlockContext,
+  type MarkersHandle,
+  type ViewHandle,
+} from '../rows/BlockContext';
+import { NotesContext, useRenderEnvironment } from '../rows/RenderContext';
 import type { Row } from '../rows/types';
 import {
   getColumnWidth,
@@ -15,10 +18,13 @@ import {
 import FrameView from './FrameView';
 import { isRowRightToLeft } from './isRowRightToLeft';
 import MarginMarkers from './MarginMarkers';
-import RowContentView from './RowContentView';
+import { isAfterRow, startsInRow } from './markerLayout';
+import { renderRowContent } from './renderRowContent';
 
 interface DocumentRowProps {
   row: Row;
+  /** The last row also marks the stale notes whose lines are past the end. */
+  isLast: boolean;
 }
 
 const RIGHT_TO_LEFT_STYLE: ViewStyle = { direction: 'rtl' };
@@ -34,40 +40,66 @@ function wrapInFrames(content: ReactNode, parts: FramePart[], row: Row) {
   );
 }
 
+/** The gap above a row is inside the frames that continue from the previous row. */
+function renderWithInnerGap(row: Row, parts: FramePart[]) {
+  const continuedParts = parts.filter(part => !part.isFirst);
+  const openedParts = parts.filter(part => part.isFirst);
+  return wrapInFrames(
+    <View style={{ paddingTop: row.gap }}>
+      {wrapInFrames(renderRowContent(row), openedParts, row)}
+    </View>,
+    continuedParts,
+    row,
+  );
+}
+
 /** One item of the document's list, with its side margins and the gap above it. */
-function DocumentRow({ row }: DocumentRowProps) {
+function DocumentRow({ row, isLast }: DocumentRowProps) {
   const { rowStore, listWidth } = useRenderEnvironment();
-  // A link or footnote definition in a later slice can change the inline content.
-  useStore(rowStore, ({ document }) => document.origin.definitions.revision);
   const columnWidth = getColumnWidth(listWidth);
   const { parts, contentWidth } = layOutFrames(
     row,
     columnWidth,
     useLayoutScale(),
   );
-  // The gap is inside the frames that continue from the previous row.
-  const continuedParts = parts.filter(part => !part.isFirst);
-  const openedParts = parts.filter(part => part.isFirst);
-  const content = wrapInFrames(
-    <View style={{ paddingTop: row.gap }}>
-      {wrapInFrames(<RowContentView row={row} />, openedParts, row)}
-    </View>,
-    continuedParts,
-    row,
+  const containerRef = useRef<ViewHandle>(null);
+  const markersRef = useRef<MarkersHandle>(null);
+  const notes = useContext(NotesContext).filter(
+    note =>
+      startsInRow(row, note) ||
+      (isLast &&
+        note.relPath === rowStore.getState().document.origin.relPath &&
+        isAfterRow(row, note)),
   );
+  const continuesFrame = parts.some(part => !part.isFirst);
+  const content = continuesFrame
+    ? renderWithInnerGap(row, parts)
+    : wrapInFrames(renderRowContent(row), parts, row);
+  const size = {
+    width: columnWidth + MARGIN_START + MARGIN_END,
+    paddingTop: continuesFrame ? 0 : row.gap,
+  };
   return (
-    <MarginMarkers
-      row={row}
-      style={[styles.row, { width: columnWidth + MARGIN_START + MARGIN_END }]}
-    >
-      <ColumnWidthContext value={contentWidth}>
+    <View ref={containerRef} collapsable={false} style={[styles.row, size]}>
+      <BlockContext
+        value={{ passage: row.passage, columnWidth: contentWidth, markersRef }}
+      >
         {isRowRightToLeft(row) ? (
           <View style={RIGHT_TO_LEFT_STYLE}>{content}</View>
         ) : (
           content
         )}
-      </ColumnWidthContext>
-    </MarginMarkers>
+      </BlockContext>
+      {notes.length > 0 && (
+        <MarginMarkers
+          key={row.key}
+          ref={markersRef}
+          containerRef={containerRef}
+          notes={notes}
+          defaultTop={row.gap}
+        />
+      )}
+    </View>
   );
 }
 

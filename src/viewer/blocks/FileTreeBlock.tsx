@@ -4,6 +4,7 @@ import type { FileTreeEntry } from '../../documents/components/models';
 import { createStyleHook, space } from '../../theme';
 import InlineText from '../inline/InlineText';
 import { useLayoutScale } from '../inline/useTextStyle';
+import { BlockContext, useBlockScope } from '../rows/BlockContext';
 import { getInnerPassage } from '../rows/findRow';
 import { createPlainSource } from '../rows/inlineSources';
 import type { RowOfType } from '../rows/types';
@@ -21,6 +22,7 @@ const ELLIPSIS_PATTERN = /^(…|\.\.\.)$/;
 
 export default function FileTreeBlock({ row }: FileTreeBlockProps) {
   const styles = useStyles();
+  const scope = useBlockScope();
   const iconSize = ICON_SIZE * useLayoutScale();
   const { entries, chunk } = row;
   const edges = useBoxEdges(chunk.isFirst, chunk.isLast);
@@ -28,10 +30,11 @@ export default function FileTreeBlock({ row }: FileTreeBlockProps) {
   function renderEntry(entry: FileTreeEntry, index: number) {
     const { name, comment, depth, isDirectory, isHighlighted, line } = entry;
     const paddingLeft = BOX_PADDING + depth * (iconSize + space.xs);
+    const passage = getInnerPassage(row, line);
     return (
       <PassageView
         key={index}
-        passage={getInnerPassage(row, line)}
+        passage={passage}
         isFlush
         style={[styles.entry, { paddingLeft }]}
       >
@@ -42,13 +45,15 @@ export default function FileTreeBlock({ row }: FileTreeBlockProps) {
             size={iconSize}
           />
         )}
-        <InlineText
-          source={createPlainSource(name)}
-          variant={isHighlighted ? 'codeTitle' : 'code'}
-        />
-        {comment !== null && (
-          <InlineText source={createPlainSource(comment)} variant="caption" />
-        )}
+        <BlockContext value={{ ...scope, passage }}>
+          <InlineText
+            source={createPlainSource(name)}
+            variant={isHighlighted ? 'codeTitle' : 'code'}
+          />
+          {comment !== null && (
+            <InlineText source={createPlainSource(comment)} variant="caption" />
+          )}
+        </BlockContext>
       </PassageView>
     );
   }

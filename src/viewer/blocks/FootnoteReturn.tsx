@@ -3,7 +3,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { layout, radius, space } from '../../theme';
 import DocumentText from '../inline/DocumentText';
-import { usePassageGestures } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/usePassageGestures';
 import type { Passage } from '../rows/marks';
 
 interface FootnoteReturnProps {

@@ -1,6 +1,6 @@
 import BlockFormula from '../../graphics/BlockFormula';
 import Diagram from '../../graphics/Diagram';
-import { usePassageGestures } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/usePassageGestures';
 import { useTextStyle } from '../inline/useTextStyle';
 import type { RowOfType } from '../rows/types';
 import PassageView from './PassageView';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Icon from '../../components/Icon';
 import { createStyleHook, layout, radius, space } from '../../theme';
 import DocumentText from '../inline/DocumentText';
-import { usePassageGestures } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/usePassageGestures';
 import type { RowOfType } from '../rows/types';
 import PassageView from './PassageView';
 

@@ -1,86 +1,45 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import type { Passage } from '../rows/marks';
-import { useMarks, useRenderEnvironment } from '../rows/RenderContext';
-import type { Row } from '../rows/types';
-import { MarkerContext, type ViewHandle } from './MarkerContext';
-import {
-  groupMarkers,
-  isAfterRow,
-  startsInRow,
-  type PassageOffset,
-} from './markerLayout';
+import { useImperativeHandle, useState, type Ref, type RefObject } from 'react';
+import type { MarkersHandle, ViewHandle } from '../rows/BlockContext';
+import type { NoteMark } from '../rows/marks';
+import { useRenderEnvironment } from '../rows/RenderContext';
+import { groupMarkers, type PassageOffset } from './markerLayout';
 import NoteMarker from './NoteMarker';
 
 interface MarginMarkersProps {
-  row: Row;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
+  ref: Ref<MarkersHandle>;
+  /** The row's view, which is the parent of the markers. */
+  containerRef: RefObject<ViewHandle | null>;
+  notes: readonly NoteMark[];
+  /** The offset of a marker whose passage has not been measured. */
+  defaultTop: number;
 }
 
-/** A view around a row's content, with the markers of the notes that start in it. */
+/** The markers of the notes that start in one row. */
 export default function MarginMarkers({
-  row,
-  style,
-  children,
+  ref,
+  containerRef,
+  notes,
+  defaultTop,
 }: MarginMarkersProps) {
-  const { onMarkerPress, rowStore } = useRenderEnvironment();
-  // The path of the open file when this is its last row.
-  const endedPath = useStore(rowStore, ({ document, rows }) =>
-    document.isComplete && rows[rows.length - 1] === row
-      ? document.origin.relPath
-      : null,
-  );
-  const containerRef = useRef<ViewHandle>(null);
-  const [layout, setLayout] = useState({
-    rowKey: row.key,
-    offsets: [] as PassageOffset[],
-  });
-  const notes = useMarks(
-    useShallow(marks =>
-      marks.notes.filter(
-        note =>
-          startsInRow(row, note) ||
-          (note.relPath === endedPath && isAfterRow(row, note)),
-      ),
-    ),
-  );
+  const { onMarkerPress } = useRenderEnvironment();
+  const [offsets, setOffsets] = useState<PassageOffset[]>([]);
 
-  const measurePassage = useCallback(
-    (passage: Passage, view: ViewHandle) => {
-      if (!containerRef.current) {
-        return;
-      }
-      view.measureLayout(containerRef.current, (_left, top) =>
-        setLayout(({ rowKey, offsets }) => ({
-          rowKey: row.key,
-          offsets: [
-            ...offsets.filter(
-              offset =>
-                rowKey === row.key &&
-                offset.passage.startLine !== passage.startLine,
+  useImperativeHandle(ref, () => ({
+    measurePassage(passage, view) {
+      if (containerRef.current) {
+        view.measureLayout(containerRef.current, (_left, top) =>
+          setOffsets(previousOffsets => [
+            ...previousOffsets.filter(
+              offset => offset.passage.startLine !== passage.startLine,
             ),
             { passage, top },
-          ],
-        })),
-      );
+          ]),
+        );
+      }
     },
-    [row.key],
-  );
+  }));
 
-  const offsets = layout.rowKey === row.key ? layout.offsets : [];
-  return (
-    <View ref={containerRef} collapsable={false} style={style}>
-      <MarkerContext value={measurePassage}>{children}</MarkerContext>
-      {groupMarkers(notes, offsets, row.gap).map(group => (
-        <NoteMarker
-          key={group.notes[0]?.id}
-          {...group}
-          onPress={onMarkerPress}
-        />
-      ))}
-    </View>
-  );
+  return groupMarkers(notes, offsets, defaultTop).map(group => (
+    <NoteMarker key={group.notes[0]?.id} {...group} onPress={onMarkerPress} />
+  ));
 }

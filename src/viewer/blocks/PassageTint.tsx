@@ -1,8 +1,8 @@
-import { useContext, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStyleHook, radius } from '../../theme';
+import { useBlockScope, type ViewHandle } from '../rows/BlockContext';
 import type { Passage } from '../rows/marks';
-import { MarkerContext, type ViewHandle } from './MarkerContext';
 
 interface PassageTintProps {
   passage: Passage;
@@ -18,12 +18,12 @@ export default function PassageTint({
   isFlush,
 }: PassageTintProps) {
   const styles = useStyles();
-  const measurePassage = useContext(MarkerContext);
+  const { markersRef } = useBlockScope();
   const viewRef = useRef<ViewHandle>(null);
   // Runs after each render, because a change above the passage can move it.
   useEffect(() => {
     if (kind === 'note' && viewRef.current) {
-      measurePassage?.(passage, viewRef.current);
+      markersRef.current?.measurePassage(passage, viewRef.current);
     }
   });
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,9 +6,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Touchable from '../../components/Touchable';
-import { PassageContext, usePassageGestures } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/usePassageGestures';
 import { hasNote, isSelected, type Passage } from '../rows/marks';
-import { useMarks } from '../rows/RenderContext';
+import { NotesContext, SelectionContext } from '../rows/RenderContext';
 import PassageTint from './PassageTint';
 
 interface PassageViewProps {
@@ -24,6 +24,15 @@ interface PassageViewProps {
   children: ReactNode;
 }
 
+function useTintKind(passage: Passage) {
+  const selection = useContext(SelectionContext);
+  const notes = useContext(NotesContext);
+  if (isSelected(selection, passage)) {
+    return 'selection';
+  }
+  return hasNote(notes, passage) ? 'note' : null;
+}
+
 /** The smallest unit that the reader can select and attach a note to. */
 export default function PassageView({
   passage,
@@ -34,19 +43,9 @@ export default function PassageView({
 }: PassageViewProps) {
   const { selectPassage, extendSelection, accessibilityProps } =
     usePassageGestures(passage);
-  const tintKind = useMarks(marks => {
-    if (isSelected(marks, passage)) {
-      return 'selection';
-    }
-    return hasNote(marks, passage) ? 'note' : null;
-  });
-  const content = (
-    <PassageContext value={passage}>
-      {tintKind && (
-        <PassageTint passage={passage} kind={tintKind} isFlush={isFlush} />
-      )}
-      {children}
-    </PassageContext>
+  const tintKind = useTintKind(passage);
+  const tint = tintKind && (
+    <PassageTint passage={passage} kind={tintKind} isFlush={isFlush} />
   );
   return control ? (
     <Touchable
@@ -55,7 +54,8 @@ export default function PassageView({
       onLongPress={selectPassage}
       style={style}
     >
-      {content}
+      {tint}
+      {children}
     </Touchable>
   ) : (
     // The text inside has the accessibility action, so that its links stay reachable.
@@ -67,7 +67,8 @@ export default function PassageView({
       onLongPress={selectPassage}
       style={style}
     >
-      {content}
+      {tint}
+      {children}
     </Pressable>
   );
 }

@@ -2,7 +2,7 @@ import Puzzle from 'lucide-react-native/icons/puzzle';
 import { StyleSheet, Text, View } from 'react-native';
 import { createStyleHook, fonts, space, useTheme } from '../../theme';
 import DocumentText from '../inline/DocumentText';
-import { usePassageGestures } from '../inline/PassageContext';
+import { usePassageGestures } from '../inline/usePassageGestures';
 import PropText from '../inline/PropText';
 import type { RowOfType } from '../rows/types';
 import PassageView from './PassageView';

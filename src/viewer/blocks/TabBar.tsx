@@ -1,6 +1,6 @@
-import { useContext, useRef, type ComponentRef } from 'react';
+import { useRef, type ComponentRef } from 'react';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
-import { ColumnWidthContext } from '../inline/ColumnWidthContext';
+import { useBlockScope } from '../rows/BlockContext';
 import { useRenderEnvironment } from '../rows/RenderContext';
 import { selectTab } from '../rows/rowStore';
 import type { TabGroup } from '../rows/types';
@@ -13,7 +13,7 @@ interface TabBarProps {
 export default function TabBar({ tabs }: TabBarProps) {
   const { rowStore } = useRenderEnvironment();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const columnWidth = useContext(ColumnWidthContext);
+  const { columnWidth } = useBlockScope();
   const { key, model, relPath, selectedIndex } = tabs;
 
   function scrollToTab({ nativeEvent: { layout } }: LayoutChangeEvent) {

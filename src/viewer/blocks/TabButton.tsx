@@ -1,10 +1,11 @@
+import { useContext } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Touchable from '../../components/Touchable';
 import type { Tab } from '../../documents/components/models';
 import { createStyleHook, layout, space } from '../../theme';
 import DocumentText from '../inline/DocumentText';
 import { hasNote } from '../rows/marks';
-import { useMarks } from '../rows/RenderContext';
+import { NotesContext } from '../rows/RenderContext';
 import NoteDot, { appendNoteLabel } from './NoteDot';
 
 interface TabButtonProps {
@@ -25,9 +26,9 @@ export default function TabButton({
   onLayout,
 }: TabButtonProps) {
   const styles = useStyles();
-  const containsNote = useMarks(
-    marks => !isSelected && hasNote(marks, { relPath, startLine, endLine }),
-  );
+  const notes = useContext(NotesContext);
+  const containsNote =
+    !isSelected && hasNote(notes, { relPath, startLine, endLine });
   return (
     <Touchable
       role="tab"

@@ -1,11 +1,12 @@
-import { useContext, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { BlockNode } from '../../documents/types';
 import { createStyleHook, space } from '../../theme';
-import { ColumnWidthContext } from '../inline/ColumnWidthContext';
 import { useLayoutScale } from '../inline/useTextStyle';
+import { BlockContext, useBlockScope } from '../rows/BlockContext';
 import { getInnerPassage } from '../rows/findRow';
+import type { Passage } from '../rows/marks';
 import { useRenderEnvironment } from '../rows/RenderContext';
 import type { RowOfType } from '../rows/types';
 import CellContent from './CellContent';
@@ -40,7 +41,8 @@ function containsBlock(node: BlockNode, key: string | undefined): boolean {
 export default function TableBlock({ row }: TableBlockProps) {
   const styles = useStyles();
   const layoutScale = useLayoutScale();
-  const availableWidth = useContext(ColumnWidthContext) - 2 * BORDER_WIDTH;
+  const scope = useBlockScope();
+  const availableWidth = scope.columnWidth - 2 * BORDER_WIDTH;
   const { node, chunk } = row;
   const edges = useBoxEdges(chunk.isFirst, chunk.isLast);
   const columnWidths = useMemo(
@@ -69,41 +71,48 @@ export default function TableBlock({ row }: TableBlockProps) {
     };
   });
 
-  function renderCells(tableRow: BlockNode) {
+  function renderCells(tableRow: BlockNode, passage: Passage) {
     const cellWidths = getCellWidths(tableRow, columnWidths);
     return tableRow.children.map((cell, index) => {
       const width = cellWidths[index] ?? 0;
       return (
         <View key={index} role="cell" style={[styles.cell, { width }]}>
-          <ColumnWidthContext value={width - 2 * CELL_PADDING}>
+          <BlockContext
+            value={{ ...scope, passage, columnWidth: width - 2 * CELL_PADDING }}
+          >
             <CellContent
               blocks={cell.children}
               variant={isHeaderCell(cell) ? 'headerCell' : 'cell'}
               alignment={cell.type === 'tableCell' ? cell.alignment : null}
             />
-          </ColumnWidthContext>
+          </BlockContext>
         </View>
       );
     });
   }
 
+  function renderRow(tableRow: BlockNode, index: number) {
+    const passage = getInnerPassage(row, tableRow.startLine, tableRow.endLine);
+    return (
+      <PassageView
+        key={index}
+        passage={passage}
+        isFlush
+        style={[
+          styles.row,
+          chunk.startIndex + index > 0 && styles.dividedRow,
+          tableRow.children.every(isHeaderCell) && styles.headerRow,
+        ]}
+      >
+        {renderCells(tableRow, passage)}
+      </PassageView>
+    );
+  }
+
   return (
     <View role="table" style={[edges, styles.table]}>
       <SyncedScrollView chunk={chunk}>
-        {tableRows.map((tableRow, index) => (
-          <PassageView
-            key={index}
-            passage={getInnerPassage(row, tableRow.startLine, tableRow.endLine)}
-            isFlush
-            style={[
-              styles.row,
-              chunk.startIndex + index > 0 && styles.dividedRow,
-              tableRow.children.every(isHeaderCell) && styles.headerRow,
-            ]}
-          >
-            {renderCells(tableRow)}
-          </PassageView>
-        ))}
+        {tableRows.map(renderRow)}
       </SyncedScrollView>
       {hasHiddenColumns && !isRowRightToLeft(row) && (
         <View style={styles.edgeShadow} />

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { CalloutTone } from '../../documents/components/models';
 import { useTheme } from '../../theme';
@@ -18,9 +19,11 @@ export default function ToneIcon({ tone }: ToneIconProps) {
   const size = ICON_SIZE * getMarkerScale(useLayoutScale());
   const height =
     useTextStyle('compactTitle').lineHeight * PixelRatio.getFontScale();
+  // An SVG takes as long to mount as a paragraph, so it follows the first paint.
+  const isDrawn = useDeferredValue(true, false);
   return (
-    <View aria-hidden style={[styles.line, { height }]}>
-      <Glyph color={colors[color]} size={size} />
+    <View aria-hidden style={[styles.line, { width: size, height }]}>
+      {isDrawn && <Glyph color={colors[color]} size={size} />}
     </View>
   );
 }

@@ -14,8 +14,14 @@ const TAB_REPLACEMENT = '  ';
 
 const DIFF_SIGNS = { added: '+', removed: '-', highlighted: ' ' };
 
+/** A line whose `text` is as it shows: cut to length, and without tabs. */
+export interface CodeLineLayout extends CodeLine {
+  tokens: CodeToken[];
+  gutterText: string;
+}
+
 interface CodeChunkLayout {
-  lines: (CodeLine & { tokens: CodeToken[]; gutterText: string })[];
+  lines: CodeLineLayout[];
   /** The length of the longest line in or near the chunk. */
   columnCount: number;
 }
@@ -58,6 +64,7 @@ export function layOutCodeChunk(
     columnCount: Math.max(0, ...texts.map(text => text.length)),
     lines: lines.slice(startIndex, endIndex).map((line, offset) => ({
       ...line,
+      text: texts[startIndex - windowStart + offset] ?? '',
       tokens: tokenLines[startIndex - windowStart + offset] ?? [],
       gutterText: getGutterText(line, startIndex + offset),
     })),

@@ -1,8 +1,8 @@
 import { useContext, useEffect } from 'react';
 import { useLatestCallback } from '../../components/useLatestCallback';
-import { ColumnWidthContext } from '../inline/ColumnWidthContext';
+import { useBlockScope } from '../rows/BlockContext';
 import { getCurrentMatchIndex, type MatchMark } from '../rows/marks';
-import { useMarks, useRenderEnvironment } from '../rows/RenderContext';
+import { MatchContext, useRenderEnvironment } from '../rows/RenderContext';
 import type { RowOfType } from '../rows/types';
 
 /** The horizontal extent of a match in a fence or table, in dp. */
@@ -18,10 +18,10 @@ export function useMatchScroll(
   findExtent: (match: MatchMark) => MatchExtent | null,
 ): void {
   const { scrollOffsets } = useRenderEnvironment().rowStore.getState();
-  const viewWidth = useContext(ColumnWidthContext);
-  const match = useMarks(marks =>
-    getCurrentMatchIndex(marks, row.passage) === null ? null : marks.match,
-  );
+  const viewWidth = useBlockScope().columnWidth;
+  const pageMatch = useContext(MatchContext);
+  const match =
+    getCurrentMatchIndex(pageMatch, row.passage) === null ? null : pageMatch;
   const { blockKey } = row.chunk;
 
   const scrollToMatch = useLatestCallback(() => {

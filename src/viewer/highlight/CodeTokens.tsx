@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { Matcher } from '../../search/matcher';
 import { createStyleHook, fonts } from '../../theme';
@@ -29,13 +28,17 @@ export default function CodeTokens({
     );
   return tokens.map(({ text, role }, index) => {
     const segments = segmentsByToken?.[index];
-    const content = segments ? <MatchedText segments={segments} /> : text;
+    const content = segments ? (
+      <MatchedText key={index} segments={segments} />
+    ) : (
+      text
+    );
     return role ? (
       <Text key={index} style={styles[role]}>
         {content}
       </Text>
     ) : (
-      <Fragment key={index}>{content}</Fragment>
+      content
     );
   });
 }

@@ -1,14 +1,13 @@
-import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import type { ImageNode } from '../../documents/types';
 import { createStyleHook, layout, radius, space } from '../../theme';
-import { ColumnWidthContext } from './ColumnWidthContext';
+import { useBlockScope } from '../rows/BlockContext';
 import DocumentText from './DocumentText';
 import ImageView from './ImageView';
 import Notice from './Notice';
-import { usePassage, usePassageGestures } from './PassageContext';
+import { usePassageGestures } from './usePassageGestures';
 import { useImage } from './useImage';
 
 interface BlockImageProps {
@@ -27,9 +26,9 @@ export default function BlockImage({
   isBadge = false,
 }: BlockImageProps) {
   const styles = useStyles();
-  const columnWidth = useContext(ColumnWidthContext);
+  const { columnWidth } = useBlockScope();
   const state = useImage(node);
-  const { selectPassage } = usePassageGestures(usePassage());
+  const { selectPassage } = usePassageGestures(useBlockScope().passage);
   const label = node.alt || 'Image';
   const getWidth = (aspectRatio: number, naturalWidth: number) =>
     Math.min(

@@ -3,8 +3,9 @@ import { useZoomView } from '../../graphics/GraphicsContext';
 import GraphicView from '../../graphics/GraphicView';
 import { limitScale } from '../../graphics/limitScale';
 import { space, useTheme } from '../../theme';
+import { useBlockScope } from '../rows/BlockContext';
 import type { LoadedImage } from './loadImage';
-import { usePassage, usePassageGestures } from './PassageContext';
+import { usePassageGestures } from './usePassageGestures';
 
 interface ImageViewProps {
   image: LoadedImage;
@@ -25,8 +26,9 @@ export default function ImageView({
 }: ImageViewProps) {
   const { colors } = useTheme();
   const openZoomView = useZoomView();
-  const { followLink, selectPassage, accessibilityProps } =
-    usePassageGestures(usePassage());
+  const { followLink, selectPassage, accessibilityProps } = usePassageGestures(
+    useBlockScope().passage,
+  );
   const scale = width / Math.max(1, image.width);
   const height = Math.round(image.height * scale);
   const borderRadius = height < MIN_ROUNDED_HEIGHT ? 0 : space.sm;

@@ -4,12 +4,13 @@ import { useSnackbar } from '../../context/SnackbarContext';
 import { getComponentModel } from '../../documents/components/getComponentModel';
 import type { InlineComponentNode } from '../../documents/types';
 import { createStyleHook, fonts, useTheme } from '../../theme';
+import { useBlockScope } from '../rows/BlockContext';
 import { createPropImageNode } from '../rows/inlineSources';
 import InlineIcon from './InlineIcon';
 import InlineImage from './InlineImage';
 import InlineLink from './InlineLink';
 import { SMALL_SIZE_RATIO } from './inlineStyles';
-import { usePassage, usePassageGestures } from './PassageContext';
+import { usePassageGestures } from './usePassageGestures';
 import PropText from './PropText';
 import { getBadgeColors } from './toneAppearances';
 import type { ScaledTextStyle } from './useTextStyle';
@@ -31,7 +32,7 @@ export default function InlineComponent({
   const styles = useStyles();
   const { colors } = useTheme();
   const showMessage = useSnackbar();
-  const { selectPassage } = usePassageGestures(usePassage());
+  const { selectPassage } = usePassageGestures(useBlockScope().passage);
   const model = getComponentModel(node);
   const smallSize = { fontSize: base.fontSize * SMALL_SIZE_RATIO };
 

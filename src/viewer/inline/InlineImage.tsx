@@ -1,12 +1,11 @@
-import { useContext } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import type { ImageNode } from '../../documents/types';
 import { createStyleHook, fonts } from '../../theme';
-import { ColumnWidthContext } from './ColumnWidthContext';
+import { useBlockScope } from '../rows/BlockContext';
 import ImageView from './ImageView';
 import { BASELINE_SHIFT_RATIO } from './InlineIcon';
 import { SMALL_SIZE_RATIO } from './inlineStyles';
-import { usePassage, usePassageGestures } from './PassageContext';
+import { usePassageGestures } from './usePassageGestures';
 import { useImage } from './useImage';
 import type { ScaledTextStyle } from './useTextStyle';
 
@@ -22,9 +21,9 @@ const HEIGHT_RATIO = 1.2;
 /** An image within a line of text, such as a badge, at the height of that line. */
 export default function InlineImage({ node, href, base }: InlineImageProps) {
   const styles = useStyles();
-  const columnWidth = useContext(ColumnWidthContext);
+  const { columnWidth } = useBlockScope();
   const state = useImage(node);
-  const { selectPassage } = usePassageGestures(usePassage());
+  const { selectPassage } = usePassageGestures(useBlockScope().passage);
   const label = node.alt || 'Image';
   const height = base.fontSize * PixelRatio.getFontScale() * HEIGHT_RATIO;
   const transform = [{ translateY: height * BASELINE_SHIFT_RATIO }];

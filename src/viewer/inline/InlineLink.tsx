@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { createStyleHook } from '../../theme';
-import { usePassage, usePassageGestures } from './PassageContext';
+import { useBlockScope } from '../rows/BlockContext';
+import { usePassageGestures } from './usePassageGestures';
 
 interface InlineLinkProps {
   href: string;
@@ -17,7 +18,9 @@ export default function InlineLink({
   children,
 }: InlineLinkProps) {
   const styles = useStyles();
-  const { followLink, selectPassage } = usePassageGestures(usePassage());
+  const { followLink, selectPassage } = usePassageGestures(
+    useBlockScope().passage,
+  );
   return (
     <Text
       role="link"

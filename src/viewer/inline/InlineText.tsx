@@ -4,13 +4,14 @@ import type { Alignment, InlineNode } from '../../documents/types';
 import type { Matcher } from '../../search/matcher';
 import { space, useTheme, type ColorRole } from '../../theme';
 import { splitAtMatches } from '../highlight/splitAtMatches';
+import { useBlockScope } from '../rows/BlockContext';
 import { readInlineSource } from '../rows/inlineSources';
 import type { InlineSource } from '../rows/types';
 import BlockImage from './BlockImage';
 import FormulaText from './FormulaText';
 import { isRightToLeft } from './isRightToLeft';
 import { listLeaves } from './listLeaves';
-import { usePassage, usePassageGestures } from './PassageContext';
+import { usePassageGestures } from './usePassageGestures';
 import { renderInlineNodes } from './renderInlineNodes';
 import { splitAtImages } from './splitAtImages';
 import { getHeadingLevel, type TextVariant } from './textVariants';
@@ -67,7 +68,7 @@ export default function InlineText({
 }: InlineTextProps) {
   const { colors } = useTheme();
   const base = useTextStyle(variant, color);
-  const passage = usePassage();
+  const { passage } = useBlockScope();
   const { accessibilityProps } = usePassageGestures(passage);
   const match = useMatch(passage);
   const { matcher } = match;
@@ -77,7 +78,9 @@ export default function InlineText({
   const segmentsByNode = matcher && splitLeaves(leaves, matcher, current);
 
   function renderText(textNodes: InlineNode[], key?: number) {
-    const formulaSources = listLeaves(textNodes)
+    const formulaSources = (
+      textNodes === nodes ? leaves : listLeaves(textNodes)
+    )
       .filter(leaf => leaf.type === 'inlineMath')
       .map(leaf => leaf.content);
     const isReversed = isRightToLeft(textNodes);

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Icon, { type IconName } from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { createStyleHook, radius, space } from '../../theme';
+import { useBlockScope } from '../rows/BlockContext';
 import DocumentText from './DocumentText';
-import { usePassage, usePassageGestures } from './PassageContext';
+import { usePassageGestures } from './usePassageGestures';
 
 interface NoticeProps {
   icon: IconName;
@@ -21,8 +22,9 @@ export default function Notice({
   onPress,
 }: NoticeProps) {
   const styles = useStyles();
-  const { selectPassage, accessibilityProps } =
-    usePassageGestures(usePassage());
+  const { selectPassage, accessibilityProps } = usePassageGestures(
+    useBlockScope().passage,
+  );
   const content = (
     <>
       <Icon name={icon} color="onSurfaceVariant" />

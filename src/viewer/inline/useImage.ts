@@ -9,10 +9,10 @@ import { useRenderQueue } from '../../graphics/GraphicsContext';
 import { hasErrorCode } from '../../services/folderAccess';
 import { useSettings } from '../../settings/useSettings';
 import { useTheme } from '../../theme';
+import { useBlockScope } from '../rows/BlockContext';
 import { useRenderEnvironment } from '../rows/RenderContext';
 import { approveImage } from '../rows/rowStore';
 import { loadImage, type LoadedImage } from './loadImage';
-import { usePassage } from './PassageContext';
 
 /** Why an image does not show, and what the reader can do about it. */
 interface ImageNotice {
@@ -84,7 +84,7 @@ export function useImage(node: ImageNode): ImageState {
   const isConnected = useIsConnected();
   const showMessage = useSnackbar();
   const url = (isDark ? node.darkUrl : null) ?? node.url;
-  const target = resolveImage(url, usePassage().relPath);
+  const target = resolveImage(url, useBlockScope().passage.relPath);
   const isHidden = node.colorScheme === (isDark ? 'light' : 'dark');
   const isApproved = useStore(
     rowStore,

@@ -1,27 +1,15 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useContext } from 'react';
 import { getCurrentMatchIndex, type FileRange } from '../rows/marks';
-import { useMarks } from '../rows/RenderContext';
+import { MatchContext } from '../rows/RenderContext';
 
-const NO_MATCH = {
-  matcher: null,
-  currentIndex: null,
-  currentBlockKey: undefined,
-};
-
-/** Moving the current match re-renders only the passages that it leaves and enters. */
+/** Returns the query's matcher, and the current match if it is in `range`. */
 export function useMatch(range: FileRange) {
-  return useMarks(
-    useShallow(marks => {
-      if (marks.match === null) {
-        return NO_MATCH;
-      }
-      const currentIndex = getCurrentMatchIndex(marks, range);
-      return {
-        matcher: marks.match.matcher,
-        currentIndex,
-        currentBlockKey:
-          currentIndex === null ? undefined : marks.match.current?.blockKey,
-      };
-    }),
-  );
+  const match = useContext(MatchContext);
+  const currentIndex = getCurrentMatchIndex(match, range);
+  return {
+    matcher: match?.matcher ?? null,
+    currentIndex,
+    currentBlockKey:
+      currentIndex === null ? undefined : match?.current?.blockKey,
+  };
 }

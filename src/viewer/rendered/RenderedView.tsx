@@ -8,8 +8,9 @@ import type { ModeViewProps } from '../document/viewProps';
 import DocumentList from '../list/DocumentList';
 import type { DocumentPosition } from '../position/positionStore';
 import { useRowTarget } from '../position/useRowTarget';
-import { RenderContext, type RenderEnvironment } from '../rows/RenderContext';
+import type { RenderEnvironment } from '../rows/RenderContext';
 import type { Row } from '../rows/types';
+import RenderProvider from './RenderProvider';
 import { getRowPosition, revealPosition } from './rowPositions';
 
 export type FolderEnvironment = Pick<
@@ -24,7 +25,6 @@ interface RenderedViewProps extends ModeViewProps {
   listWidth: number;
 }
 
-const renderRow = (row: Row) => <DocumentRow row={row} />;
 const getRowType = (row: Row) => row.type;
 
 export default function RenderedView({
@@ -55,6 +55,11 @@ export default function RenderedView({
     `${layoutKey}:${partialCount}`,
   );
   const getRow = useCallback((rowIndex: number) => rows[rowIndex], [rows]);
+  const lastRow = isComplete ? rows.at(-1) : undefined;
+  const renderRow = useCallback(
+    (row: Row) => <DocumentRow row={row} isLast={row === lastRow} />,
+    [lastRow],
+  );
   const environment = useMemo(
     () => ({
       ...folderEnvironment,
@@ -79,7 +84,7 @@ export default function RenderedView({
     return <LoadingState label="Opening document" />;
   }
   return (
-    <RenderContext value={environment}>
+    <RenderProvider environment={environment}>
       <DocumentList
         accessibilityLabel="Rendered document"
         rowCount={rows.length}
@@ -93,6 +98,6 @@ export default function RenderedView({
         }
         onProgressChange={progress => positionStore.setState({ progress })}
       />
-    </RenderContext>
+    </RenderProvider>
   );
 }

@@ -1,5 +1,4 @@
 import { createContext } from 'react';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../context/useRequiredContext';
 import type { DocumentFile, Folder } from '../../database/entities';
 import type { ImageTarget } from '../../documents/links';
@@ -30,7 +29,8 @@ export function useRenderEnvironment(): RenderEnvironment {
   return useRequiredContext(RenderContext, 'RenderContext');
 }
 
-/** Re-renders the component only when the selected value changes. */
-export function useMarks<Value>(selectValue: (marks: Marks) => Value): Value {
-  return useStore(useRenderEnvironment().marks, selectValue);
-}
+// The marks have a context each, so that a change re-renders only its readers.
+// A context also costs less to mount than a store subscription for each passage.
+export const SelectionContext = createContext<Marks['selection']>(null);
+export const NotesContext = createContext<Marks['notes']>([]);
+export const MatchContext = createContext<Marks['match']>(null);

@@ -57,17 +57,20 @@ export function isOverlapping(first: FileRange, second: FileRange): boolean {
   );
 }
 
-export function hasNote({ notes }: Marks, range: FileRange): boolean {
+export function hasNote(notes: Marks['notes'], range: FileRange): boolean {
   return notes.some(note => isOverlapping(note, range));
 }
 
-export function isSelected({ selection }: Marks, range: FileRange): boolean {
+export function isSelected(
+  selection: Marks['selection'],
+  range: FileRange,
+): boolean {
   return selection !== null && isOverlapping(selection, range);
 }
 
 /** Returns null unless the current match is in `range`. */
 export function getCurrentMatchIndex(
-  { match }: Marks,
+  match: Marks['match'],
   { relPath, startLine, endLine }: FileRange,
 ): number | null {
   const current = match?.current;

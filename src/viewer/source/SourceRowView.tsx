@@ -62,8 +62,8 @@ export default memo(function SourceRowView({
   const state = useStore(
     controls.marks,
     useShallow(marks => ({
-      isSelected: isSelected(marks, passage),
-      hasNote: hasNote(marks, passage),
+      isSelected: isSelected(marks.selection, passage),
+      hasNote: hasNote(marks.notes, passage),
       matcher: marks.match?.matcher ?? null,
       currentIndex: getCurrentIndex(marks, row),
     })),

@@ -1,15 +1,6 @@
-import { createContext } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
-import { useRequiredContext } from '../../context/useRequiredContext';
 import type { Passage } from '../rows/marks';
 import { useRenderEnvironment } from '../rows/RenderContext';
-
-export const PassageContext = createContext<Passage | null>(null);
-
-/** The smallest passage around the component. */
-export function usePassage(): Passage {
-  return useRequiredContext(PassageContext, 'PassageContext');
-}
 
 const SELECT_ACTIONS = [{ name: 'select', label: 'Select passage' }];
 

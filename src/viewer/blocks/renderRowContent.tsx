@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { PartialFailureReason } from '../../documents/partials/types';
-import { createStyleHook, space } from '../../theme';
+import { space } from '../../theme';
 import InlineText from '../inline/InlineText';
 import Notice from '../inline/Notice';
 import type { Row } from '../rows/types';
@@ -17,12 +17,9 @@ import LabelChip from './LabelChip';
 import LinkButton from './LinkButton';
 import PassageView from './PassageView';
 import PlaceholderHeader from './PlaceholderHeader';
+import Rule from './Rule';
 import TabBar from './TabBar';
 import TableBlock from './TableBlock';
-
-interface RowContentViewProps {
-  row: Row;
-}
 
 const INCLUDE_MESSAGES: Record<PartialFailureReason | 'loading', string> = {
   loading: 'Loading the included file…',
@@ -33,9 +30,8 @@ const INCLUDE_MESSAGES: Record<PartialFailureReason | 'loading', string> = {
   tooLarge: 'Too much included text to show',
 };
 
-/** The content of a row, inside its frames. */
-export default function RowContentView({ row }: RowContentViewProps) {
-  const styles = useStyles();
+/** Returns the content of a row, inside its frames. */
+export function renderRowContent(row: Row) {
   switch (row.type) {
     case 'paragraph':
     case 'heading':
@@ -78,9 +74,10 @@ export default function RowContentView({ row }: RowContentViewProps) {
       return <PlaceholderHeader row={row} />;
     case 'tabs':
       return (
-        <View style={styles.tabBar}>
+        <>
           <TabBar tabs={row.tabs} />
-        </View>
+          <Rule />
+        </>
       );
     case 'badge':
       return (
@@ -99,18 +96,11 @@ export default function RowContentView({ row }: RowContentViewProps) {
         </PassageView>
       );
     case 'divider':
-      return <View role="separator" style={styles.divider} />;
+      return <Rule role="separator" style={styles.divider} />;
   }
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    tabBar: { borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
-    badge: { flexDirection: 'row' },
-    divider: {
-      height: 1,
-      marginVertical: space.sm,
-      backgroundColor: colors.outlineVariant,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row' },
+  divider: { marginVertical: space.sm },
+});
