@@ -1,4 +1,5 @@
 import { getDocumentKind, isImageFile } from '../../directories/fileTypes';
+import { forEachInSlices } from '../../utils/timeSlicer';
 import {
   createCodeInfo,
   readIncludeReference,
@@ -6,9 +7,9 @@ import {
 } from '../components/includeReference';
 import { findProp, getRenderer } from '../components/readProps';
 import { getImports } from '../imports';
+import { iterateBlocks } from '../iterateBlocks';
 import { getStringProp } from '../props';
 import type { BlockNode, ComponentNode, DocumentTree } from '../types';
-import { walkBlocks } from '../walkBlocks';
 
 export interface Include extends IncludeReference {
   node: ComponentNode;
@@ -79,13 +80,13 @@ function readImport(
 }
 
 /** Lists the nodes in `blocks` of `document` whose content is another file. */
-export function listIncludes(
+export async function listIncludes(
   document: DocumentTree,
   blocks: BlockNode[],
-): Include[] {
+): Promise<Include[]> {
   const specifiers = getFileImports(document);
   const includes: Include[] = [];
-  walkBlocks(blocks, node => {
+  await forEachInSlices(iterateBlocks(blocks, null), ({ block: node }) => {
     if (node.type !== 'component') {
       return;
     }

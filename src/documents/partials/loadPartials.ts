@@ -134,10 +134,8 @@ async function loadInclude(
     return null;
   }
   if (document) {
-    await loadIncludes(context, listIncludes(document, blocks), [
-      ...ancestorIds,
-      id,
-    ]);
+    const includes = await listIncludes(document, blocks);
+    await loadIncludes(context, includes, [...ancestorIds, id]);
   }
   return {
     status: 'loaded',
@@ -178,8 +176,7 @@ export async function loadPartials(
     includeCount: 0,
     includedLength: 0,
   };
-  await loadIncludes(context, listIncludes(document, document.children), [
-    `${document.origin.relPath}#`,
-  ]);
+  const includes = await listIncludes(document, document.children);
+  await loadIncludes(context, includes, [`${document.origin.relPath}#`]);
   return context.partials;
 }

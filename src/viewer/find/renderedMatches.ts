@@ -7,14 +7,15 @@ import {
   getVisibleText,
 } from '../../documents/getVisibleText';
 import { parseInlineContent } from '../../documents/inline/getInlineNodes';
+import { iterateBlocks } from '../../documents/iterateBlocks';
 import type {
   BlockNode,
+  CodeNode,
   HeadingNode,
   ParagraphNode,
 } from '../../documents/types';
 import type { Matcher } from '../../search/matcher';
-import { createTimeSlicer } from '../../utils/timeSlicer';
-import { iterateBlocks } from '../document/iterateBlocks';
+import { forEachInSlices } from '../../utils/timeSlicer';
 import type { ParseSession } from '../document/ParseSession';
 import { createPosition } from '../position/positionStore';
 import { readInlineSource } from '../rows/inlineSources';
@@ -84,6 +85,24 @@ function findProseMatches(
   }));
 }
 
+/** Searches the lines as one text, which keeps a huge fence to a short task. */
+function findCodeMatches(block: CodeNode, matcher: Matcher): BlockMatch[] {
+  const { lines } = getCodeModel(block);
+  const text = lines.map(line => line.text).join('\n');
+  let lineIndex = -1;
+  let nextLineStart = 0;
+  let index = 0;
+  return matcher.findMatches(text, MAX_MATCH_COUNT).map(({ start }) => {
+    index += 1;
+    while (nextLineStart <= start) {
+      lineIndex += 1;
+      nextLineStart += (lines[lineIndex]?.text.length ?? 0) + 1;
+      index = 0;
+    }
+    return { line: lines[lineIndex]?.sourceLine ?? block.startLine, index };
+  });
+}
+
 /** Finds the matches in a block's own text. Diagrams and formulas are drawn as pictures and have none. */
 function findBlockMatches(block: BlockNode, matcher: Matcher): BlockMatch[] {
   const findInLine = (text: string | null, line: number) =>
@@ -93,9 +112,7 @@ function findBlockMatches(block: BlockNode, matcher: Matcher): BlockMatch[] {
     case 'heading':
       return findProseMatches(block, matcher);
     case 'code':
-      return getCodeModel(block).lines.flatMap(({ text, sourceLine }) =>
-        findInLine(text, sourceLine),
-      );
+      return findCodeMatches(block, matcher);
     case 'component':
       return listComponentTexts(getComponentModel(block)).flatMap(text =>
         findInLine(text, block.startLine),
@@ -115,6 +132,12 @@ export function hasRenderedMatch(
   const tableRow = blockPath.find(({ type }) => type === 'tableRow');
   if (tableRow) {
     return matcher.findMatches(getDescendantText(tableRow), 1).length > 0;
+  }
+  if (block?.type === 'code') {
+    return getCodeModel(block).lines.some(
+      ({ sourceLine, text }) =>
+        sourceLine === line && matcher.findMatches(text, 1).length > 0,
+    );
   }
   return (
     block !== undefined &&
@@ -150,21 +173,23 @@ export async function findRenderedMatches(
   await session.waitForPartials();
   const { children, origin } = session.document;
   const { partials } = session.status.getState();
-  const yieldIfDue = createTimeSlicer();
   const matches = findTitleMatches(session, matcher);
-  for (const { block, hostLine } of iterateBlocks(children, partials)) {
-    for (const { line, index, fraction } of findBlockMatches(block, matcher)) {
-      const source = { relPath: block.origin.relPath, line };
-      const position = createPosition(origin.relPath, hostLine, source);
-      if (fraction !== undefined) {
-        position.block = { key: block.key, fraction };
+  await forEachInSlices(
+    iterateBlocks(children, partials),
+    ({ block, hostLine }) => {
+      for (const { line, index, fraction } of findBlockMatches(
+        block,
+        matcher,
+      )) {
+        const source = { relPath: block.origin.relPath, line };
+        const position = createPosition(origin.relPath, hostLine, source);
+        if (fraction !== undefined) {
+          position.block = { key: block.key, fraction };
+        }
+        matches.push({ position, index });
       }
-      matches.push({ position, index });
-    }
-    await yieldIfDue();
-    if (signal.aborted || matches.length >= MAX_MATCH_COUNT) {
-      break;
-    }
-  }
+    },
+    () => signal.aborted || matches.length >= MAX_MATCH_COUNT,
+  );
   return matches.slice(0, MAX_MATCH_COUNT);
 }

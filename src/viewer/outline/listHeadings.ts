@@ -1,8 +1,8 @@
 import { getVisibleText } from '../../documents/getVisibleText';
+import { iterateBlocks } from '../../documents/iterateBlocks';
 import type { PartialMap } from '../../documents/partials/types';
 import type { DocumentTree, HeadingNode } from '../../documents/types';
 import { findFirstIndex } from '../../utils/findFirstIndex';
-import { iterateBlocks } from '../document/iterateBlocks';
 import {
   createPosition,
   type DocumentPosition,

@@ -1,5 +1,5 @@
-import type { PartialMap } from '../../documents/partials/types';
-import type { BlockNode } from '../../documents/types';
+import type { PartialMap } from './partials/types';
+import type { BlockNode } from './types';
 
 interface LocatedBlock {
   block: BlockNode;
