@@ -9,7 +9,6 @@ import { getInnerPassage } from '../rows/findRow';
 import type { Passage } from '../rows/marks';
 import { useRenderEnvironment } from '../rows/RenderContext';
 import type { RowOfType } from '../rows/types';
-import CellContent from './CellContent';
 import {
   CELL_PADDING,
   getCellWidths,
@@ -18,6 +17,7 @@ import {
 } from './columnWidths';
 import { isRowRightToLeft } from './isRowRightToLeft';
 import PassageView from './PassageView';
+import { renderCellBlocks } from './renderCellBlocks';
 import SyncedScrollView from './SyncedScrollView';
 import { useBoxEdges } from './useBoxEdges';
 import { useMatchScroll } from './useMatchScroll';
@@ -80,11 +80,10 @@ export default function TableBlock({ row }: TableBlockProps) {
           <BlockContext
             value={{ ...scope, passage, columnWidth: width - 2 * CELL_PADDING }}
           >
-            <CellContent
-              blocks={cell.children}
-              variant={isHeaderCell(cell) ? 'headerCell' : 'cell'}
-              alignment={cell.type === 'tableCell' ? cell.alignment : null}
-            />
+            {renderCellBlocks(cell.children, {
+              variant: isHeaderCell(cell) ? 'headerCell' : 'cell',
+              alignment: cell.type === 'tableCell' ? cell.alignment : null,
+            })}
           </BlockContext>
         </View>
       );

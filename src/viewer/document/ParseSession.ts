@@ -3,6 +3,7 @@ import { DocumentParser } from '../../documents/DocumentParser';
 import type { PartialMap } from '../../documents/partials/types';
 import type { DocumentTree, ParseOptions } from '../../documents/types';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+import { MAX_REBUILT_LINE_COUNT } from '../rows/buildRows';
 import {
   createRowStore,
   setPartials,
@@ -55,6 +56,10 @@ export class ParseSession {
       do {
         changedLine = Math.min(changedLine, this.parser.parseNextSlice());
       } while (!this.document.isComplete && Date.now() < deadline);
+      if (changedLine <= MAX_REBUILT_LINE_COUNT) {
+        // The rows on the first screen may render again, which is a task's work.
+        await yieldToEventLoop();
+      }
       updateRows(this.rowStore, changedLine);
       this.publishProgress();
       await yieldToEventLoop();

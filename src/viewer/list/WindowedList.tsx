@@ -1,5 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { getMaxScrollOffset, type RowTarget } from '../../components/alignRow';
 import { useLatestCallback } from '../../components/useLatestCallback';
@@ -7,6 +13,7 @@ import { space } from '../../theme';
 import { getTopPosition } from './getTopPosition';
 import { useRowAlignment } from './useRowAlignment';
 import { useRowWindow } from './useRowWindow';
+import { useStableArray } from './useStableArray';
 
 export interface RowListProps<Row> {
   accessibilityLabel: string;
@@ -31,6 +38,11 @@ const FOOTER_ITEM = 'footer';
 
 /** FlashList mounts two rows a pass by default, and each pass renders the list again. */
 const FIRST_LAYOUT_PROPS = { initialDrawBatchSize: 8 };
+
+/** FlashList mounts rows for twice this many dp around the screen. */
+const DRAW_DISTANCE = 250;
+/** Covers the context above a target, and leaves the other rows to a later task. */
+const FIRST_DRAW_DISTANCE = 60;
 
 type Item<Row> = Row | typeof FOOTER_ITEM;
 
@@ -60,7 +72,7 @@ export default function WindowedList<Row extends { key: string }>({
     onFirstLayout,
   } = useRowWindow(target.rowIndex, rowCount);
   const hasFooter = footer !== null && isAtEnd;
-  const items = useMemo(
+  const windowItems = useMemo(
     () =>
       Array.from(
         { length: endIndex - startIndex + (hasFooter ? 1 : 0) },
@@ -68,6 +80,10 @@ export default function WindowedList<Row extends { key: string }>({
       ),
     [startIndex, endIndex, hasFooter, getRow],
   );
+
+  // Most slices add rows after the window. While the props of FlashList stay
+  // the same, it neither renders nor measures its rows again.
+  const items = useStableArray(windowItems);
 
   const reportProgress = useLatestCallback(() => {
     const list = listRef.current;
@@ -87,7 +103,7 @@ export default function WindowedList<Row extends { key: string }>({
     onAligned: reportProgress,
   });
 
-  function handleScroll() {
+  const handleScroll = useLatestCallback(() => {
     const list = listRef.current;
     reportProgress();
     if (list !== null && alignment.hasUserScrolled(list)) {
@@ -97,13 +113,19 @@ export default function WindowedList<Row extends { key: string }>({
         onTopRowChange(row, fraction);
       }
     }
-  }
+  });
 
   // In a browser, `keyboardDismissMode` would also blur the find field on each jump.
-  function handleDragStart() {
+  const handleDragStart = useLatestCallback(() => {
     Keyboard.dismiss();
     alignment.release();
-  }
+  });
+
+  const [drawDistance, setDrawDistance] = useState(FIRST_DRAW_DISTANCE);
+  const handleLoad = useLatestCallback(() => {
+    setDrawDistance(DRAW_DISTANCE);
+    alignment.handleLoad();
+  });
 
   const renderItem = useCallback(
     ({ item }: { item: Item<Row> }) =>
@@ -115,6 +137,7 @@ export default function WindowedList<Row extends { key: string }>({
     [getRowType],
   );
   const { rowIndex: initialRowIndex, topInset } = alignment.initialTarget;
+  const [initialScrollParams] = useState({ viewOffset: -topInset });
 
   return (
     <FlashList
@@ -125,10 +148,11 @@ export default function WindowedList<Row extends { key: string }>({
       getItemType={getItemType}
       renderItem={renderItem}
       initialScrollIndex={initialRowIndex - startIndex || undefined}
-      initialScrollIndexParams={{ viewOffset: -topInset }}
+      initialScrollIndexParams={initialScrollParams}
+      drawDistance={drawDistance}
       overrideProps={FIRST_LAYOUT_PROPS}
       onCommitLayoutEffect={onFirstLayout ?? alignment.handleLayout}
-      onLoad={alignment.handleLoad}
+      onLoad={handleLoad}
       onScroll={handleScroll}
       onTouchStart={alignment.release}
       onScrollBeginDrag={handleDragStart}

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
+  useCallback,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -104,9 +105,16 @@ export function useRowAlignment<Item>({
   useLayoutEffect(() => void alignTarget(), [target, alignTarget]);
   useEffect(() => () => clearTimeout(timerRef.current), []);
 
-  function release() {
+  const release = useCallback(() => {
     stateRef.current = { phase: 'released' };
-  }
+  }, []);
+
+  const handleLayout = useCallback(() => {
+    if (stateRef.current.phase === 'pinned') {
+      clearTimeout(timerRef.current);
+      timerRef.current = setTimeout(realignIfMoved, REALIGN_DELAY_MS);
+    }
+  }, [realignIfMoved]);
 
   return {
     initialTarget,
@@ -127,11 +135,6 @@ export function useRowAlignment<Item>({
       hasLayoutRef.current = true;
       void alignTarget();
     },
-    handleLayout: () => {
-      if (stateRef.current.phase === 'pinned') {
-        clearTimeout(timerRef.current);
-        timerRef.current = setTimeout(realignIfMoved, REALIGN_DELAY_MS);
-      }
-    },
+    handleLayout,
   };
 }

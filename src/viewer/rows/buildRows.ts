@@ -16,7 +16,7 @@ export interface RowInput extends RowOptions {
 
 // A growing block is rebuilt from its start up to this length, because later
 // lines can change its first rows (column widths, the number of digits).
-const MAX_REBUILT_LINE_COUNT = 500;
+export const MAX_REBUILT_LINE_COUNT = 500;
 
 function createRootScope(document: DocumentTree, blockIndex: number): Scope {
   return {

@@ -20,18 +20,29 @@ interface FenceLine {
 const FENCE_PATTERN = /^[\s>]*(`{3,}|~{3,})([^`]*)$/;
 
 /** Uses `indexOf`, which is far faster on Hermes than a multiline pattern. */
-function findFenceLines(text: string, shortestMarker: string): FenceLine[] {
+function findFenceLines(text: string): FenceLine[] {
+  const findMarker = (marker: string, start: number) => {
+    const offset = text.indexOf(marker, start);
+    return offset === -1 ? Infinity : offset;
+  };
   const fenceLines: FenceLine[] = [];
-  let offset = text.indexOf(shortestMarker);
-  while (offset !== -1) {
+  let backtickOffset = findMarker('```', 0);
+  let tildeOffset = findMarker('~~~', 0);
+  while (Math.min(backtickOffset, tildeOffset) < Infinity) {
+    const offset = Math.min(backtickOffset, tildeOffset);
     const start = text.lastIndexOf('\n', offset) + 1;
     const end = findLineEnd(text, offset);
     const [, marker, info = ''] =
       FENCE_PATTERN.exec(text.slice(start, Math.min(end, start + 200))) ?? [];
-    if (marker?.startsWith(shortestMarker)) {
+    if (marker !== undefined) {
       fenceLines.push({ start, end, marker, info: info.trim() });
     }
-    offset = text.indexOf(shortestMarker, end);
+    if (backtickOffset < end) {
+      backtickOffset = findMarker('```', end);
+    }
+    if (tildeOffset < end) {
+      tildeOffset = findMarker('~~~', end);
+    }
   }
   return fenceLines;
 }
@@ -42,13 +53,8 @@ export function findSourceRegions(text: string): SourceRegion[] {
   const regions: SourceRegion[] = [
     { language: 'yaml', start: 0, end: frontMatterEnd },
   ];
-  const fenceLines = [
-    ...findFenceLines(text, '```'),
-    ...findFenceLines(text, '~~~'),
-  ].sort((first, second) => first.start - second.start);
-
   let opening: FenceLine | null = null;
-  for (const fence of fenceLines) {
+  for (const fence of findFenceLines(text)) {
     if (opening === null) {
       opening = fence.start >= frontMatterEnd ? fence : null;
     } else if (fence.marker.startsWith(opening.marker) && fence.info === '') {

@@ -7,7 +7,10 @@ import {
 import { getLineEnd, getLineStart, getLineText } from '../environment';
 import { pushContent } from './paragraph';
 
-const NESTED_BULLETS_PATTERN = new RegExp(`^(?:[-*] +){${MAX_NESTING_DEPTH}}`);
+const NESTED_BULLETS_PATTERN = new RegExp(
+  `(?:[-*] +){${MAX_NESTING_DEPTH}}`,
+  'y',
+);
 
 function getLineLength(state: StateBlock, line: number): number {
   return getLineEnd(state, line) - getLineStart(state, line);
@@ -15,9 +18,10 @@ function getLineLength(state: StateBlock, line: number): number {
 
 /** markdown-it scans the rest of such a line again for each of its bullets. */
 function isOversizedList(state: StateBlock, line: number): boolean {
+  NESTED_BULLETS_PATTERN.lastIndex = getLineStart(state, line);
   return (
     getLineLength(state, line) > MAX_PARAGRAPH_LENGTH &&
-    NESTED_BULLETS_PATTERN.test(getLineText(state, line))
+    NESTED_BULLETS_PATTERN.test(state.src)
   );
 }
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getVisibleText } from '../../documents/getVisibleText';
 import type { Alignment, BlockNode } from '../../documents/types';
@@ -7,17 +8,16 @@ import InlineText from '../inline/InlineText';
 import type { TextVariant } from '../inline/textVariants';
 import { createComponentSource } from '../rows/inlineSources';
 
-interface CellContentProps {
-  blocks: readonly BlockNode[];
+interface CellTextProps {
   variant: TextVariant;
   alignment: Alignment | null;
 }
 
-/** The blocks of a table cell. A cell is too narrow for frames, so they are text. */
-export default function CellContent({
-  blocks,
-  ...textProps
-}: CellContentProps) {
+/** A table cell is too narrow for frames, so its blocks are text. */
+export function renderCellBlocks(
+  blocks: readonly BlockNode[],
+  textProps: CellTextProps,
+): ReactNode[] {
   return blocks.map(block => {
     const { key, children } = block;
     switch (block.type) {
@@ -43,12 +43,12 @@ export default function CellContent({
               {block.ordinal === null ? '•' : `${block.ordinal}.`}
             </DocumentText>
             <View style={styles.listItemContent}>
-              <CellContent blocks={children} {...textProps} />
+              {renderCellBlocks(children, textProps)}
             </View>
           </View>
         );
       default:
-        return <CellContent key={key} blocks={children} {...textProps} />;
+        return renderCellBlocks(children, textProps);
     }
   });
 }
