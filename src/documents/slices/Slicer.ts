@@ -69,7 +69,7 @@ export class Slicer {
       const window = tokenizeWindow(this.markdown, this.origin, {
         prefixLines: this.prefixLines,
         text: this.text.slice(this.index, end),
-        followingText: this.text.slice(end, this.findLookaheadEnd(end)),
+        extendedText: this.text.slice(this.index, this.findLookaheadEnd(end)),
         openTagNames: this.openTagNames,
       });
       const cut = end < this.text.length ? this.chooseCut(window) : null;
@@ -120,10 +120,11 @@ export class Slicer {
   /** Parses a few lines after `cut` to confirm that its prefix reopens its containers. */
   private canResume(window: LineWindow, cut: Cut): boolean {
     const lines = window.lines.slice(cut.line, cut.line + LOOKAHEAD_LINE_COUNT);
+    const text = `${lines.join('\n')}\n`;
     const probe = tokenizeWindow(this.markdown, this.origin, {
       prefixLines: createPrefixLines(window, cut),
-      text: `${lines.join('\n')}\n`,
-      followingText: '',
+      text,
+      extendedText: text,
       openTagNames:
         findOpenTagNames(window.tokens, cut.tokenIndex) ?? this.openTagNames,
     });

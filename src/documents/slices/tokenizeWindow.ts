@@ -10,8 +10,8 @@ interface WindowInput {
   /** The lines that reopen the enclosing containers. */
   prefixLines: readonly string[];
   text: string;
-  /** The text after the window, in which markup may end. */
-  followingText: string;
+  /** `text` and the text after it, in which markup may end. */
+  extendedText: string;
   openTagNames: readonly string[];
 }
 
@@ -60,16 +60,17 @@ function indexLines(
 export function tokenizeWindow(
   markdown: MarkdownIt,
   origin: Origin,
-  { prefixLines, text, followingText, openTagNames }: WindowInput,
+  { prefixLines, text, extendedText, openTagNames }: WindowInput,
 ): LineWindow {
-  const source = [...prefixLines, text].join('\n');
+  const prefix = [...prefixLines, ''].join('\n');
+  const source = prefix + text;
   const lines = source.split('\n');
   if (source.endsWith('\n')) {
     lines.pop();
   }
   const environment: BlockEnvironment = {
     origin,
-    scanner: new MarkupScanner(source + followingText, origin.kind, markdown),
+    scanner: new MarkupScanner(prefix + extendedText, origin.kind, markdown),
     resumeLine: prefixLines.length,
     openTagNames,
     undecidedLine: Infinity,

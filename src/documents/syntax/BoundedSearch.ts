@@ -38,9 +38,12 @@ export class BoundedSearch {
     return this.runSearch(name, start, max, limit => {
       // Frames do not nest, so an unclosed one must not reach the next one's end.
       const nextFrame = name === 'iframe' ? '|<iframe\\s' : '';
-      const match = new RegExp(`(</${name}\\s*>)${nextFrame}`, 'i').exec(
-        this.text.slice(start, limit),
-      );
+      const pattern = new RegExp(`(</${name}\\s*>)${nextFrame}`, 'i');
+      // Most elements are short, and Hermes copies each slice.
+      const nearLimit = Math.min(limit, start + REDUCED_SEARCH_LENGTH);
+      const match =
+        pattern.exec(this.text.slice(start, nearLimit)) ??
+        pattern.exec(this.text.slice(start, limit));
       return match?.[1] ? start + match.index + match[0].length : -1;
     });
   }

@@ -7,6 +7,8 @@ import {
   hasIndentedCode,
 } from '../environment';
 import type { Markup } from '../MarkupScanner';
+import { trackTag } from '../openTags';
+import { pushTag, type Tag } from '../tokens';
 import { isBlockHtml, scanLeadingMarkup } from './leadingMarkup';
 import { pushContent } from './paragraph';
 
@@ -21,6 +23,28 @@ function isInline(markup: Markup, openTagNames: readonly string[]): boolean {
     (category === 'phrasing' &&
       !(kind === 'close' && openTagNames.includes(name)))
   );
+}
+
+/** Returns the only tag of a line, unless it closes nothing and so may be text. */
+function getLoneTag(
+  markups: Markup[],
+  openTagNames: readonly string[],
+): Tag | null {
+  const [markup] = markups;
+  if (markups.length > 1 || markup?.type !== 'tag') {
+    return null;
+  }
+  const { tag } = markup;
+  return tag.kind !== 'close' || openTagNames.includes(tag.name) ? tag : null;
+}
+
+/** Gives the same token as `pushContent`, which would scan the tag again. */
+function pushTagLine(state: StateBlock, tag: Tag, line: number): void {
+  const token = pushTag(state, tag, line);
+  if (line >= getBlockEnvironment(state).resumeLine) {
+    trackTag(state, token, line);
+  }
+  state.line = line + 1;
 }
 
 /**
@@ -50,7 +74,10 @@ export function parseTagLine(
   if (isSilent) {
     return isBlock || isBlockHtml(markups[0]);
   }
-  if (isBlock) {
+  const tag = lastLine === startLine && getLoneTag(markups, openTagNames);
+  if (isBlock && tag) {
+    pushTagLine(state, tag, startLine);
+  } else if (isBlock) {
     pushContent(state, startLine, lastLine + 1);
   }
   return isBlock;
