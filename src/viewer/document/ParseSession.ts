@@ -56,7 +56,7 @@ export class ParseSession {
       do {
         changedLine = Math.min(changedLine, this.parser.parseNextSlice());
       } while (!this.document.isComplete && Date.now() < deadline);
-      if (changedLine <= MAX_REBUILT_LINE_COUNT) {
+      if (changedLine <= MAX_REBUILT_LINE_COUNT && Date.now() >= deadline) {
         // The rows on the first screen may render again, which is a task's work.
         await yieldToEventLoop();
       }

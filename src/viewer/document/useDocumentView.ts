@@ -44,13 +44,12 @@ export function useDocumentView(
   const session = useParseSession(relPath, isSourceOnly ? undefined : text);
 
   const [positionStore] = useState(createPositionStore);
-  usePositionPersistence(folderId, relPath, positionStore);
-
   const { isReady, isSourceForced, releaseSourceMode } = useLocationJump(
     location,
     positionStore,
     { text, session, storedLine },
   );
+  usePositionPersistence(folderId, relPath, positionStore, isReady);
 
   const mode: ViewMode =
     isSourceOnly || isSourceForced ? 'source' : preferredMode;
@@ -73,7 +72,7 @@ export function useDocumentView(
     title,
     mode,
     isSourceOnly,
-    /** False until the first position is known. */
+    /** False until the text and the first position are known. */
     isReady,
     /** Null for a document that is too large to render. */
     session,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { resolveLocation } from '../navigation/resolveLocation';
+import { needsDocument, resolveLocation } from '../navigation/resolveLocation';
 import type { ViewerLocation } from '../navigation/useViewerHistory';
 import { jumpToPosition, type PositionStore } from '../position/positionStore';
 import type { ParseSession } from './ParseSession';
@@ -13,7 +13,10 @@ interface LoadingDocument {
   storedLine: number | undefined;
 }
 
-/** Moves `positionStore` to each new `location`, once the document has loaded. */
+/**
+ * Moves `positionStore` to each new `location`. A position that is known while
+ * the file is being read lets the list mount in the render that gets the text.
+ */
 export function useLocationJump(
   location: ViewerLocation,
   positionStore: PositionStore,
@@ -24,27 +27,29 @@ export function useLocationJump(
   const [isSourceForced, setIsSourceForced] = useState(false);
   useEffect(() => {
     if (
-      text === undefined ||
+      (text === undefined && needsDocument(location)) ||
       storedLine === undefined ||
       location === resolvedLocation
     ) {
       return;
     }
     let isCancelled = false;
-    void resolveLocation(location, { text, session, storedLine }).then(
-      ({ position, needsSourceMode }) => {
-        if (isCancelled) {
-          return;
-        }
-        if (position) {
-          jumpToPosition(positionStore, position);
-        } else {
-          showMessage(`This page has no section “${location.anchor}”.`);
-        }
-        setIsSourceForced(needsSourceMode);
-        setResolvedLocation(location);
-      },
-    );
+    void resolveLocation(location, {
+      text: text ?? '',
+      session,
+      storedLine,
+    }).then(({ position, needsSourceMode }) => {
+      if (isCancelled) {
+        return;
+      }
+      if (position) {
+        jumpToPosition(positionStore, position);
+      } else {
+        showMessage(`This page has no section “${location.anchor}”.`);
+      }
+      setIsSourceForced(needsSourceMode);
+      setResolvedLocation(location);
+    });
     return () => {
       isCancelled = true;
     };
@@ -59,7 +64,7 @@ export function useLocationJump(
   ]);
 
   return {
-    isReady: resolvedLocation !== undefined,
+    isReady: text !== undefined && resolvedLocation !== undefined,
     /** True when only Source mode shows the target of `location`. */
     isSourceForced,
     releaseSourceMode: () => setIsSourceForced(false),

@@ -56,6 +56,11 @@ interface ResolvedLocation {
   needsSourceMode: boolean;
 }
 
+/** Without a line or an anchor, `resolveLocation` reads neither the text nor its tree. */
+export function needsDocument({ line, anchor }: ViewerLocation): boolean {
+  return line !== undefined || anchor !== undefined;
+}
+
 /** Decides where, and in which mode, the document of `location` opens. */
 export async function resolveLocation(
   { line, anchor, match, position }: ViewerLocation,

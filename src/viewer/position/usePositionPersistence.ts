@@ -10,11 +10,18 @@ export function usePositionPersistence(
   folderId: string,
   relPath: string,
   store: PositionStore,
+  isOpen: boolean,
 ): void {
   const saveReadingLine = useSaveReadingLine(folderId);
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | null = null;
+    if (!isOpen) {
+      return;
+    }
+    let timer: ReturnType<typeof setTimeout> | null = setTimeout(
+      flushSave,
+      SAVE_DELAY_MS,
+    );
     function flushSave() {
       if (timer !== null) {
         clearTimeout(timer);
@@ -33,5 +40,5 @@ export function usePositionPersistence(
       subscription.remove();
       flushSave();
     };
-  }, [relPath, store, saveReadingLine]);
+  }, [isOpen, relPath, store, saveReadingLine]);
 }
