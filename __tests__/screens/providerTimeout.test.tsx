@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { PICKER_LOCK_TIMEOUT_MS } from '../../src/context/useExclusiveMutate';
 import {
   addTimeouts,
   PROVIDER_TIMEOUT_MS,
@@ -101,4 +102,16 @@ test.each([
   expect(await describeNotes(getLibrary(), folderId)).toContain(
     'guide.md:L10-L12 open',
   );
+});
+
+test('"Open folder" works again after a picker that never answers', async () => {
+  const { folderAccess } = await renderApp();
+  folderAccess.addDirectory('docs', { 'guide.md': guide });
+  jest.spyOn(folderAccess, 'pick').mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Open folder');
+  await act(() => jest.advanceTimersByTime(PICKER_LOCK_TIMEOUT_MS));
+
+  await pressButton('Open folder');
+
+  expect(await screen.findByText('1 file')).toBeOnTheScreen();
 });

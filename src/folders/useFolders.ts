@@ -3,7 +3,10 @@ import { useStore } from 'zustand';
 import { useLibrary } from '../context/LibraryContext';
 import { queryKeys } from '../context/queryClient';
 import { useSnackbar } from '../context/SnackbarContext';
-import { useExclusiveMutate } from '../context/useExclusiveMutate';
+import {
+  PICKER_LOCK_TIMEOUT_MS,
+  useExclusiveMutate,
+} from '../context/useExclusiveMutate';
 import type { Folder } from '../database/entities';
 import { listFolders } from '../database/folders';
 import { getNoteCounts } from '../database/notes';
@@ -75,6 +78,7 @@ export function useRepickFolder(folderId: string): () => void {
   const folder = useFolder(folderId);
   const startPicking = useExclusiveMutate(
     useFolderMutation(repickFolder).mutate,
+    PICKER_LOCK_TIMEOUT_MS,
   );
   return () => {
     if (folder) {

@@ -9,7 +9,10 @@ import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
 import SectionLabel from '../components/SectionLabel';
 import { useListPadding } from '../components/useListPadding';
-import { useExclusiveMutate } from '../context/useExclusiveMutate';
+import {
+  PICKER_LOCK_TIMEOUT_MS,
+  useExclusiveMutate,
+} from '../context/useExclusiveMutate';
 import type { RecentDocument } from '../database/readingPositions';
 import { pickFolder } from '../folders/folderActions';
 import { sumNoteCounts } from '../folders/sumNoteCounts';
@@ -31,7 +34,10 @@ export default function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { data: recentDocument, isPending: isRecentPending } =
     useRecentDocument();
   const { data: noteCounts } = useNoteCounts();
-  const startPicking = useExclusiveMutate(useFolderMutation(pickFolder).mutate);
+  const startPicking = useExclusiveMutate(
+    useFolderMutation(pickFolder).mutate,
+    PICKER_LOCK_TIMEOUT_MS,
+  );
   const removeFolder = useRemoveFolder();
   const listPadding = useListPadding({ hasFloatingButton: true });
   const [now, setNow] = useState(Date.now);
