@@ -14,7 +14,11 @@ import DocumentText from '../inline/DocumentText';
 import { useTextStyle } from '../inline/useTextStyle';
 import { getInnerPassage } from '../rows/findRow';
 import type { RowOfType } from '../rows/types';
-import { layOutCodeChunk, type CodeLineLayout } from './codeLayout';
+import {
+  highlightCodeChunk,
+  layOutCodeChunk,
+  type CodeLineLayout,
+} from './codeLayout';
 import CodeLineView from './CodeLineView';
 import { BOX_PADDING } from './frameLayout';
 import SyncedScrollView from './SyncedScrollView';
@@ -41,8 +45,14 @@ export default function CodeBlock({ row }: CodeBlockProps) {
     `${row.key}:${node.key}`,
   );
   const { lines, columnCount } = useMemo(
-    () => layOutCodeChunk(model, chunk, language),
-    [model, chunk, language],
+    () => layOutCodeChunk(model, chunk),
+    [model, chunk],
+  );
+  // A slice that extends the fence replaces `chunk`, but not the colours of its lines.
+  const { startIndex, endIndex } = chunk;
+  const tokenLines = useMemo(
+    () => highlightCodeChunk(model, startIndex, endIndex, language),
+    [model, startIndex, endIndex, language],
   );
   // Equal widths let the chunks of a fence scroll by the same distance.
   const characterWidth =
@@ -66,7 +76,7 @@ export default function CodeBlock({ row }: CodeBlockProps) {
       <CodeLineView
         key={index}
         passage={getInnerPassage(row, line.sourceLine)}
-        tokens={line.tokens}
+        tokens={tokenLines[index] ?? []}
         mark={line.mark}
         gutterText={line.gutterText}
         textStyle={textStyle}

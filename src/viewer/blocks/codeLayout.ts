@@ -16,7 +16,6 @@ const DIFF_SIGNS = { added: '+', removed: '-', highlighted: ' ' };
 
 /** A line whose `text` is as it shows: cut to length, and without tabs. */
 export interface CodeLineLayout extends CodeLine {
-  tokens: CodeToken[];
   gutterText: string;
 }
 
@@ -35,18 +34,29 @@ function formatCodeLine({ text }: CodeLine): string {
     : visibleText;
 }
 
+function getWindowStart(lineIndex: number): number {
+  return lineIndex - (lineIndex % WINDOW_LINE_COUNT);
+}
+
+/** Returns the tokens of the lines from `startIndex` up to `endIndex`. */
+export function highlightCodeChunk(
+  { lines }: CodeModel,
+  startIndex: number,
+  endIndex: number,
+  language: string,
+): CodeToken[][] {
+  const windowStart = getWindowStart(startIndex);
+  const texts = lines.slice(windowStart, endIndex).map(formatCodeLine);
+  return highlightLines(texts, language).slice(startIndex - windowStart);
+}
+
 export function layOutCodeChunk(
   { lines, firstLineNumber }: CodeModel,
   { startIndex, endIndex }: Chunk,
-  language: string,
 ): CodeChunkLayout {
-  const windowStart = startIndex - (startIndex % WINDOW_LINE_COUNT);
+  const windowStart = getWindowStart(startIndex);
   const windowLines = lines.slice(windowStart, windowStart + WINDOW_LINE_COUNT);
   const texts = windowLines.map(formatCodeLine);
-  const tokenLines = highlightLines(
-    texts.slice(0, endIndex - windowStart),
-    language,
-  );
   const hasDiff = windowLines.some(
     ({ mark }) => mark === 'added' || mark === 'removed',
   );
@@ -65,7 +75,6 @@ export function layOutCodeChunk(
     lines: lines.slice(startIndex, endIndex).map((line, offset) => ({
       ...line,
       text: texts[startIndex - windowStart + offset] ?? '',
-      tokens: tokenLines[startIndex - windowStart + offset] ?? [],
       gutterText: getGutterText(line, startIndex + offset),
     })),
   };
