@@ -202,15 +202,26 @@ describe('pathological input', () => {
     expect(children.map(getDescendantText).join()).toContain('end');
   });
 
-  it('divides a long run of blank lines into slices', () => {
-    const parser = createParser(`first${'\n'.repeat(50_000)}last`);
+  it.each([
+    ['a paragraph', 'first'],
+    ['a list', '- first'],
+    ['a quote', '> first'],
+    ['a table', '| first |\n| - |'],
+    ['a fence', '```\nfirst\n```'],
+    ['an admonition', '!!! note\n    first'],
+  ])('divides a long run of blank lines after %s into slices', (_, block) => {
+    const text = `${block}${'\n'.repeat(50_000)}last`;
+    const parser = createParser(text);
     parser.parseNextSlice();
-    expect(parser.document.parsedLineCount).toBeLessThan(2_000);
+    expect(parser.document.parsedLineCount).toBeLessThan(4_000);
     while (!parser.document.isComplete) {
       parser.parseNextSlice();
     }
-    expect(parser.document.children.map(block => block.startLine)).toEqual([
-      1, 50_001,
+    expect(
+      parser.document.children.map(node => [node.startLine, node.endLine]),
+    ).toEqual([
+      [1, block.split('\n').length],
+      Array(2).fill(text.split('\n').length),
     ]);
   });
 });

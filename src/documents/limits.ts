@@ -13,5 +13,14 @@ export const MAX_PARAGRAPH_LENGTH = 5_000;
  */
 export const MAX_MARKUP_LENGTH = 64_000;
 
+/**
+ * A longer group of tabs or steps, or file tree, shows only its children. Each
+ * slice that extends such a group reads it, and builds its rows, from its start.
+ */
+export const MAX_GROUP_LINE_COUNT = 4_000;
+
+/** A longer run of blank lines ends any list or other container around it. */
+export const MAX_BLANK_LINE_COUNT = 1_000;
+
 /** A table with more columns shows as plain text. */
 export const MAX_TABLE_COLUMN_COUNT = 1_000;

@@ -1,4 +1,5 @@
 import type { Token } from 'markdown-it';
+import { MAX_BLANK_LINE_COUNT } from '../limits';
 import type { LineWindow } from './tokenizeWindow';
 
 /** A container token that is open at a cut, with the line on which it starts. */
@@ -86,14 +87,16 @@ export function listCuts(tokens: readonly Token[], maxLine: number): Cut[] {
 /** The last tokens of the top-level blocks that cannot continue after a blank line. */
 const FINAL_TOKEN_TYPES = new Set(['inline', 'tag', 'heading_close', 'hr']);
 
-/** Returns a cut at `line` if only blank lines follow it, and no block is open. */
+/** Returns a cut at `line` if it is in a run of blank lines that ends every block. */
 export function findBlankCut(
   { lines, tokens }: LineWindow,
   line: number,
 ): Cut | undefined {
   const lastToken = tokens[tokens.length - 1];
   const isClosed = !lastToken || FINAL_TOKEN_TYPES.has(lastToken.type);
-  return isClosed && lines.slice(line).every(text => /^[ \t]*$/.test(text))
+  const firstBlankLine = isClosed ? line : line - MAX_BLANK_LINE_COUNT;
+  return firstBlankLine >= 0 &&
+    lines.slice(firstBlankLine).every(text => /^[ \t]*$/.test(text))
     ? { line, tokenIndex: tokens.length, container: null }
     : undefined;
 }
