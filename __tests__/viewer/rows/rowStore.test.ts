@@ -84,6 +84,36 @@ describe('long blocks', () => {
     },
   );
 
+  test.each([
+    ['Tabs', 'Tab'],
+    ['Steps', 'Step'],
+  ])('a huge <%s> shows the title of each <%s> as a section', (group, item) => {
+    const items = `<${item} title="A">\nText\n</${item}>\n`.repeat(3_000);
+    const rows = buildInSlices(`<${group}>\n${items}</${group}>`).at(-1);
+    expect(rows.filter(row => row.type === 'entry')).toHaveLength(3_000);
+  });
+
+  test.each(['Tabs', 'Steps'])(
+    'a slice of a huge <%s> keeps the rows of earlier slices',
+    group => {
+      const item = group.slice(0, -1);
+      const [previousRows, rows] = buildInSlices(
+        `<${group}>\n<${item} title="A">\n\n${longBlocks.paragraphs(10_000)}\n</${item}>\n</${group}>`,
+      ).slice(-2);
+      const rebuiltRows = previousRows.filter((row, i) => row !== rows[i]);
+      expect(rebuiltRows.length).toBeLessThan(5);
+    },
+  );
+
+  test('a huge file tree is a list, in slices as in one pass', () => {
+    const text = `<FileTree>\n\n${longBlocks.list(6_000)}\n\n</FileTree>`;
+    const rows = buildInSlices(text).at(-1);
+    expect(rows.filter(row => row.type === 'paragraph')).toHaveLength(6_000);
+    expect(describeRows(rows)).toEqual(
+      describeRows(createStore(text).getState().rows),
+    );
+  });
+
   test('slices give the same rows as one pass', () => {
     const body = fc
       .tuple(fc.constantFrom(...Object.values(longBlocks)), fc.nat(1500))
@@ -94,6 +124,7 @@ describe('long blocks', () => {
       text => `<Unclosed>\n\n${text}`,
       text => `<Accordion title="A">\n\n${text}\n\n</Accordion>`,
       text => `<Frame caption="A">\n\n${text}\n\n</Frame>`,
+      text => `<div class="grid cards">\n\n${text}\n\n</div>`,
       text => `<Card title="A">\n\n${text}\n\n</Card>`,
       text =>
         `<Steps>\n${`<Step title="A">\n\n${text}\n\n</Step>\n`.repeat(2)}</Steps>`,

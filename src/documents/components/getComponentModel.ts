@@ -1,3 +1,4 @@
+import { MAX_GROUP_LINE_COUNT } from '../limits';
 import type { ComponentNode } from '../types';
 import type { Renderer } from './componentRules';
 import {
@@ -40,6 +41,16 @@ function requireBlock(createModel: ModelFactory<ComponentNode>): ModelFactory {
   };
 }
 
+function requireShortBlock(
+  createModel: ModelFactory<ComponentNode>,
+): ModelFactory {
+  return requireBlock(node =>
+    node.endLine - node.startLine < MAX_GROUP_LINE_COUNT
+      ? createModel(node)
+      : { kind: 'wrapper' },
+  );
+}
+
 const MODEL_FACTORIES: Readonly<Record<Renderer, ModelFactory>> = {
   accordion: createAccordionModel,
   audience: createAudienceModel,
@@ -51,7 +62,7 @@ const MODEL_FACTORIES: Readonly<Record<Renderer, ModelFactory>> = {
   cardList: () => ({ kind: 'cardList' }),
   check: node => createCalloutModel(node, 'check'),
   code: requireBlock(createCodeModel),
-  codeGroup: requireBlock(createTabsModel),
+  codeGroup: requireShortBlock(createTabsModel),
   contents: node => ({
     kind: 'contents',
     minLevel: readNumber(node, 'minHeadingLevel') ?? 2,
@@ -59,11 +70,11 @@ const MODEL_FACTORIES: Readonly<Record<Renderer, ModelFactory>> = {
   }),
   danger: node => createCalloutModel(node, 'danger'),
   diagram: requireBlock(createDiagramModel),
-  directory: requireBlock(node => createFileTreeModel([node])),
+  directory: requireShortBlock(node => createFileTreeModel([node])),
   field: createFieldModel,
   fieldList: createFieldListModel,
   file: requireBlock(node => createFileTreeModel([node])),
-  fileTree: requireBlock(node => createFileTreeModel(node.children)),
+  fileTree: requireShortBlock(node => createFileTreeModel(node.children)),
   frame: node => ({
     kind: 'frame',
     title: readText(node, 'title'),
@@ -80,10 +91,10 @@ const MODEL_FACTORIES: Readonly<Record<Renderer, ModelFactory>> = {
   note: node => createCalloutModel(node, 'note'),
   section: createSectionModel,
   step: createSectionModel,
-  steps: requireBlock(createStepsModel),
+  steps: requireShortBlock(createStepsModel),
   tab: createSectionModel,
   tabLabel: () => ({ kind: 'wrapper' }),
-  tabs: requireBlock(createTabsModel),
+  tabs: requireShortBlock(createTabsModel),
   tip: node => createCalloutModel(node, 'tip'),
   tooltip: node => ({
     kind: 'tooltip',

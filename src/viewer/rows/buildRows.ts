@@ -72,6 +72,21 @@ function hasFinalColumnWidths(
   return unsampledRow !== undefined && unsampledRow.startLine < changedLine;
 }
 
+/**
+ * Returns the first line of the tabs, steps or file tree around `row`, or else
+ * its own. Later lines can change the earlier rows of such a group.
+ */
+function findGroupLine(rows: readonly Row[], row: Row): number {
+  const frame = row.frames.find(
+    frame => frame.type === 'tabs' || frame.type === 'step',
+  );
+  const firstRow =
+    row.type === 'fileTree'
+      ? rows.find(({ key }) => key === `${row.chunk.blockKey}:0`)
+      : row;
+  return frame?.hostLine ?? firstRow?.passage.hostLine ?? 1;
+}
+
 /** Returns the first line whose row can differ after a change at `changedLine`. */
 function findResumeLine({ document, rows }: RowInput, changedLine: number) {
   const blocks = document.children;
@@ -89,11 +104,7 @@ function findResumeLine({ document, rows }: RowInput, changedLine: number) {
   // A caption can follow the last chunk of the growing block, so go back twice.
   const lastLine = findPreviousRow(rows, changedLine)?.passage.hostLine ?? 1;
   const lastRow = findPreviousRow(rows, lastLine);
-  // A later tab or step changes the rows of these frames, so they are rebuilt whole.
-  const wholeFrame = lastRow?.frames.find(
-    frame => frame.type === 'tabs' || frame.type === 'step',
-  );
-  return wholeFrame?.hostLine ?? lastRow?.passage.hostLine ?? 1;
+  return lastRow ? findGroupLine(rows, lastRow) : 1;
 }
 
 /** Returns the rows after the tree changed from `changedLine` on. */

@@ -114,7 +114,7 @@ export function writeSteps(
       type: 'step',
       ordinal: step.ordinal,
       hasNext: index < steps.length - 1,
-      hostLine: scope.includeLine ?? step.startLine,
+      hostLine: scope.includeLine ?? node.startLine,
     });
     const [firstBlock, ...otherBlocks] = step.blocks;
     if (step.title === null && firstBlock?.type === 'heading') {

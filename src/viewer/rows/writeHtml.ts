@@ -46,7 +46,10 @@ function writeGridBlock(writer: RowWriter, block: BlockNode, scope: Scope) {
     writer.writeBlocks([block], scope);
     return;
   }
-  for (const { key, children } of block.children) {
+  for (const { key, children } of writer.listUnwrittenBlocks(
+    block.children,
+    scope,
+  )) {
     writer.writeBlocks(
       children.filter(child => child.type !== 'thematicBreak'),
       addFrame(scope, key, { type: 'box' }, 'compact'),
@@ -83,7 +86,9 @@ export function writeHtml(
   } else if (name === 'a' && attributes.href) {
     writeBlockLink(writer, node, attributes.href, scope);
   } else if (classNames.includes('grid') && classNames.includes('cards')) {
-    children.forEach(child => writeGridBlock(writer, child, scope));
+    for (const child of writer.listUnwrittenBlocks(children, scope)) {
+      writeGridBlock(writer, child, scope);
+    }
   } else {
     writer.writeBlocks(children, getHtmlScope(node, scope));
   }
