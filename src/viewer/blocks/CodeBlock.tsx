@@ -1,5 +1,5 @@
-import { useDeferredValue, useMemo } from 'react';
-import { PixelRatio, StyleSheet, Text, View } from 'react-native';
+import { useMemo } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import { useCopyText } from '../../context/useCopyText';
 import { getCodeModel } from '../../documents/dialects/code/getCodeModel';
@@ -24,6 +24,7 @@ import { BOX_PADDING } from './frameLayout';
 import SyncedScrollView from './SyncedScrollView';
 import TabBar from './TabBar';
 import { useBoxEdges } from './useBoxEdges';
+import { useIsPainted } from './useIsPainted';
 import { useMatchScroll } from './useMatchScroll';
 
 interface CodeBlockProps {
@@ -37,9 +38,7 @@ export default function CodeBlock({ row }: CodeBlockProps) {
   const { node, chunk, tabs } = row;
   const edges = useBoxEdges(chunk.isFirst, chunk.isLast);
   const model = getCodeModel(node);
-  // The first paint has the text alone. A passage for each line costs most of
-  // a fence's mount, and React can interrupt the render that adds them.
-  const isInteractive = useDeferredValue(true, false);
+  const hasButton = useIsPainted();
   const language = useDeferredLanguage(
     model.language ?? '',
     `${row.key}:${node.key}`,
@@ -84,15 +83,6 @@ export default function CodeBlock({ row }: CodeBlockProps) {
     );
   }
 
-  function renderPlainLine(line: CodeLineLayout, index: number) {
-    // Empty text has no height.
-    return (
-      <Text key={index} style={[textStyle, styles.plainLine]}>
-        {line.gutterText + line.text || ' '}
-      </Text>
-    );
-  }
-
   return (
     <View style={[edges, styles.block]}>
       {chunk.isFirst && (
@@ -108,7 +98,7 @@ export default function CodeBlock({ row }: CodeBlockProps) {
             </DocumentText>
           )}
           <View style={[styles.button, !tabs && styles.compactButton]}>
-            {isInteractive && (
+            {hasButton && (
               <IconButton
                 icon="copy"
                 label="Copy code"
@@ -130,7 +120,7 @@ export default function CodeBlock({ row }: CodeBlockProps) {
             chunk.isLast && styles.lastChunk,
           ]}
         >
-          {lines.map(isInteractive ? renderLine : renderPlainLine)}
+          {lines.map(renderLine)}
         </View>
       </SyncedScrollView>
     </View>
@@ -154,7 +144,6 @@ const useStyles = createStyleHook(colors =>
     title: { flex: 1, paddingVertical: space.xs },
     button: { width: layout.touchTarget, height: layout.touchTarget },
     compactButton: { marginVertical: -space.xs },
-    plainLine: { paddingHorizontal: BOX_PADDING },
     firstChunk: { paddingTop: 10 },
     lastChunk: { paddingBottom: space.md },
   }),

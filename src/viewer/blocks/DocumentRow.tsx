@@ -15,10 +15,10 @@ import {
   MARGIN_START,
   type FramePart,
 } from './frameLayout';
-import FrameView from './FrameView';
 import { isRowRightToLeft } from './isRowRightToLeft';
 import MarginMarkers from './MarginMarkers';
 import { isAfterRow, startsInRow } from './markerLayout';
+import { renderFrame } from './renderFrame';
 import { renderRowContent } from './renderRowContent';
 
 interface DocumentRowProps {
@@ -31,11 +31,7 @@ const RIGHT_TO_LEFT_STYLE: ViewStyle = { direction: 'rtl' };
 
 function wrapInFrames(content: ReactNode, parts: FramePart[], row: Row) {
   return parts.reduceRight(
-    (children, part) => (
-      <FrameView part={part} row={row}>
-        {children}
-      </FrameView>
-    ),
+    (children, part) => renderFrame(part, row, children),
     content,
   );
 }

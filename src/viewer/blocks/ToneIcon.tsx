@@ -1,10 +1,10 @@
-import { useDeferredValue } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { CalloutTone } from '../../documents/components/models';
 import { useTheme } from '../../theme';
 import { TONE_APPEARANCES } from '../inline/toneAppearances';
 import { useLayoutScale, useTextStyle } from '../inline/useTextStyle';
 import { getMarkerScale } from './frameLayout';
+import { useIsPainted } from './useIsPainted';
 
 interface ToneIconProps {
   tone: CalloutTone;
@@ -19,11 +19,10 @@ export default function ToneIcon({ tone }: ToneIconProps) {
   const size = ICON_SIZE * getMarkerScale(useLayoutScale());
   const height =
     useTextStyle('compactTitle').lineHeight * PixelRatio.getFontScale();
-  // An SVG takes as long to mount as a paragraph, so it follows the first paint.
-  const isDrawn = useDeferredValue(true, false);
+  const isPainted = useIsPainted();
   return (
     <View aria-hidden style={[styles.line, { width: size, height }]}>
-      {isDrawn && <Glyph color={colors[color]} size={size} />}
+      {isPainted && <Glyph color={colors[color]} size={size} />}
     </View>
   );
 }

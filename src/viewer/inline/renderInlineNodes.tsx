@@ -165,5 +165,10 @@ export function renderInlineNodes(
   nodes: readonly InlineNode[],
   root: InlineRoot,
 ): ReactNode {
+  const [node] = nodes;
+  // Most headings and many paragraphs are one run of plain text.
+  if (nodes.length === 1 && node?.type === 'text' && !root.segmentsByNode) {
+    return getInlineText(nodes);
+  }
   return renderer.renderNode({ ...root, type: 'root', children: nodes }, []);
 }

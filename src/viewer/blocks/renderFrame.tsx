@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFootnote } from '../../documents/footnotes';
-import { createStyleHook, space } from '../../theme';
+import { space } from '../../theme';
 import DocumentText from '../inline/DocumentText';
 import type { Row } from '../rows/types';
 import BoxFrame from './BoxFrame';
 import FootnoteReturn from './FootnoteReturn';
 import type { FramePart } from './frameLayout';
 import ListMarker from './ListMarker';
+import Rule from './Rule';
 import StepMarker from './StepMarker';
 
-interface FrameViewProps {
-  part: FramePart;
-  row: Row;
-  children: ReactNode;
-}
-
 /** Draws one row's part of a container around `children`. */
-export default function FrameView({ part, row, children }: FrameViewProps) {
-  const styles = useStyles();
+export function renderFrame(part: FramePart, row: Row, children: ReactNode) {
   const { frame, inset, isFirst, isLast } = part;
 
   function renderBeside(marker: ReactNode, footer?: ReactNode) {
@@ -62,12 +56,17 @@ export default function FrameView({ part, row, children }: FrameViewProps) {
       );
     }
     case 'quote':
-      return renderBeside(<View style={styles.quoteBar} />);
+      return renderBeside(<Rule style={styles.quoteBar} />);
     case 'indent':
     case 'tabs':
       return renderBeside(null);
     case 'entry':
-      return <View style={isLast && styles.entryEnd}>{children}</View>;
+      return (
+        <>
+          {children}
+          {isLast && <Rule style={styles.entryEnd} />}
+        </>
+      );
     case 'box':
     case 'callout':
     case 'disclosure':
@@ -85,16 +84,10 @@ export default function FrameView({ part, row, children }: FrameViewProps) {
   }
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    markedRow: { flexDirection: 'row' },
-    content: { flex: 1 },
-    stepGap: { height: space.lg },
-    quoteBar: { flexGrow: 1, width: 3, backgroundColor: colors.outlineVariant },
-    entryEnd: {
-      paddingBottom: space.lg,
-      borderBottomWidth: 1,
-      borderBottomColor: colors.outlineVariant,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  markedRow: { flexDirection: 'row' },
+  content: { flex: 1 },
+  stepGap: { height: space.lg },
+  quoteBar: { flexGrow: 1, width: 3 },
+  entryEnd: { marginTop: space.lg },
+});
