@@ -197,3 +197,11 @@ describe('a search result', () => {
     await waitForCurrentMatch('entry 11999');
   });
 });
+
+test('the count of a long document ends as the full count', async () => {
+  await openViewer({ 'a.md': 'valve\n\n'.repeat(1_500) });
+
+  await findInPage('valve');
+
+  expect(await screen.findByText('1 of 1,500')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import type { PartialMap } from './partials/types';
 import type { BlockNode } from './types';
 
-interface LocatedBlock {
+export interface LocatedBlock {
   block: BlockNode;
   /** The line in the open file. Inside a partial, that of the including tag. */
   hostLine: number;

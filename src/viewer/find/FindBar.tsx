@@ -26,7 +26,8 @@ function formatStatus({ query, result }: FindInPage): string {
     return query ? 'Searching…' : '';
   }
   const { length } = result.matches;
-  const total = formatNumber(length) + (length === MAX_MATCH_COUNT ? '+' : '');
+  const hasMore = !result.isComplete || length === MAX_MATCH_COUNT;
+  const total = formatNumber(length) + (hasMore ? '+' : '');
   return length === 0
     ? 'No matches'
     : `${formatNumber(result.currentIndex + 1)} of ${total}`;

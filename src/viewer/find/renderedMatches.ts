@@ -1,151 +1,25 @@
-import { getComponentModel } from '../../documents/components/getComponentModel';
-import type { ComponentModel } from '../../documents/components/models';
-import { getCodeModel } from '../../documents/dialects/code/getCodeModel';
+import { getInlineText } from '../../documents/getVisibleText';
 import {
-  getDescendantText,
-  getInlineText,
-  getVisibleText,
-} from '../../documents/getVisibleText';
-import { parseInlineContent } from '../../documents/inline/getInlineNodes';
-import { iterateBlocks } from '../../documents/iterateBlocks';
-import type {
-  BlockNode,
-  CodeNode,
-  HeadingNode,
-  ParagraphNode,
-} from '../../documents/types';
+  iterateBlocks,
+  type LocatedBlock,
+} from '../../documents/iterateBlocks';
 import type { Matcher } from '../../search/matcher';
 import { forEachInSlices } from '../../utils/timeSlicer';
 import type { ParseSession } from '../document/ParseSession';
 import { createPosition } from '../position/positionStore';
 import { readInlineSource } from '../rows/inlineSources';
+import { findBlockMatches } from './blockMatches';
 import { MAX_MATCH_COUNT, type PageMatch } from './types';
 
-/** A shorter paragraph fits on the screen, so it is shown from its start. */
-const LONG_PARAGRAPH_LENGTH = 200;
+/** A document with fewer blocks is searched too quickly to need early matches. */
+const EARLY_MATCH_BLOCK_COUNT = 1_000;
 
-interface BlockMatch {
+interface SearchOptions {
+  signal: AbortSignal;
+  /** The reading position. */
   line: number;
-  index: number;
-  /** How far into a paragraph the match is, from 0 to 1. */
-  fraction?: number;
-}
-
-/** Returns the texts that a component draws from its props. */
-function listComponentTexts(model: ComponentModel): (string | null)[] {
-  switch (model.kind) {
-    case 'placeholder':
-      return [
-        model.tag,
-        ...model.props.flatMap(prop => [prop.name, prop.value]),
-      ];
-    case 'field':
-      return [model.name, model.type, model.description];
-    case 'fieldList':
-      return model.fields.flatMap(field => [
-        field.name,
-        field.type,
-        field.description,
-      ]);
-    case 'accordion':
-    case 'card':
-    case 'section':
-      return [model.title, model.description];
-    case 'callout':
-      return [model.title];
-    case 'frame':
-      return [model.title, model.caption];
-    default:
-      return [];
-  }
-}
-
-function findProseMatches(
-  block: ParagraphNode | HeadingNode,
-  matcher: Matcher,
-): BlockMatch[] {
-  const text = getVisibleText(block);
-  const matches = matcher.findMatches(text);
-  const { content, origin, startLine, endLine } = block;
-  // Visible text has no line breaks, so each source line is also searched alone.
-  const matchLines =
-    matches.length === 0 || startLine === endLine
-      ? []
-      : content
-          .split('\n')
-          .flatMap((source, lineIndex) =>
-            matcher
-              .findMatches(getInlineText(parseInlineContent(source, origin)))
-              .map(() => startLine + lineIndex),
-          );
-  return matches.map(({ start }, index) => ({
-    fraction: text.length > LONG_PARAGRAPH_LENGTH ? start / text.length : 0,
-    line: Math.min(matchLines[index] ?? endLine, endLine),
-    index,
-  }));
-}
-
-/** Searches the lines as one text, which keeps a huge fence to a short task. */
-function findCodeMatches(block: CodeNode, matcher: Matcher): BlockMatch[] {
-  const { lines } = getCodeModel(block);
-  const text = lines.map(line => line.text).join('\n');
-  let lineIndex = -1;
-  let nextLineStart = 0;
-  let index = 0;
-  return matcher.findMatches(text, MAX_MATCH_COUNT).map(({ start }) => {
-    index += 1;
-    while (nextLineStart <= start) {
-      lineIndex += 1;
-      nextLineStart += (lines[lineIndex]?.text.length ?? 0) + 1;
-      index = 0;
-    }
-    return { line: lines[lineIndex]?.sourceLine ?? block.startLine, index };
-  });
-}
-
-/** Finds the matches in a block's own text. Diagrams and formulas are drawn as pictures and have none. */
-function findBlockMatches(block: BlockNode, matcher: Matcher): BlockMatch[] {
-  const findInLine = (text: string | null, line: number) =>
-    matcher.findMatches(text ?? '').map((_, index) => ({ line, index }));
-  switch (block.type) {
-    case 'paragraph':
-    case 'heading':
-      return findProseMatches(block, matcher);
-    case 'code':
-      return findCodeMatches(block, matcher);
-    case 'component':
-      return listComponentTexts(getComponentModel(block)).flatMap(text =>
-        findInLine(text, block.startLine),
-      );
-    default:
-      return [];
-  }
-}
-
-/** `blockPath` holds the blocks around `line`, from the outermost to the innermost. */
-export function hasRenderedMatch(
-  blockPath: BlockNode[],
-  line: number,
-  matcher: Matcher,
-): boolean {
-  const block = blockPath.at(-1);
-  const tableRow = blockPath.find(({ type }) => type === 'tableRow');
-  if (tableRow) {
-    return matcher.findMatches(getDescendantText(tableRow), 1).length > 0;
-  }
-  if (block?.type === 'code') {
-    return getCodeModel(block).lines.some(
-      ({ sourceLine, text }) =>
-        sourceLine === line && matcher.findMatches(text, 1).length > 0,
-    );
-  }
-  return (
-    block !== undefined &&
-    findBlockMatches(block, matcher).some(
-      // The props of one tag can span several lines.
-      match => match.line === line || block.type === 'component',
-    )
-  );
+  /** Called at most once, with the matches so far, when they have reached `line`. */
+  onEarlyMatches: (matches: PageMatch[]) => void;
 }
 
 /** Searches the title and description that come from the front matter. */
@@ -164,31 +38,52 @@ function findTitleMatches(
     .map((_, index) => ({ position: { line: 1 }, index }));
 }
 
+function findPageMatches(
+  { block, hostLine }: LocatedBlock,
+  openRelPath: string,
+  matcher: Matcher,
+): PageMatch[] {
+  return findBlockMatches(block, matcher).map(({ line, index, fraction }) => {
+    const source = { relPath: block.origin.relPath, line };
+    const position = createPosition(openRelPath, hostLine, source);
+    if (fraction !== undefined) {
+      position.block = { key: block.key, fraction };
+    }
+    return { position, index };
+  });
+}
+
 /** Searches the visible text in time slices, closed tabs and partials included. */
 export async function findRenderedMatches(
   session: ParseSession,
   matcher: Matcher,
-  signal: AbortSignal,
+  { signal, line, onEarlyMatches }: SearchOptions,
 ): Promise<PageMatch[]> {
   await session.waitForPartials();
   const { children, origin } = session.document;
   const { partials } = session.status.getState();
   const matches = findTitleMatches(session, matcher);
+  let blockCount = 0;
+  let hasEarlyMatches = false;
+
+  function searchBlock(block: LocatedBlock) {
+    findPageMatches(block, origin.relPath, matcher).forEach(match =>
+      matches.push(match),
+    );
+    blockCount += 1;
+    if (
+      !hasEarlyMatches &&
+      blockCount >= EARLY_MATCH_BLOCK_COUNT &&
+      (matches.at(-1)?.position.line ?? 0) >= line
+    ) {
+      hasEarlyMatches = true;
+      onEarlyMatches(matches.slice(0, MAX_MATCH_COUNT));
+    }
+  }
+
   await forEachInSlices(
     iterateBlocks(children, partials),
-    ({ block, hostLine }) => {
-      for (const { line, index, fraction } of findBlockMatches(
-        block,
-        matcher,
-      )) {
-        const source = { relPath: block.origin.relPath, line };
-        const position = createPosition(origin.relPath, hostLine, source);
-        if (fraction !== undefined) {
-          position.block = { key: block.key, fraction };
-        }
-        matches.push({ position, index });
-      }
-    },
+    searchBlock,
     () => signal.aborted || matches.length >= MAX_MATCH_COUNT,
   );
   return matches.slice(0, MAX_MATCH_COUNT);

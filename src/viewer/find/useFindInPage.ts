@@ -19,6 +19,8 @@ interface FindResult {
   matcher: Matcher;
   matches: PageMatch[];
   currentIndex: number;
+  /** False while the search of a long document continues. */
+  isComplete: boolean;
 }
 
 export type FindInPage = ReturnType<typeof useFindInPage>;
@@ -48,13 +50,18 @@ export function useFindInPage(
   }
 
   const showNearestMatch = useLatestCallback(
-    (usedMatcher: Matcher, matches: PageMatch[]) => {
+    (usedMatcher: Matcher, matches: PageMatch[], isComplete: boolean) => {
       const { line } = positionStore.getState().position;
-      const index = matches.findIndex(match => match.position.line >= line);
+      // The final matches start with the early ones, so the current one stays.
+      const index =
+        lastResult && lastResult.matches[0] === matches[0]
+          ? lastResult.currentIndex
+          : matches.findIndex(match => match.position.line >= line);
       const nextResult = {
         matcher: usedMatcher,
         matches,
         currentIndex: Math.max(0, index),
+        isComplete,
       };
       // A change of mode or text keeps the position, and so does a search
       // result that the user has already scrolled away from.
@@ -77,9 +84,14 @@ export function useFindInPage(
       const matches = sourceIndex
         ? findSourceMatches(sourceIndex, matcher)
         : session &&
-          (await findRenderedMatches(session, matcher, controller.signal));
+          (await findRenderedMatches(session, matcher, {
+            signal: controller.signal,
+            line: positionStore.getState().position.line,
+            onEarlyMatches: earlyMatches =>
+              showNearestMatch(matcher, earlyMatches, false),
+          }));
       if (matches && !controller.signal.aborted) {
-        showNearestMatch(matcher, matches);
+        showNearestMatch(matcher, matches, true);
       }
     };
     const timer = setTimeout(() => void runSearch(), DEBOUNCE_MS);
@@ -87,7 +99,7 @@ export function useFindInPage(
       clearTimeout(timer);
       controller.abort();
     };
-  }, [matcher, isReady, session, sourceIndex, showNearestMatch]);
+  }, [matcher, isReady, session, sourceIndex, positionStore, showNearestMatch]);
 
   useEffect(() => {
     const match =

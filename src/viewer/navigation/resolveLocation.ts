@@ -3,7 +3,7 @@ import { findBlockPath } from '../../documents/walkBlocks';
 import { createMatcher, type MatchTarget } from '../../search/matcher';
 import { findLineEnd, skipLines } from '../../utils/lines';
 import type { ParseSession } from '../document/ParseSession';
-import { hasRenderedMatch } from '../find/renderedMatches';
+import { hasRenderedMatch } from '../find/blockMatches';
 import { listHeadings } from '../outline/listHeadings';
 import type { DocumentPosition } from '../position/positionStore';
 import type { ViewerLocation } from './useViewerHistory';
