@@ -5,7 +5,7 @@ export const CELL_PADDING = 12;
 
 // Widths come from the text of the first rows, so that all chunks agree without
 // a measuring pass. The sizes below are in dp at 100% text.
-export const SAMPLE_ROW_COUNT = 40;
+const SAMPLE_ROW_COUNT = 40;
 const CHARACTER_WIDTH = 7.6;
 /** Added once to a text and for each wide letter, and twice for the widest. */
 const EXTRA_WIDTH_RATIO = 0.4;

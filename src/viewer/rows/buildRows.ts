@@ -1,6 +1,5 @@
-import type { BlockNode, DocumentTree } from '../../documents/types';
+import type { DocumentTree } from '../../documents/types';
 import { findFirstIndex } from '../../utils/findFirstIndex';
-import { SAMPLE_ROW_COUNT } from '../blocks/columnWidths';
 import { createMarkdownSource, createPlainSource } from './inlineSources';
 import { getFrontMatterHeading } from './getFrontMatterHeading';
 import { RowWriter, type RowOptions, type Scope } from './RowWriter';
@@ -62,16 +61,6 @@ function findPreviousRow(rows: readonly Row[], line: number): Row | undefined {
   return rows[findFirstRowIndex(rows, line) - 1];
 }
 
-/** Whether `block` is a table whose sampled rows all end before `changedLine`. */
-function hasFinalColumnWidths(
-  block: BlockNode | undefined,
-  changedLine: number,
-): boolean {
-  const unsampledRow =
-    block?.type === 'table' ? block.children[SAMPLE_ROW_COUNT] : undefined;
-  return unsampledRow !== undefined && unsampledRow.startLine < changedLine;
-}
-
 /**
  * Returns the first line of the tabs, steps or file tree around `row`, or else
  * its own. Later lines can change the earlier rows of such a group.
@@ -95,10 +84,7 @@ function findResumeLine({ document, rows }: RowInput, changedLine: number) {
     block => block.endLine >= changedLine,
   );
   const blockLine = blocks[blockIndex]?.startLine ?? changedLine;
-  if (
-    changedLine - blockLine <= MAX_REBUILT_LINE_COUNT &&
-    !hasFinalColumnWidths(blocks[blockIndex], changedLine)
-  ) {
+  if (changedLine - blockLine <= MAX_REBUILT_LINE_COUNT) {
     return blockIndex === 0 ? 1 : Math.min(blockLine, changedLine);
   }
   // A caption can follow the last chunk of the growing block, so go back twice.
