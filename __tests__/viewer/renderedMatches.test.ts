@@ -11,7 +11,7 @@ async function findValves(text, line = 1) {
   const matches = await findRenderedMatches(
     session,
     createMatcher(createMatchTarget('valve')),
-    { signal, line, onEarlyMatches },
+    { signal, getReadingLine: () => line, onEarlyMatches },
   );
   return { matches, onEarlyMatches };
 }

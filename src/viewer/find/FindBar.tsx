@@ -44,7 +44,6 @@ export default function FindBar({ find, onSearchFolder }: FindBarProps) {
   const inputRef = useRef<TextInputInstance>(null);
   const { focusCount } = find;
   const query = find.query ?? '';
-  const hasMatches = Boolean(find.result?.matches.length);
 
   // When a search result opened the bar, Back returns to the results at once.
   useBackHandler(focusCount > 0, find.closeFind);
@@ -89,13 +88,13 @@ export default function FindBar({ find, onSearchFolder }: FindBarProps) {
         <IconButton
           icon="chevronUp"
           label="Previous match"
-          disabled={!hasMatches}
+          disabled={!find.hasPreviousMatch}
           onPress={() => stepWithoutKeyboard(find.showPreviousMatch)}
         />
         <IconButton
           icon="chevronDown"
           label="Next match"
-          disabled={!hasMatches}
+          disabled={!find.hasNextMatch}
           onPress={() => stepWithoutKeyboard(find.showNextMatch)}
         />
       </View>

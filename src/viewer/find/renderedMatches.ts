@@ -16,9 +16,8 @@ const EARLY_MATCH_BLOCK_COUNT = 1_000;
 
 interface SearchOptions {
   signal: AbortSignal;
-  /** The reading position. */
-  line: number;
-  /** Called at most once, with the matches so far, when they have reached `line`. */
+  getReadingLine: () => number;
+  /** Called at most once, with the matches so far, when they have reached the reading line. */
   onEarlyMatches: (matches: PageMatch[]) => void;
 }
 
@@ -57,7 +56,7 @@ function findPageMatches(
 export async function findRenderedMatches(
   session: ParseSession,
   matcher: Matcher,
-  { signal, line, onEarlyMatches }: SearchOptions,
+  { signal, getReadingLine, onEarlyMatches }: SearchOptions,
 ): Promise<PageMatch[]> {
   await session.waitForPartials();
   const { children, origin } = session.document;
@@ -74,7 +73,7 @@ export async function findRenderedMatches(
     if (
       !hasEarlyMatches &&
       blockCount >= EARLY_MATCH_BLOCK_COUNT &&
-      (matches.at(-1)?.position.line ?? 0) >= line
+      (matches.at(-1)?.position.line ?? 0) >= getReadingLine()
     ) {
       hasEarlyMatches = true;
       onEarlyMatches(matches.slice(0, MAX_MATCH_COUNT));

@@ -52,11 +52,13 @@ export function useFindInPage(
   const showNearestMatch = useLatestCallback(
     (usedMatcher: Matcher, matches: PageMatch[], isComplete: boolean) => {
       const { line } = positionStore.getState().position;
-      // The final matches start with the early ones, so the current one stays.
-      const index =
-        lastResult && lastResult.matches[0] === matches[0]
-          ? lastResult.currentIndex
-          : matches.findIndex(match => match.position.line >= line);
+      // The final matches of a search start with the same objects as its early ones.
+      const extendsResult =
+        lastResult?.isComplete === false &&
+        lastResult.matches[0] === matches[0];
+      const index = extendsResult
+        ? lastResult.currentIndex
+        : matches.findIndex(match => match.position.line >= line);
       const nextResult = {
         matcher: usedMatcher,
         matches,
@@ -86,7 +88,7 @@ export function useFindInPage(
         : session &&
           (await findRenderedMatches(session, matcher, {
             signal: controller.signal,
-            line: positionStore.getState().position.line,
+            getReadingLine: () => positionStore.getState().position.line,
             onEarlyMatches: earlyMatches =>
               showNearestMatch(matcher, earlyMatches, false),
           }));
@@ -116,8 +118,15 @@ export function useFindInPage(
     return () => marks.setState({ match: null });
   }, [marks, relPath, matcher, result]);
 
+  /** Wraps around only when the first and the last match are both known. */
+  function canMove(step: number): boolean {
+    return result?.isComplete
+      ? result.matches.length > 0
+      : result?.matches[result.currentIndex + step] !== undefined;
+  }
+
   function moveCurrentMatch(step: number) {
-    if (result?.matches.length) {
+    if (result && canMove(step)) {
       const { length } = result.matches;
       const currentIndex = (result.currentIndex + step + length) % length;
       showMatch({ ...result, currentIndex });
@@ -128,7 +137,7 @@ export function useFindInPage(
     /** Null while the find bar is closed. */
     query: target?.query ?? null,
     focusCount,
-    /** Null until the first search ends. */
+    /** Null until the first search has a result. */
     result,
     setQuery: (query: string) => setTarget(createMatchTarget(query)),
     openFind: () => {
@@ -140,6 +149,8 @@ export function useFindInPage(
       setResult(null);
       setFocusCount(0);
     }),
+    hasNextMatch: canMove(1),
+    hasPreviousMatch: canMove(-1),
     showNextMatch: () => moveCurrentMatch(1),
     showPreviousMatch: () => moveCurrentMatch(-1),
   };
