@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { listFolders } from '../../src/database/folders';
+import {
+  getReadingLine,
+  saveReadingPosition,
+} from '../../src/database/readingPositions';
 import { createSections } from '../../test/generateText';
-import { pressButton } from '../../test/renderApp';
+import { getLibrary, pressButton } from '../../test/renderApp';
 import { installBackButton, openViewer, pressLink } from '../../test/viewer';
 
 const SECTIONS = createSections(30);
@@ -164,3 +169,17 @@ test.each([
     expect(screen.getByRole('link', { name: 'go' })).toBeOnTheScreen();
   },
 );
+
+test('a link to a missing anchor leaves the stored reading line', async () => {
+  await openViewer({ 'a.md': '[go](b.md#absent)', 'b.md': createSections(30) });
+  const { database } = getLibrary();
+  const [{ id: folderId }] = await listFolders(database);
+  const position = { folderId, relPath: 'b.md', line: 41, updatedAt: 1 };
+  await saveReadingPosition(database, position);
+  await pressLink('go');
+  await screen.findByText(/no section/);
+
+  await pressButton('Back');
+
+  expect(await getReadingLine(database, folderId, 'b.md')).toBe(41);
+});

@@ -10,18 +10,15 @@ export function usePositionPersistence(
   folderId: string,
   relPath: string,
   store: PositionStore,
-  isOpen: boolean,
+  isReady: boolean,
 ): void {
   const saveReadingLine = useSaveReadingLine(folderId);
 
   useEffect(() => {
-    if (!isOpen) {
+    if (!isReady) {
       return;
     }
-    let timer: ReturnType<typeof setTimeout> | null = setTimeout(
-      flushSave,
-      SAVE_DELAY_MS,
-    );
+    let timer: ReturnType<typeof setTimeout> | null = null;
     function flushSave() {
       if (timer !== null) {
         clearTimeout(timer);
@@ -29,9 +26,16 @@ export function usePositionPersistence(
         saveReadingLine(relPath, store.getState().position.line);
       }
     }
+    function scheduleSave() {
+      timer ??= setTimeout(flushSave, SAVE_DELAY_MS);
+    }
+    // A link to a missing anchor makes no jump, and leaves the stored line.
+    if (store.getState().jumpCount > 0) {
+      scheduleSave();
+    }
     const unsubscribe = store.subscribe((state, previousState) => {
       if (state.position !== previousState.position) {
-        timer ??= setTimeout(flushSave, SAVE_DELAY_MS);
+        scheduleSave();
       }
     });
     const subscription = AppState.addEventListener('change', flushSave);
@@ -40,5 +44,5 @@ export function usePositionPersistence(
       subscription.remove();
       flushSave();
     };
-  }, [isOpen, relPath, store, saveReadingLine]);
+  }, [isReady, relPath, store, saveReadingLine]);
 }
