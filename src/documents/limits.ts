@@ -14,12 +14,15 @@ export const MAX_PARAGRAPH_LENGTH = 5_000;
 export const MAX_MARKUP_LENGTH = 64_000;
 
 /**
- * A longer group of tabs or steps, or file tree, shows only its children. Each
- * slice that extends such a group reads it, and builds its rows, from its start.
+ * Longer steps, or a longer file tree, show as sections and lists. Each slice
+ * that extends such a group reads it, and builds its rows, from its start.
  */
 export const MAX_GROUP_LINE_COUNT = 4_000;
 
-/** A longer run of blank lines ends any list or other container around it. */
+/** A group with more tabs shows them as sections, because a tab bar mounts them all. */
+export const MAX_TAB_COUNT = 200;
+
+/** A slice can end in a longer run of blank lines, which also ends its list or quote. */
 export const MAX_BLANK_LINE_COUNT = 1_000;
 
 /** A table with more columns shows as plain text. */

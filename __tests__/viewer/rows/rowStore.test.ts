@@ -105,6 +105,26 @@ describe('long blocks', () => {
     },
   );
 
+  test('two huge tabs stay tabs, in slices as in one pass', () => {
+    const tab = `<Tab>\n\n${longBlocks.paragraphs(2_500)}\n</Tab>\n`;
+    const text = `<Tabs items={['Linux', 'macOS']}>\n${tab}${tab}</Tabs>`;
+    const rows = buildInSlices(text).at(-1);
+    expect(rows[0].tabs.model.tabs).toMatchObject([
+      { label: 'Linux' },
+      { label: 'macOS' },
+    ]);
+    expect(describeRows(rows)).toEqual(
+      describeRows(createStore(text).getState().rows),
+    );
+  });
+
+  test('a huge directory keeps its name', () => {
+    const files = '<File name="a.ts" />\n'.repeat(4_500);
+    const text = `<Files>\n<Folder name="src">\n${files}</Folder>\n</Files>`;
+    const [row] = buildInSlices(text).at(-1);
+    expect(row.title.content).toBe('src');
+  });
+
   test('a huge file tree is a list, in slices as in one pass', () => {
     const text = `<FileTree>\n\n${longBlocks.list(6_000)}\n\n</FileTree>`;
     const rows = buildInSlices(text).at(-1);

@@ -47,7 +47,7 @@ function requireShortBlock(
   return requireBlock(node =>
     node.endLine - node.startLine < MAX_GROUP_LINE_COUNT
       ? createModel(node)
-      : { kind: 'wrapper' },
+      : createSectionModel(node),
   );
 }
 
@@ -62,7 +62,7 @@ const MODEL_FACTORIES: Readonly<Record<Renderer, ModelFactory>> = {
   cardList: () => ({ kind: 'cardList' }),
   check: node => createCalloutModel(node, 'check'),
   code: requireBlock(createCodeModel),
-  codeGroup: requireShortBlock(createTabsModel),
+  codeGroup: requireBlock(createTabsModel),
   contents: node => ({
     kind: 'contents',
     minLevel: readNumber(node, 'minHeadingLevel') ?? 2,
@@ -94,7 +94,7 @@ const MODEL_FACTORIES: Readonly<Record<Renderer, ModelFactory>> = {
   steps: requireShortBlock(createStepsModel),
   tab: createSectionModel,
   tabLabel: () => ({ kind: 'wrapper' }),
-  tabs: requireShortBlock(createTabsModel),
+  tabs: requireBlock(createTabsModel),
   tip: node => createCalloutModel(node, 'tip'),
   tooltip: node => ({
     kind: 'tooltip',

@@ -4,6 +4,7 @@ import {
 } from '../dialects/code/parseFenceInfo';
 import { getInlineText } from '../getVisibleText';
 import { parseInlineContent } from '../inline/getInlineNodes';
+import { MAX_TAB_COUNT } from '../limits';
 import { getPropValue, getStringProp } from '../props';
 import type { BlockNode, ComponentNode } from '../types';
 import { groupBlocks } from './groupBlocks';
@@ -137,6 +138,9 @@ function numberRepeatedLabels(labels: string[]): string[] {
 
 /** A group of explicit tabs, or else of fences that are each a tab. */
 export function createTabsModel(node: ComponentNode): TabsModel | WrapperModel {
+  if (node.children.length > MAX_TAB_COUNT) {
+    return { kind: 'wrapper' };
+  }
   const blocks = node.children.filter(
     child => getRenderer(child) !== 'tabLabel',
   );

@@ -24,7 +24,7 @@ export function createContentTokens(
   let line = startLine;
 
   /** Moves `line` past `source`, and returns the lines of its trimmed `text`. */
-  function takeLines(source: string, text: string): [number, number] {
+  function consumeLineRange(source: string, text: string): [number, number] {
     const textStart = source.indexOf(text.charAt(0));
     const firstLine = line + countLineBreaks(source.slice(0, textStart));
     const lastLine = firstLine + countLineBreaks(text);
@@ -42,7 +42,7 @@ export function createContentTokens(
       token.content = markdown.utils.asciiTrim(source);
       token.map = isOneLine
         ? [line, line + 1]
-        : takeLines(source, token.content);
+        : consumeLineRange(source, token.content);
       // Only the first token starts a Markdown block, so no slice starts later.
       token.block = index === 0;
       return token;

@@ -38,7 +38,7 @@ export default function CodeBlock({ row }: CodeBlockProps) {
   const { node, chunk, tabs } = row;
   const edges = useBoxEdges(chunk.isFirst, chunk.isLast);
   const model = getCodeModel(node);
-  const hasButton = useIsPainted();
+  const isPainted = useIsPainted();
   const language = useDeferredLanguage(
     model.language ?? '',
     `${row.key}:${node.key}`,
@@ -98,7 +98,7 @@ export default function CodeBlock({ row }: CodeBlockProps) {
             </DocumentText>
           )}
           <View style={[styles.button, !tabs && styles.compactButton]}>
-            {hasButton && (
+            {isPainted && (
               <IconButton
                 icon="copy"
                 label="Copy code"

@@ -3,7 +3,6 @@ import { DocumentParser } from '../../documents/DocumentParser';
 import type { PartialMap } from '../../documents/partials/types';
 import type { DocumentTree, ParseOptions } from '../../documents/types';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
-import { MAX_REBUILT_LINE_COUNT } from '../rows/buildRows';
 import {
   createRowStore,
   setPartials,
@@ -16,6 +15,9 @@ const LOOKAHEAD_LINE_COUNT = 100;
 
 /** Leaves the rest of a frame for building and rendering the rows. */
 const TASK_BUDGET_MS = 8;
+
+/** A slice within these first lines can add or rebuild rows of the first screen. */
+const TOP_LINE_COUNT = 500;
 
 interface ParseStatus {
   parsedLineCount: number;
@@ -56,8 +58,8 @@ export class ParseSession {
       do {
         changedLine = Math.min(changedLine, this.parser.parseNextSlice());
       } while (!this.document.isComplete && Date.now() < deadline);
-      if (changedLine <= MAX_REBUILT_LINE_COUNT && Date.now() >= deadline) {
-        // The rows on the first screen may render again, which is a task's work.
+      if (changedLine <= TOP_LINE_COUNT && Date.now() >= deadline) {
+        // The budget is used, and updating the rows can render the screen again.
         await yieldToEventLoop();
       }
       updateRows(this.rowStore, changedLine);

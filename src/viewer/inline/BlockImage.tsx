@@ -26,9 +26,9 @@ export default function BlockImage({
   isBadge = false,
 }: BlockImageProps) {
   const styles = useStyles();
-  const { columnWidth } = useBlockScope();
+  const { columnWidth, passage } = useBlockScope();
   const state = useImage(node);
-  const { selectPassage } = usePassageGestures(useBlockScope().passage);
+  const { selectPassage } = usePassageGestures(passage);
   const label = node.alt || 'Image';
   const getWidth = (aspectRatio: number, naturalWidth: number) =>
     Math.min(

@@ -21,9 +21,9 @@ const HEIGHT_RATIO = 1.2;
 /** An image within a line of text, such as a badge, at the height of that line. */
 export default function InlineImage({ node, href, base }: InlineImageProps) {
   const styles = useStyles();
-  const { columnWidth } = useBlockScope();
+  const { columnWidth, passage } = useBlockScope();
   const state = useImage(node);
-  const { selectPassage } = usePassageGestures(useBlockScope().passage);
+  const { selectPassage } = usePassageGestures(passage);
   const label = node.alt || 'Image';
   const height = base.fontSize * PixelRatio.getFontScale() * HEIGHT_RATIO;
   const transform = [{ translateY: height * BASELINE_SHIFT_RATIO }];

@@ -1,4 +1,5 @@
-import type { DocumentTree } from '../../documents/types';
+import { MAX_GROUP_LINE_COUNT } from '../../documents/limits';
+import type { BlockNode, DocumentTree } from '../../documents/types';
 import { findFirstIndex } from '../../utils/findFirstIndex';
 import { createMarkdownSource, createPlainSource } from './inlineSources';
 import { getFrontMatterHeading } from './getFrontMatterHeading';
@@ -15,7 +16,7 @@ export interface RowInput extends RowOptions {
 
 // A growing block is rebuilt from its start up to this length, because later
 // lines can change its first rows (column widths, the number of digits).
-export const MAX_REBUILT_LINE_COUNT = 500;
+const MAX_REBUILT_LINE_COUNT = 500;
 
 function createRootScope(document: DocumentTree, blockIndex: number): Scope {
   return {
@@ -61,14 +62,31 @@ function findPreviousRow(rows: readonly Row[], line: number): Row | undefined {
   return rows[findFirstRowIndex(rows, line) - 1];
 }
 
+/** A long tab group keeps its rows while the slices only extend its last tab. */
+function keepsTabRows(
+  { startLine, endLine, children }: BlockNode,
+  changedLine: number,
+): boolean {
+  return (
+    endLine - startLine >= MAX_GROUP_LINE_COUNT &&
+    children.every(child => child.startLine < changedLine)
+  );
+}
+
 /**
  * Returns the first line of the tabs, steps or file tree around `row`, or else
  * its own. Later lines can change the earlier rows of such a group.
  */
-function findGroupLine(rows: readonly Row[], row: Row): number {
-  const frame = row.frames.find(
-    frame => frame.type === 'tabs' || frame.type === 'step',
-  );
+function findGroupLine(
+  rows: readonly Row[],
+  row: Row,
+  changedLine: number,
+): number {
+  const frame = row.frames
+    .filter(frame => frame.type === 'tabs' || frame.type === 'step')
+    .find(
+      frame => frame.type === 'step' || !keepsTabRows(frame.node, changedLine),
+    );
   const firstRow =
     row.type === 'fileTree'
       ? rows.find(({ key }) => key === `${row.chunk.blockKey}:0`)
@@ -90,7 +108,7 @@ function findResumeLine({ document, rows }: RowInput, changedLine: number) {
   // A caption can follow the last chunk of the growing block, so go back twice.
   const lastLine = findPreviousRow(rows, changedLine)?.passage.hostLine ?? 1;
   const lastRow = findPreviousRow(rows, lastLine);
-  return lastRow ? findGroupLine(rows, lastRow) : 1;
+  return lastRow ? findGroupLine(rows, lastRow, changedLine) : 1;
 }
 
 /** Returns the rows after the tree changed from `changedLine` on. */

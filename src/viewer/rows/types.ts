@@ -11,6 +11,7 @@ import type {
 import type { PartialFailureReason } from '../../documents/partials/types';
 import type {
   Alignment,
+  BlockNode,
   CodeNode,
   DiagramNode,
   FootnoteNode,
@@ -33,7 +34,7 @@ export type FrameContent =
   | { type: 'footnote'; node: FootnoteNode }
   | { type: 'callout'; tone: CalloutTone }
   | { type: 'disclosure'; tone: CalloutTone | null }
-  | { type: 'tabs'; hostLine: number }
+  | { type: 'tabs'; node: BlockNode; hostLine: number }
   | { type: 'box' | 'placeholder' | 'quote' | 'indent' | 'entry' };
 
 /** A container around one or more rows. Each of them draws its part of it. */

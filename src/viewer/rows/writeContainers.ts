@@ -78,14 +78,15 @@ function isUntitledFence({ blocks }: Tab): boolean {
 
 export function writeTabs(
   writer: RowWriter,
-  { key, startLine, endLine }: BlockNode,
+  node: BlockNode,
   model: TabsModel,
   scope: Scope,
 ): void {
+  const { key, startLine, endLine } = node;
   const selectedIndex = getSelectedTabIndex(writer.options.choices, key, model);
   const tabs = { key, relPath: scope.relPath, model, selectedIndex };
   const hostLine = scope.includeLine ?? startLine;
-  const tabScope = addFrame(scope, key, { type: 'tabs', hostLine });
+  const tabScope = addFrame(scope, key, { type: 'tabs', node, hostLine });
   const blocks = model.tabs[selectedIndex]?.blocks ?? [];
   const previousEndLine = model.tabs[selectedIndex - 1]?.endLine ?? 0;
   const [firstBlock] = blocks;

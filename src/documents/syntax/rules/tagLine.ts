@@ -26,7 +26,7 @@ function isInline(markup: Markup, openTagNames: readonly string[]): boolean {
 }
 
 /** Returns the only tag of a line, unless it closes nothing and so may be text. */
-function getLoneTag(
+function getSingleTag(
   markups: Markup[],
   openTagNames: readonly string[],
 ): Tag | null {
@@ -74,7 +74,7 @@ export function parseTagLine(
   if (isSilent) {
     return isBlock || isBlockHtml(markups[0]);
   }
-  const tag = lastLine === startLine && getLoneTag(markups, openTagNames);
+  const tag = lastLine === startLine && getSingleTag(markups, openTagNames);
   if (isBlock && tag) {
     pushTagLine(state, tag, startLine);
   } else if (isBlock) {
