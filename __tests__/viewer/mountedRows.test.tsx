@@ -65,3 +65,9 @@ test.each([
 test('a line of 1 MB mounts no more views than one of 100 KB', async () => {
   await expectNoMoreViews('word '.repeat(20_000), 'word '.repeat(200_000));
 });
+
+test('a document that starts with a very long line shows its text', async () => {
+  await openViewer({ 'a.md': `Start ${'word '.repeat(50_000)}` });
+
+  expect(await screen.findByText(/^Start word/)).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import { DocumentParser } from '../../documents/DocumentParser';
 import type { PartialMap } from '../../documents/partials/types';
 import type { DocumentTree, ParseOptions } from '../../documents/types';
+import { skipLines } from '../../utils/lines';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import {
   createRowStore,
@@ -18,6 +19,11 @@ const TASK_BUDGET_MS = 8;
 
 /** A slice within these first lines can add or rebuild rows of the first screen. */
 const TOP_LINE_COUNT = 500;
+
+// A slice never divides a line. If the first lines are longer than this, their
+// slice is a task of its own and not part of the first render.
+const FIRST_LINE_COUNT = 20;
+const MAX_FIRST_LINES_LENGTH = 200_000;
 
 interface ParseStatus {
   parsedLineCount: number;
@@ -44,7 +50,9 @@ export class ParseSession {
   constructor(text: string, options: ParseOptions) {
     this.parser = new DocumentParser(text, options);
     this.document = this.parser.document;
-    this.parser.parseNextSlice();
+    if (skipLines(text, 0, FIRST_LINE_COUNT) <= MAX_FIRST_LINES_LENGTH) {
+      this.parser.parseNextSlice();
+    }
     this.rowStore = createRowStore(this.document);
     this.publishProgress();
   }

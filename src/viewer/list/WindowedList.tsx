@@ -11,6 +11,7 @@ import { getMaxScrollOffset, type RowTarget } from '../../components/alignRow';
 import { useLatestCallback } from '../../components/useLatestCallback';
 import { space } from '../../theme';
 import { getTopPosition } from './getTopPosition';
+import { useDrawDistance } from './useDrawDistance';
 import { useRowAlignment } from './useRowAlignment';
 import { useRowWindow } from './useRowWindow';
 import { useStableArray } from './useStableArray';
@@ -38,11 +39,6 @@ const FOOTER_ITEM = 'footer';
 
 /** FlashList mounts two rows a pass by default, and each pass renders the list again. */
 const FIRST_LAYOUT_PROPS = { initialDrawBatchSize: 8 };
-
-/** FlashList mounts rows for twice this many dp around the screen. */
-const DRAW_DISTANCE = 250;
-/** Covers the context above a target, and leaves the other rows to a later task. */
-const FIRST_DRAW_DISTANCE = 60;
 
 type Item<Row> = Row | typeof FOOTER_ITEM;
 
@@ -121,12 +117,8 @@ export default function WindowedList<Row extends { key: string }>({
     alignment.release();
   });
 
-  const [drawDistance, setDrawDistance] = useState(FIRST_DRAW_DISTANCE);
-  const handleLoad = useLatestCallback(() => {
-    setDrawDistance(DRAW_DISTANCE);
-    alignment.handleLoad();
-  });
-
+  const drawDistance = useDrawDistance();
+  const handleLoad = useLatestCallback(alignment.handleLoad);
   const renderItem = useCallback(
     ({ item }: { item: Item<Row> }) =>
       item === FOOTER_ITEM ? footer : renderRow(item),

@@ -16,16 +16,20 @@ function isAtStart({ line, partial, offset, block }: DocumentPosition) {
 /**
  * Converts the current position to a row: on mount, after each jump, and when
  * `findRow` or `layoutKey` changes. Returns null until the first result. The
- * start of the document needs no search, so its list mounts in the first render.
+ * start of the document needs no search, so with `canMountAtOnce` its list mounts in
+ * the first render.
  */
 export function useRowTarget(
   positionStore: PositionStore,
   findRow: (position: DocumentPosition) => RowPosition | Promise<RowPosition>,
   layoutKey: string,
+  canMountAtOnce = true,
 ): RowTarget | null {
   const jumpCount = useStore(positionStore, state => state.jumpCount);
   const [target, setTarget] = useState(() =>
-    isAtStart(positionStore.getState().position) ? START_TARGET : null,
+    canMountAtOnce && isAtStart(positionStore.getState().position)
+      ? START_TARGET
+      : null,
   );
   const isTargetCurrentRef = useRef(target !== null);
 

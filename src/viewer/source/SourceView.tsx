@@ -48,7 +48,14 @@ export default function SourceView({
     (position: DocumentPosition) => findSourcePosition(sourceIndex, position),
     [sourceIndex],
   );
-  const target = useRowTarget(positionStore, findRow, layoutKey);
+  // The first render follows the indexing of `text`, which for a long one is a whole task.
+  const canMountAtOnce = text.length <= FIRST_SCAN_LENGTH;
+  const target = useRowTarget(
+    positionStore,
+    findRow,
+    layoutKey,
+    canMountAtOnce,
+  );
   const getRow = useCallback(
     (rowIndex: number) => getSourceRow(sourceIndex, rowIndex),
     [sourceIndex],
