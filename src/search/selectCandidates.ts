@@ -96,14 +96,15 @@ async function createFilter(
     joinTerms(expansion.words, 'OR'),
   );
   const isWordFilterExact = !isCaseSensitive && fragment === foldedQuery;
+  const filter = isWordFilterExact
+    ? wordFilter
+    : combineFilters([wordFilter, trigramFilter], 'INTERSECT');
+  if (!expansion.hasLaterChunks) {
+    return filter;
+  }
   // The vocabulary lacks the words of the chunks after `lastChunkId`.
   return combineFilters(
-    [
-      isWordFilterExact
-        ? wordFilter
-        : combineFilters([wordFilter, trigramFilter], 'INTERSECT'),
-      createMatchFilter('trigrams', trigrams, expansion.lastChunkId),
-    ],
+    [filter, createMatchFilter('trigrams', trigrams, expansion.lastChunkId)],
     'UNION ALL',
   );
 }

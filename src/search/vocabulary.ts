@@ -4,6 +4,7 @@ export interface WordExpansion {
   /** Every word of the chunks up to `lastChunkId` that contains the fragment. */
   words: string[];
   lastChunkId: number;
+  hasLaterChunks: boolean;
 }
 
 /** A scan tests a whole row at once, and splits only the rows that match. */
@@ -40,8 +41,13 @@ export async function expandFragment(
   // SQLite compiles a statement twice when a GLOB pattern is a bare parameter.
   const canContainFragment = (column: string) =>
     `(${column} GLOB '*' || ? || '*' OR octet_length(${column}) >= ${MAX_TOKEN_LENGTH})`;
-  const [row] = await database.execute<{ words: string; lastChunkId: number }>(
-    `SELECT last_chunk_id AS lastChunkId, (
+  const [row] = await database.execute<{
+    words: string;
+    lastChunkId: number;
+    maxChunkId: number;
+  }>(
+    `SELECT last_chunk_id AS lastChunkId,
+      (SELECT ifnull(max(id), 0) FROM chunks) AS maxChunkId, (
         SELECT json_group_array(value) FROM (
           SELECT value FROM vocabulary, json_each(terms)
           WHERE ${canContainFragment('terms')} AND ${canContainFragment('value')}
@@ -53,8 +59,9 @@ export async function expandFragment(
   if (!row) {
     return null;
   }
+  const { lastChunkId, maxChunkId } = row;
   const words = JSON.parse(row.words) as string[];
   return words.length > MAX_WORD_COUNT
     ? null
-    : { words, lastChunkId: row.lastChunkId };
+    : { words, lastChunkId, hasLaterChunks: maxChunkId > lastChunkId };
 }
