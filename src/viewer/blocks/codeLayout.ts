@@ -9,7 +9,7 @@ import { CODE_CHUNK_SIZE } from '../rows/writeLeaves';
 /** A native text view cannot be arbitrarily wide. Copy and Source have the rest. */
 const MAX_VISIBLE_LENGTH = 1000;
 /** A comment or string keeps its colour across the chunks of one window. */
-const WINDOW_LINE_COUNT = 5 * CODE_CHUNK_SIZE;
+const WINDOW_LINE_COUNT = 4 * CODE_CHUNK_SIZE;
 const TAB_REPLACEMENT = '  ';
 
 const DIFF_SIGNS = { added: '+', removed: '-', highlighted: ' ' };
