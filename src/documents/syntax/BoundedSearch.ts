@@ -6,6 +6,9 @@ const FAILURE_BUDGET = 50_000;
 /** The length of a search once that budget is exceeded. */
 const REDUCED_SEARCH_LENGTH = 2_000;
 
+/** Most elements close within this length. Searching it first spares Hermes a long copy. */
+const SHORT_ELEMENT_LENGTH = 2_000;
+
 /**
  * Finds closing delimiters in one text. Each method returns the index after the
  * delimiter, or -1 if there is none before `max`.
@@ -39,8 +42,7 @@ export class BoundedSearch {
       // Frames do not nest, so an unclosed one must not reach the next one's end.
       const nextFrame = name === 'iframe' ? '|<iframe\\s' : '';
       const pattern = new RegExp(`(</${name}\\s*>)${nextFrame}`, 'i');
-      // Most elements are short, and Hermes copies each slice.
-      const nearLimit = Math.min(limit, start + REDUCED_SEARCH_LENGTH);
+      const nearLimit = Math.min(limit, start + SHORT_ELEMENT_LENGTH);
       const match =
         pattern.exec(this.text.slice(start, nearLimit)) ??
         pattern.exec(this.text.slice(start, limit));

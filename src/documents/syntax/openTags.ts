@@ -20,6 +20,10 @@ function isLoneTag(state: StateBlock, name: string, line: number): boolean {
 /** Updates the open tags for a `tag` token of the block that starts on `line`. */
 export function trackTag(state: StateBlock, token: Token, line: number): void {
   const environment = getBlockEnvironment(state);
+  // The lines before `resumeLine` were tracked in an earlier window.
+  if (line < environment.resumeLine) {
+    return;
+  }
   const names = environment.openTagNames;
   const tag = getTag(token);
   if (tag.kind === 'close' && names.includes(tag.name)) {

@@ -35,7 +35,7 @@ export function pushContent(
   startLine: number,
   endLine: number,
 ): void {
-  const { origin, openTagNames, resumeLine } = getBlockEnvironment(state);
+  const { origin, openTagNames } = getBlockEnvironment(state);
   const tokens = createContentTokens(
     getContent(state, startLine, endLine),
     startLine,
@@ -47,7 +47,7 @@ export function pushContent(
     },
   );
   for (const token of tokens) {
-    if (token.type === 'tag' && startLine >= resumeLine) {
+    if (token.type === 'tag') {
       trackTag(state, token, startLine);
     }
   }

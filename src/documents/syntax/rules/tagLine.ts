@@ -40,10 +40,7 @@ function getSingleTag(
 
 /** Gives the same token as `pushContent`, which would scan the tag again. */
 function pushTagLine(state: StateBlock, tag: Tag, line: number): void {
-  const token = pushTag(state, tag, line);
-  if (line >= getBlockEnvironment(state).resumeLine) {
-    trackTag(state, token, line);
-  }
+  trackTag(state, pushTag(state, tag, line), line);
   state.line = line + 1;
 }
 
