@@ -202,8 +202,19 @@ describe('pathological input', () => {
     expect(children.map(getDescendantText).join()).toContain('end');
   });
 
+  it('divides a long run of blank lines into slices', () => {
+    const parser = createParser(`first${'\n'.repeat(50_000)}last`);
+    parser.parseNextSlice();
+    expect(parser.document.parsedLineCount).toBeLessThan(2_000);
+    while (!parser.document.isComplete) {
+      parser.parseNextSlice();
+    }
+    expect(parser.document.children.map(block => block.startLine)).toEqual([
+      1, 50_001,
+    ]);
+  });
+
   it.each([
-    ['a paragraph', 'first'],
     ['a list', '- first'],
     ['a quote', '> first'],
     ['a table', '| first |\n| - |'],
